@@ -1,0 +1,6 @@
+export * from './geo';
+export * from './guidance';
+export * from './model';
+export * from './regions';
+export * from './rules';
+export * from './units';

@@ -1,0 +1,14 @@
+const node = require('./jest.node');
+
+const nodeProject = (name) => ({
+  ...node,
+  displayName: name,
+  roots: [`<rootDir>/${name}`],
+  testMatch: ['**/*.(test|spec).ts'],
+  testPathIgnorePatterns: ['/node_modules/', '\\.real\\.'],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: ['core', 'router', 'backend', 'dev'].map(nodeProject),
+};
