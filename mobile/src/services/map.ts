@@ -1,0 +1,96 @@
+import type { Bbox, LonLat } from '@wide-berth/core';
+import type { ComponentType, Ref } from 'react';
+
+import type { MapOverlays } from './mapOverlays';
+
+export type * from './mapOverlays';
+
+export interface MapInsets {
+  top: number;
+  right: number;
+  bottom: number;
+  left: number;
+}
+
+/** In points from the map's top left corner. */
+export interface ScreenPoint {
+  x: number;
+  y: number;
+}
+
+/** Zoom 5 shows the UK, 9 a county, 13 a town and 16 a few streets. */
+export interface MapCamera {
+  centre: LonLat;
+  zoom: number;
+}
+
+export interface Viewport extends MapCamera {
+  bbox: Bbox;
+}
+
+export interface FollowTarget {
+  at: LonLat;
+  headingDeg: number;
+  zoom: number;
+}
+
+export interface MoveOptions {
+  /** True by default. */
+  animated?: boolean;
+  /** For a layout that is about to change; by default the map's own `insets`. */
+  insets?: Partial<MapInsets>;
+}
+
+/** Every call is safe from the moment of mounting, before anything is drawn. */
+export interface MapHandle {
+  /** Replaces the named overlays and leaves the rest. An identical value costs nothing. */
+  setOverlays(overlays: Partial<MapOverlays>): void;
+  /** Shows the whole box, flat and north up, with a margin inside the insets. */
+  fitBounds(bbox: Bbox, options?: MoveOptions & { maxZoom?: number }): void;
+  /** Centres a point inside the insets, flat and north up. */
+  moveTo(centre: LonLat, options?: MoveOptions & { zoom?: number }): void;
+  /**
+   * Glides, tilted and heading up, to where the vehicle is now. Call it with each fix. Until the
+   * user pans or the camera is sent elsewhere, the vehicle's arrow stands in for `position`.
+   */
+  follow(target: FollowTarget): void;
+  coordinateAt(point: ScreenPoint): Promise<LonLat>;
+}
+
+/** A downloaded region, which the basemap can be drawn from. */
+export interface MapArchive {
+  /** Its name in the file service. New contents need a new name. */
+  fileName: string;
+  bbox: Bbox;
+}
+
+/** The map fills its parent. */
+export interface MapViewProps {
+  ref?: Ref<MapHandle>;
+  accessibilityLabel: string;
+  scheme: 'light' | 'dark';
+  /** Read once. The whole UK by default. */
+  initialView?: MapCamera | { bbox: Bbox };
+  /** How much of each edge lies under bars and sheets. The camera and the credit keep clear. */
+  insets?: Partial<MapInsets>;
+  /** False while another gesture, such as drawing a box, owns the screen. */
+  interactive?: boolean;
+  archives?: readonly MapArchive[];
+  /** The backend cannot be reached, so the basemap comes from `archives` alone. */
+  offline?: boolean;
+  /** A tap on or near a road, flagged stretch, sign or hazard. */
+  onRoadTap?(osmWayId: string, at: LonLat): void;
+  /** A tap on one of `otherRoutes`. */
+  onRouteTap?(routeId: string): void;
+  /** A tap on nothing of the above. */
+  onBlankTap?(at: LonLat): void;
+  onLongPress?(at: LonLat): void;
+  /** Once the map is first laid out, and whenever it comes to rest. Not while following. */
+  onViewportChange?(viewport: Viewport): void;
+  /** The user began to pan or zoom, which also ends following. */
+  onUserMove?(): void;
+}
+
+export interface MapService {
+  MapView: ComponentType<MapViewProps>;
+}
