@@ -1,5 +1,6 @@
 export * from './geo';
 export * from './guidance';
+export * from './instructions';
 export * from './model';
 export * from './regions';
 export * from './rules';

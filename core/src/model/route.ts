@@ -88,7 +88,14 @@ export interface Step extends LatLon {
   atM: number;
   /** Which way the manoeuvre leads; on arrival, the destination's side. */
   turn?: TurnDirection;
+  /** The road's number, where signs show one. */
   roadRef?: string;
+  /** The road after the manoeuvre is the one before it. */
+  staysOnRoad?: true;
+  /** Departure: the compass bearing to set off on. */
+  headingDeg?: number;
+  /** U-turns: back along the same carriageway, with no junction laid out for it. */
+  turnRound?: true;
   /** Roundabouts: the exit's number, counted clockwise. */
   exit?: number;
   /** Roundabouts: the exit's bearing from the approach. -90 is left, 0 ahead and 90 right. */

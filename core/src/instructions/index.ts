@@ -1,0 +1,3 @@
+export type { Maneuver, NamedRoad } from './phrases';
+export * from './roadNumbers';
+export * from './wording';

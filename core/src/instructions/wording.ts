@@ -1,0 +1,31 @@
+import { clauseFor, type Maneuver, type NamedRoad, roadPhrase } from './phrases';
+import { sayRoadNumbers } from './roadNumbers';
+
+export interface SpeechOptions {
+  /** Leaves out roads and destinations, for a prompt that is chained on or repeated. */
+  brief?: boolean;
+}
+
+function asSentence(step: Maneuver, clause: string): string {
+  const arrivesAhead = step.maneuverType === 'arrive' && (step.turn ?? 'straight') === 'straight';
+  return arrivesAhead ? 'Arrive at your destination' : clause[0].toUpperCase() + clause.slice(1);
+}
+
+/** For the screen: "Turn left onto the A303". */
+export const writtenInstruction = (step: Maneuver): string => asSentence(step, clauseFor(step));
+
+/** To follow "In half a mile," or "then": "turn left onto the A three oh three". */
+export function spokenClause(step: Maneuver, { brief }: SpeechOptions = {}): string {
+  const bare = { ...step, roadName: null, roadRef: undefined, towards: undefined };
+  return sayRoadNumbers(clauseFor(brief ? bare : step));
+}
+
+/** To be said alone: "Turn left onto the A three oh three". */
+export const spokenInstruction = (step: Maneuver, options?: SpeechOptions): string =>
+  asSentence(step, spokenClause(step, options));
+
+/** "the A thirty" or "Mill Lane". Null for a road with neither number nor name. */
+export function spokenRoad(road: NamedRoad): string | null {
+  const phrase = roadPhrase(road);
+  return phrase && sayRoadNumbers(phrase);
+}
