@@ -1,1 +1,13 @@
-export {};
+export * from './candidates';
+export * from './hazards';
+export * from './narrowness';
+export * from './roadClasses';
+export * from './roadVerdict';
+export * from './routeHazards';
+export * from './routeSpans';
+export * from './signs';
+export * from './speedLimits';
+export * from './stretches';
+export * from './ukTime';
+export * from './vehicleGroups';
+export * from './vehicleLimits';

@@ -1,1 +1,4 @@
-export {};
+export * from './exact';
+export * from './parse';
+export * from './sizes';
+export * from './travel';
