@@ -38,11 +38,19 @@ export const roadPhrase = ({ roadName, roadRef }: NamedRoad): string | null =>
 function exitPhrase(exit: number | undefined): string {
   if (exit === undefined) return 'leave the roundabout';
   const ordinal = ORDINALS[exit - 1];
-  return `at the roundabout, take ${ordinal ? `the ${ordinal} exit` : `exit ${exit}`}`;
+  return ordinal ? `take the ${ordinal} exit` : `take exit ${exit}`;
 }
 
-/** A step's words with a lower-case start, so that they can stand alone or follow a distance. */
-export function clauseFor(step: Maneuver): string {
+/** Where a step happens, as the start of its sentence. Often nothing. */
+export function placePhrase({ maneuverType, exit, junctionRef }: Maneuver): string {
+  if (maneuverType === 'roundabout') return exit === undefined ? '' : 'at the roundabout, ';
+  if (maneuverType === 'mini_roundabout') return 'at the mini-roundabout, ';
+  if (maneuverType === 'end_of_road') return 'at the end of the road, ';
+  return junctionRef ? `at junction ${junctionRef}, ` : '';
+}
+
+/** What to do, with a lower-case start so that it can follow a place or a distance. */
+export function actionPhrase(step: Maneuver): string {
   const road = roadPhrase(step);
   const side = sideOf(step.turn);
   const turn = TURNS[step.turn ?? 'straight'];
@@ -50,7 +58,7 @@ export function clauseFor(step: Maneuver): string {
     ? ` towards ${step.towards.slice(0, MAX_DESTINATIONS).join(' and ')}`
     : '';
   const target = (preposition: string): string => (road ? ` ${preposition} ${road}` : '') + towards;
-  const junction = step.junctionRef ? `at junction ${step.junctionRef}, ` : '';
+  const onto = target(step.staysOnRoad ? 'to stay on' : 'onto');
 
   switch (step.maneuverType) {
     case 'depart':
@@ -58,25 +66,22 @@ export function clauseFor(step: Maneuver): string {
         ? `set off${target('along')}`
         : `head ${COMPASS_POINTS[Math.round(step.headingDeg / 45) % 8]}${target('on')}`;
     case 'turn':
-      return turn + target(step.staysOnRoad ? 'to stay on' : 'onto');
     case 'end_of_road':
-      return `at the end of the road, ${turn}${target(step.staysOnRoad ? 'to stay on' : 'onto')}`;
+      return turn + onto;
     case 'fork':
-      return `${junction}keep ${side ?? 'straight on'}${target(step.staysOnRoad ? 'to stay on' : 'for')}`;
+      return `keep ${side ?? 'straight on'}${target(step.staysOnRoad ? 'to stay on' : 'for')}`;
     case 'slip_on':
       return `take the slip road${side ? ` on the ${side}` : ''}${target('onto')}`;
     case 'slip_off':
-      return `${junction}take the exit${side ? ` on the ${side}` : ''}${target('for')}`;
+      return `take the exit${side ? ` on the ${side}` : ''}${target('for')}`;
     case 'merge':
       return `join ${road ?? 'the main carriageway'}${towards}`;
     case 'roundabout':
-      return exitPhrase(step.exit) + target(step.staysOnRoad ? 'to stay on' : 'onto');
+      return exitPhrase(step.exit) + onto;
     case 'mini_roundabout':
-      return `at the mini-roundabout, ${turn}${step.staysOnRoad ? towards : target('onto')}`;
+      return turn + (step.staysOnRoad ? towards : onto);
     case 'uturn':
-      return step.turnRound
-        ? 'turn round where it is safe'
-        : `make a U-turn${target(step.staysOnRoad ? 'to stay on' : 'onto')}`;
+      return step.turnRound ? 'turn round where it is safe' : `make a U-turn${onto}`;
     case 'ferry_board':
       return step.roadName ? `board the ferry, ${step.roadName}` : 'board the ferry';
     case 'ferry_leave':

@@ -65,6 +65,11 @@ describe('speech', () => {
     expect(spokenClause(step('arrive'))).toBe('you will reach your destination');
   });
 
+  test('leaves out the place once the driver is there', () => {
+    const roundabout = step('roundabout', { exit: 2 });
+    expect(spokenInstruction(roundabout, { atJunction: true })).toBe('Take the second exit');
+  });
+
   test('names a road by number, then by name', () => {
     expect(spokenRoad({ roadName: 'London Road', roadRef: 'A30' })).toBe('the A thirty');
     expect(spokenRoad({ roadName: 'Mill Lane' })).toBe('Mill Lane');

@@ -1,9 +1,11 @@
-import { clauseFor, type Maneuver, type NamedRoad, roadPhrase } from './phrases';
+import { actionPhrase, type Maneuver, type NamedRoad, placePhrase, roadPhrase } from './phrases';
 import { sayRoadNumbers } from './roadNumbers';
 
 export interface SpeechOptions {
   /** Leaves out roads and destinations, for a prompt that is chained on or repeated. */
   brief?: boolean;
+  /** Leaves out "At the roundabout", for a driver who is already there. */
+  atJunction?: boolean;
 }
 
 function asSentence(step: Maneuver, clause: string): string {
@@ -12,12 +14,13 @@ function asSentence(step: Maneuver, clause: string): string {
 }
 
 /** For the screen: "Turn left onto the A303". */
-export const writtenInstruction = (step: Maneuver): string => asSentence(step, clauseFor(step));
+export const writtenInstruction = (step: Maneuver): string =>
+  asSentence(step, placePhrase(step) + actionPhrase(step));
 
 /** To follow "In half a mile," or "then": "turn left onto the A three oh three". */
-export function spokenClause(step: Maneuver, { brief }: SpeechOptions = {}): string {
+export function spokenClause(step: Maneuver, { brief, atJunction }: SpeechOptions = {}): string {
   const bare = { ...step, roadName: null, roadRef: undefined, towards: undefined };
-  return sayRoadNumbers(clauseFor(brief ? bare : step));
+  return sayRoadNumbers((atJunction ? '' : placePhrase(step)) + actionPhrase(brief ? bare : step));
 }
 
 /** To be said alone: "Turn left onto the A three oh three". */

@@ -100,6 +100,8 @@ export interface Step extends LatLon {
   exit?: number;
   /** Roundabouts: the exit's bearing from the approach. -90 is left, 0 ahead and 90 right. */
   exitAngleDeg?: number;
+  /** Roundabouts and U-turns across a dual carriageway: metres from entering to leaving. */
+  exitM?: number;
   junctionRef?: string;
   /** Signed destinations. */
   towards?: string[];
