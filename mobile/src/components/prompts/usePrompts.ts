@@ -1,0 +1,45 @@
+import { createContext, useContext } from 'react';
+
+import type { Tone } from '../../theme';
+import type { IconName } from '../Icon';
+
+export interface Question {
+  title: string;
+  message?: string;
+  icon?: IconName;
+  tone?: Tone;
+  confirmLabel: string;
+  /** Null leaves only the confirming button. */
+  cancelLabel?: string | null;
+}
+
+export interface TextQuestion extends Question {
+  field: { label: string; initial: string; maxLength: number };
+}
+
+export interface MenuItem {
+  label: string;
+  icon: IconName;
+  destructive?: boolean;
+  onPress: () => void;
+}
+
+export interface Menu {
+  title: string;
+  items: MenuItem[];
+}
+
+export interface Prompts {
+  confirm(question: Question): Promise<boolean>;
+  /** Gives the trimmed text, or null when dismissed. */
+  askText(question: TextQuestion): Promise<string | null>;
+  showMenu(menu: Menu): void;
+}
+
+export const PromptsContext = createContext<Prompts | null>(null);
+
+export function usePrompts(): Prompts {
+  const prompts = useContext(PromptsContext);
+  if (!prompts) throw new Error('usePrompts needs a PromptHost above it.');
+  return prompts;
+}

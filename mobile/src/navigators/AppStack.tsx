@@ -1,0 +1,42 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StatusBar } from 'expo-status-bar';
+import { memo, useEffect, type ReactElement } from 'react';
+
+import { useStorageAlerts } from '../hooks/useStorageAlerts';
+import { useServices } from '../services';
+import { useStoreDispatch, useStoreValue } from '../store/hooks';
+import { connectionChanged } from '../store/slices/lifecycle';
+import MainTabs from './MainTabs';
+import type { StackRoutes } from './routes';
+import { useNavigationTheme } from './useNavigationTheme';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const AppStack = (): ReactElement => {
+  const dispatch = useStoreDispatch();
+  const { network } = useServices();
+  const onboarded = useStoreValue((state) => state.lifecycle.onboarded);
+  useStorageAlerts();
+  useEffect(
+    () => network.watch((online) => dispatch(connectionChanged(online))),
+    [network, dispatch],
+  );
+
+  return (
+    <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
+      <StatusBar style="auto" />
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {onboarded ? (
+          <>
+            <Stack.Screen name="Tabs" component={MainTabs} />
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" component={MainTabs} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
+
+export default memo(AppStack);

@@ -1,0 +1,4 @@
+import type { StartListening } from './types';
+
+/** Each feature's side effects, started with the store. */
+export const LISTENERS: ((startListening: StartListening) => void)[] = [];

@@ -1,0 +1,17 @@
+import {
+  storedAvoidedRoads,
+  storedPlaces,
+  storedRecents,
+  storedSettings,
+  storedVehicles,
+} from './kinds';
+import type { StoredKind } from './storedKind';
+
+/** Restored in this order. */
+export const STORED_KINDS: StoredKind[] = [
+  storedSettings,
+  storedVehicles,
+  storedPlaces,
+  storedRecents,
+  storedAvoidedRoads,
+];
