@@ -1,0 +1,39 @@
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import { MAP_VERSION_HEADER } from '@wide-berth/core';
+import helmet from 'helmet';
+
+import { acceptJsonBodies } from '../common/jsonBody';
+import { Log } from '../common/log';
+import { logRequests } from '../common/requestLog';
+import { LiveMapService } from '../map/liveMap.service';
+import { pinLiveMap } from '../map/requestMap';
+import { Settings, splitList } from './settings';
+
+const PREFLIGHT_CACHE_S = 86_400;
+const HEADERS_THE_APP_READS = [
+  MAP_VERSION_HEADER,
+  'Accept-Ranges',
+  'Content-Length',
+  'Content-Range',
+  'ETag',
+  'Retry-After',
+];
+
+export function configureApp(app: NestExpressApplication): void {
+  const settings = app.get(Settings);
+  const origins = splitList(settings.CORS_ORIGINS);
+
+  app.set('trust proxy', splitList(settings.TRUSTED_PROXIES));
+  // What can be cached is tagged with the map's version, which spares hashing each body.
+  app.set('etag', false);
+  app.use(logRequests(app.get(Log)));
+  app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
+  app.enableCors({
+    origin: origins.includes('*') ? '*' : origins.map((origin) => new URL(origin).origin),
+    methods: ['GET', 'HEAD', 'POST'],
+    exposedHeaders: HEADERS_THE_APP_READS,
+    maxAge: PREFLIGHT_CACHE_S,
+  });
+  acceptJsonBodies(app);
+  app.use(pinLiveMap(app.get(LiveMapService)));
+}

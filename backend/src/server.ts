@@ -1,0 +1,64 @@
+import { readFile } from 'node:fs/promises';
+import { createSecureContext } from 'node:tls';
+
+import { NestFactory } from '@nestjs/core';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import type { DestinationStream } from 'pino';
+
+import { AppModule } from './app.module';
+import { Log } from './common/log';
+import { configureApp } from './config/configureApp';
+import { type RawSettings, readSettings, type Settings, SettingsError } from './config/settings';
+import { LiveMapService } from './map/liveMap.service';
+import type { TrafficSource } from './traffic/trafficSource';
+
+export interface ServerOptions {
+  /** Named as in the environment, such as `DATABASE_URL`. `PORT: 0` takes any free port. */
+  settings: RawSettings;
+  /** Takes the place of `TRAFFIC_FEED`. */
+  trafficSource?: TrafficSource;
+  /** Takes the place of standard output. */
+  logDestination?: DestinationStream;
+}
+
+export interface RunningServer {
+  url: string;
+  /** Lets the requests under way finish, then frees everything. */
+  close(): Promise<void>;
+}
+
+async function readCertificate({
+  TLS_CERT_FILE,
+  TLS_KEY_FILE,
+}: Settings): Promise<{ cert: Buffer; key: Buffer } | undefined> {
+  if (!TLS_CERT_FILE || !TLS_KEY_FILE) return undefined;
+  try {
+    const certificate = { cert: await readFile(TLS_CERT_FILE), key: await readFile(TLS_KEY_FILE) };
+    createSecureContext(certificate);
+    return certificate;
+  } catch (error) {
+    const { message } = error as Error;
+    throw new SettingsError(`TLS_CERT_FILE and TLS_KEY_FILE must be a PEM pair: ${message}`);
+  }
+}
+
+/**
+ * Resolves when the server is listening and has loaded the database's map. With no map or no
+ * database it still starts, and answers 503 until they appear.
+ */
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const settings = readSettings(options.settings);
+  const log = new Log(settings.LOG_LEVEL, options.logDestination);
+  const app = await NestFactory.create<NestExpressApplication>(AppModule.forRoot(settings, log), {
+    httpsOptions: await readCertificate(settings),
+    abortOnError: false,
+    bodyParser: false,
+    logger: false,
+  });
+  configureApp(app);
+  await app.listen(settings.PORT, settings.HOST);
+  const url = await app.getUrl();
+  log.info(`Listening on ${url}`);
+  await app.get(LiveMapService).start();
+  return { url, close: () => app.close() };
+}

@@ -1,0 +1,21 @@
+import type { StoredGraph } from '../database';
+
+/** Parallel lists, one entry for each direction of a stretch between two OpenStreetMap nodes. */
+export interface SegmentSpeeds {
+  fromNodeIds: Float64Array;
+  toNodeIds: Float64Array;
+  /** Zero means closed. */
+  speedsKph: Float32Array;
+}
+
+export interface TrafficReading {
+  speeds: SegmentSpeeds;
+  /** When the speeds were true. They expire from this moment, not from when they were read. */
+  measuredAt: Date;
+}
+
+/** Where live speeds come from. The server asks on a timer, and again for each new map. */
+export interface TrafficSource {
+  /** Resolves to null when nothing has changed since the last reading for this graph. */
+  read(graph: StoredGraph, signal: AbortSignal): Promise<TrafficReading | null>;
+}
