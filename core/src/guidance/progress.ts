@@ -1,0 +1,212 @@
+import { distanceM, type LonLat, toLonLat, turnAngleDeg } from '../geo';
+import type { Fix } from '../model';
+import { isFerry } from '../rules';
+import { type Guide, nextStepIndex, segmentAt, segmentIndexAt } from './guide';
+import { headingOnLine, type Projection, projectionsNear } from './measuredLine';
+import { accuracyOf, isMoving, type Motion, reachM } from './motion';
+
+export const OFF_ROUTE_M = 50;
+export const OFF_ROUTE_S = 8;
+/** Near enough to count as on the road itself. */
+export const ON_ROUTE_M = 30;
+const SEARCH_M = 150;
+/** A gap between fixes is no evidence, so little of it counts towards going off route. */
+const MAX_COUNTED_GAP_S = 4;
+const FIXES_TO_REJOIN = 3;
+/** Faster than anyone reverses to a passing place. */
+const WRONG_WAY_MPS = 5;
+/** How much further from the road a driver may go while finding the way out of a site. */
+const JOINING_SLACK_M = 250;
+const ARRIVAL_M = 25;
+/** Stopping or turning off this near the end is arriving too. */
+const PARKING_M = 70;
+/** Outside a tunnel, a guess at the position is worthless after this long. */
+const MAX_RECKONING_S = 20;
+/** Ships do not keep to the mapped line. */
+const FERRY_LEEWAY = { minM: 500, share: 0.25 };
+
+export type GuidancePhase = 'joining' | 'following' | 'offRoute' | 'arrived';
+
+/** Where the vehicle is in relation to its route. */
+export interface Progress {
+  phase: GuidancePhase;
+  /** Metres along the route, steadied against noise and carried on through gaps in the signal. */
+  atM: number;
+  /** Where and when a fix last lay on the route. */
+  matchedM: number;
+  matchedMs: number | null;
+  furthestM: number;
+  /** From the route at the last credible fix, up to the search radius. */
+  awayM: number;
+  /** How long the vehicle has been astray, or null if it is not. */
+  astrayS: number | null;
+  /** Fixes in a row that fit some other part of the route. */
+  fitsElsewhere: number;
+  /** From where the trip was planned to the start of the route. */
+  joinGapM: number;
+}
+
+export const progressFrom = (atM: number, joinGapM: number): Progress => ({
+  phase: joinGapM > ON_ROUTE_M ? 'joining' : 'following',
+  atM,
+  matchedM: atM,
+  matchedMs: null,
+  furthestM: atM,
+  awayM: 0,
+  astrayS: null,
+  fitsElsewhere: 0,
+  joinGapM,
+});
+
+/** Degrees between the vehicle's heading and a road's. A stationary vehicle agrees with any. */
+export const headingErrorDeg = (motion: Motion, roadDeg: number): number =>
+  motion.headingDeg === null || !isMoving(motion)
+    ? 0
+    : Math.abs(turnAngleDeg(motion.headingDeg, roadDeg));
+
+/** Prefers what is near, points the right way, and lies where the vehicle was expected. */
+function bestFit(
+  projections: readonly Projection[],
+  motion: Motion,
+  expectedM: number,
+  spreadM: number,
+): Projection | undefined {
+  let best: Projection | undefined;
+  let least = Infinity;
+  for (const projection of projections) {
+    const misfit =
+      projection.awayM +
+      60 * (headingErrorDeg(motion, projection.bearingDeg) / 180) ** 2 +
+      10 * Math.log1p(((projection.atM - expectedM) / spreadM) ** 2);
+    if (misfit < least) [best, least] = [projection, misfit];
+  }
+  return best;
+}
+
+function timeAstray(last: Progress, awayM: number, fix: Fix, gapS: number): number | null {
+  const countedS = Math.max(0, Math.min(gapS, MAX_COUNTED_GAP_S));
+  if (last.astrayS !== null) {
+    // Only a fix that is surely back within the limit starts the count again.
+    const isBack = awayM <= Math.max(ON_ROUTE_M, OFF_ROUTE_M - accuracyOf(fix));
+    return isBack ? null : last.astrayS + countedS;
+  }
+  if (awayM <= OFF_ROUTE_M) return null;
+  // The limit was crossed somewhere between the last fix and this one.
+  const wasLeaving = last.awayM > ON_ROUTE_M / 2 && last.awayM <= OFF_ROUTE_M;
+  return wasLeaving ? (countedS * (awayM - OFF_ROUTE_M)) / (awayM - last.awayM) : 0;
+}
+
+/** Matches a fix only as far along as the vehicle could have gone, so a crossing is never a leap. */
+function follow(guide: Guide, last: Progress, motion: Motion, fix: Fix, gapS: number): Progress {
+  const { line, route, segmentStartsM } = guide;
+  const sinceS = last.matchedMs === null ? Infinity : (fix.timeMs - last.matchedMs) / 1000;
+  const index = segmentIndexAt(guide, last.matchedM + ON_ROUTE_M);
+  const afloat = isFerry(route.segments[index]);
+  const leewayM = afloat
+    ? Math.max(FERRY_LEEWAY.minM, route.segments[index].lengthM * FERRY_LEEWAY.share)
+    : OFF_ROUTE_M;
+  const near = projectionsNear(
+    line,
+    toLonLat(fix),
+    Math.max(SEARCH_M, leewayM),
+    last.matchedM - reachM(sinceS),
+    afloat ? segmentStartsM[index + 1] : last.matchedM + reachM(sinceS),
+  );
+  const within = near.filter(({ awayM }) => awayM <= leewayM);
+
+  const opposed = headingErrorDeg(motion, headingOnLine(line, last.matchedM)) > 135;
+  const recent = sinceS <= MAX_COUNTED_GAP_S;
+  const travelM = sinceS <= MAX_RECKONING_S ? motion.speedMps * Math.max(0, sinceS) : 0;
+  const expectedM = last.matchedM + (opposed && recent ? -travelM : travelM);
+  const fit = bestFit(within, motion, expectedM, recent ? 40 : 200);
+
+  const nearestM = near.reduce((least, { awayM }) => Math.min(least, awayM), SEARCH_M);
+  const awayM = afloat && fit ? 0 : nearestM;
+  const next = { ...last, awayM, astrayS: timeAstray(last, awayM, fix, gapS) };
+  let isAstray = awayM > OFF_ROUTE_M;
+
+  if (fit) {
+    // Speed is measured far better than position, so it steadies the position.
+    const driftM = isMoving(motion) ? 4 + 3 * sinceS : 2;
+    const steady = recent && fix.speedMps !== null && Math.abs(fit.atM - expectedM) < SEARCH_M;
+    const trust = steady ? driftM ** 2 / (driftM ** 2 + accuracyOf(fix) ** 2) : 1;
+    const matchedM = Math.max(0, Math.min(line.lengthM, expectedM + (fit.atM - expectedM) * trust));
+    next.matchedM = matchedM;
+    next.matchedMs = fix.timeMs;
+    next.atM = matchedM < last.atM - ON_ROUTE_M ? matchedM : Math.max(last.atM, matchedM);
+    next.furthestM = Math.max(last.furthestM, matchedM);
+    if (opposed && motion.speedMps > WRONG_WAY_MPS && matchedM < last.furthestM - OFF_ROUTE_M) {
+      isAstray = true;
+      next.astrayS = last.astrayS === null ? 0 : last.astrayS + Math.min(gapS, MAX_COUNTED_GAP_S);
+    }
+  }
+  if (isAstray && (next.astrayS ?? 0) > OFF_ROUTE_S) next.phase = 'offRoute';
+  return next;
+}
+
+/** Looks for the vehicle anywhere on the route, as after a short cut or a diversion. */
+function seek(guide: Guide, last: Progress, motion: Motion, fix: Fix): Progress {
+  const fitting = projectionsNear(guide.line, toLonLat(fix), ON_ROUTE_M).filter(
+    ({ bearingDeg }) => headingErrorDeg(motion, bearingDeg) < 60,
+  );
+  const fit = bestFit(fitting, motion, last.atM, 200);
+  if (!fit) return { ...last, fitsElsewhere: 0 };
+  const fitsElsewhere = last.fitsElsewhere + 1;
+  if (fitsElsewhere < FIXES_TO_REJOIN) return { ...last, fitsElsewhere };
+  return { ...progressFrom(fit.atM, 0), matchedMs: fix.timeMs, awayM: fit.awayM };
+}
+
+function hasArrived(guide: Guide, progress: Progress, motion: Motion, point: LonLat): boolean {
+  const { line, route } = guide;
+  const fromEndM = distanceM(point, line.points[line.points.length - 1]);
+  if (progress.phase !== 'following') return fromEndM <= ARRIVAL_M;
+  const leftM = line.lengthM - progress.matchedM;
+  if (leftM <= ARRIVAL_M && fromEndM <= OFF_ROUTE_M) return true;
+  const onLastRoad = nextStepIndex(guide, progress.atM) === route.steps.length - 1;
+  return (
+    onLastRoad &&
+    line.lengthM - progress.atM <= PARKING_M &&
+    fromEndM <= 2 * PARKING_M &&
+    (progress.astrayS !== null || (!isMoving(motion) && progress.atM > ON_ROUTE_M))
+  );
+}
+
+/** The progress after a credible fix, which came `gapS` after the credible one before it. */
+export function progressAtFix(
+  guide: Guide,
+  last: Progress,
+  motion: Motion,
+  fix: Fix,
+  gapS: number,
+): Progress {
+  const point = toLonLat(fix);
+  let next = last;
+  if (last.phase === 'joining') {
+    const fromStartM = distanceM(point, guide.line.points[0]);
+    if (fromStartM <= ON_ROUTE_M) next = { ...last, phase: 'following' };
+    if (fromStartM > last.joinGapM + JOINING_SLACK_M) next = { ...last, phase: 'following' };
+  }
+  if (next.phase === 'following') next = follow(guide, next, motion, fix, gapS);
+  if (next.phase !== 'following' || next.astrayS !== null) next = seek(guide, next, motion, fix);
+  return hasArrived(guide, next, motion, point) ? { ...next, phase: 'arrived' } : next;
+}
+
+/** Carries on at the last speed without fixes, but never through a turn that may not be taken. */
+export function progressByReckoning(
+  guide: Guide,
+  last: Progress,
+  motion: Motion,
+  nowMs: number,
+): Progress {
+  const { phase, astrayS, matchedM, matchedMs } = last;
+  if (phase !== 'following' || astrayS !== null || matchedMs === null) return last;
+  const sinceS = (nowMs - matchedMs) / 1000;
+  if (!isMoving(motion) || (sinceS > MAX_RECKONING_S && !segmentAt(guide, last.atM).tunnel)) {
+    return last;
+  }
+  const { steps } = guide.route;
+  const index = nextStepIndex(guide, matchedM);
+  const turn = steps[index].atM > matchedM ? steps[index] : (steps[index + 1] ?? steps[index]);
+  const atM = Math.min(turn.atM, matchedM + motion.speedMps * sinceS);
+  return atM > last.atM ? { ...last, atM } : last;
+}

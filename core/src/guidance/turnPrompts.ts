@@ -1,0 +1,147 @@
+import { spokenClause, spokenInstruction, spokenRoad } from '../instructions';
+import type { Step } from '../model';
+import { METRES_PER_MILE } from '../units';
+import { type Guide, nextStepIndex } from './guide';
+import type { Leads } from './leads';
+import { type Prompt, sentence } from './prompt';
+import { spokenDistance } from './spokenMeasures';
+
+/** What can be said of one step, in order. Each is said at most once, and any may be left out. */
+const STAGES = ['follow', 'far', 'near', 'now', 'exit'] as const;
+type Stage = (typeof STAGES)[number];
+
+/** A second turn this close is told with the first. */
+export const CLOSE_TURN_M = 150;
+const CLOSE_TURN_S = 10;
+const MIN_PAUSE_S = 7;
+/** On a roundabout this long it is easy to lose count of the exits. */
+const LARGE_ROUNDABOUT_M = 120;
+const EXIT_LEAD_M = 40;
+const FOLLOW_MIN_M = METRES_PER_MILE;
+
+export interface TurnMemory {
+  step: number;
+  stage: Stage;
+  /** The driver has already heard this step in full. */
+  told: boolean;
+}
+
+export const NOTHING_TOLD: TurnMemory = { step: -1, stage: 'follow', told: false };
+
+export const gapToNextM = (step: Step, next: Step): number =>
+  next.atM - step.atM - (step.exitM ?? 0);
+
+function stageAt(step: Step, aheadM: number, leads: Leads): Stage {
+  const { exitM = 0 } = step;
+  const isLarge = step.maneuverType === 'roundabout' && exitM >= LARGE_ROUNDABOUT_M;
+  if (isLarge && aheadM + exitM <= EXIT_LEAD_M) return 'exit';
+  if (aheadM <= leads.nowM) return 'now';
+  if (aheadM <= leads.nearM) return 'near';
+  return aheadM <= leads.farM ? 'far' : 'follow';
+}
+
+/** "Use the left lane", when only the lanes on one side will do. */
+function laneAdvice({ lanes = [] }: Step): string {
+  const pattern = lanes.map(({ use }) => (use ? 'y' : 'n')).join('');
+  const side = /^y+n+$/.test(pattern) ? 'left' : /^n+y+$/.test(pattern) ? 'right' : null;
+  const noun = ['lane', 'two lanes', 'three lanes'][lanes.filter(({ use }) => use).length - 1];
+  if (pattern === 'nyn') return ' Use the middle lane.';
+  return side && noun ? ` Use the ${side} ${noun}.` : '';
+}
+
+function thenClause(steps: readonly Step[], index: number, leads: Leads): string {
+  const next = steps[index + 1];
+  const closeM = Math.max(CLOSE_TURN_M, leads.paceMps * CLOSE_TURN_S);
+  return next && gapToNextM(steps[index], next) <= closeM
+    ? `, then ${spokenClause(next, { brief: true })}`
+    : '';
+}
+
+function wordsFor(
+  steps: readonly Step[],
+  { step: index, stage, told }: TurnMemory,
+  aheadM: number,
+  leads: Leads,
+): string | null {
+  const step = steps[index];
+  const before = steps[index - 1];
+  const distance = spokenDistance(aheadM);
+  const then = thenClause(steps, index, leads);
+  // There is nothing to get ready for on a slip road that only merges, or out at sea.
+  const needsNotice = step.maneuverType !== 'merge' && step.maneuverType !== 'ferry_leave';
+
+  switch (stage) {
+    case 'exit':
+      return sentence(`take this exit${then}`);
+    case 'now':
+      if (step.maneuverType === 'arrive') return null;
+      return sentence(spokenClause(step, { brief: told }) + then);
+    case 'near':
+      return needsNotice && aheadM - leads.nowM >= leads.paceMps * MIN_PAUSE_S
+        ? `In ${distance}, ${spokenClause(step)}.${laneAdvice(step)}`
+        : null;
+    case 'far':
+      return needsNotice ? `In ${distance}, ${spokenClause(step)}.` : null;
+    case 'follow': {
+      if (!needsNotice || aheadM < FOLLOW_MIN_M) return null;
+      const road = before && spokenRoad({ roadName: null, roadRef: before.roadRef });
+      return `Follow ${road ?? 'the road'} for ${distance}.`;
+    }
+  }
+}
+
+/** What is due to be said of the route's steps at this point, and what has then been said. */
+export function turnPrompts(
+  guide: Guide,
+  memory: TurnMemory,
+  atM: number,
+  leads: Leads,
+): [TurnMemory, Prompt[]] {
+  const { steps } = guide.route;
+  const index = nextStepIndex(guide, atM);
+  const step = steps[index];
+  const aheadM = step.atM - atM;
+  const isNew = index > memory.step;
+  let stage = stageAt(step, aheadM, leads);
+  // The two-mile notice is for a driver who has heard nothing for a good while.
+  if (stage === 'far' && (isNew || steps[index - 1].distanceM < 2 * leads.farM)) stage = 'follow';
+  const isLater = index === memory.step && STAGES.indexOf(stage) > STAGES.indexOf(memory.stage);
+  if (!isNew && !isLater) return [memory, []];
+
+  const due = { step: index, stage, told: !isNew && memory.told };
+  const text = wordsFor(steps, due, aheadM, leads);
+  if (isNew && stage === 'follow' && aheadM <= leads.farM) due.stage = 'far';
+  if (text === null) return [due, []];
+  const early = stage !== 'now' && stage !== 'exit';
+  const prompt: Prompt = {
+    kind: stage === 'follow' ? 'status' : 'turn',
+    topic: `step ${index} ${stage}`,
+    text,
+    staleAtM: early ? atM + aheadM / 3 : guide.stepEndsM[index],
+  };
+  return [{ ...due, told: due.told || stage === 'near' }, [prompt]];
+}
+
+export const departurePrompt = ({ route }: Guide): Prompt => ({
+  kind: 'turn',
+  topic: 'depart',
+  text: `${spokenInstruction(route.steps[0])}.`,
+  staleAtM: Math.min(CLOSE_TURN_M, route.steps[0].distanceM),
+});
+
+export function arrivalPrompt({ route }: Guide): Prompt {
+  const last = route.steps[route.steps.length - 1];
+  const hasSide = (last.turn ?? 'straight') !== 'straight';
+  return {
+    kind: 'turn',
+    topic: 'arrived',
+    text: hasSide
+      ? `You have arrived. ${spokenInstruction(last)}.`
+      : 'You have arrived at your destination.',
+  };
+}
+
+export function joinPrompt({ route }: Guide): Prompt {
+  const road = spokenRoad(route.steps[0]);
+  return { kind: 'turn', topic: 'join', text: `Join the route${road ? ` on ${road}` : ''}.` };
+}

@@ -1,0 +1,94 @@
+import type { NearbyLimit } from '../model';
+import { type Guide, nextStepIndex } from './guide';
+import type { Leads } from './leads';
+import { type Prompt, sentence } from './prompt';
+import { spokenDistance } from './spokenMeasures';
+import type { RouteWarning } from './warnings';
+import { limitWords, type WarningWords, warningWords } from './warningWords';
+
+const SAME_JUNCTION_M = 30;
+/** Further than this beyond its last junction, a warning must say that the choice comes sooner. */
+const WELL_BEYOND_M = 400;
+
+const phrase = ({ what, figure, advice }: WarningWords, where: string): string =>
+  sentence(`${what}${where}${figure ? `, ${figure}` : ''}`) +
+  (advice ? ` ${sentence(advice)}` : '');
+
+function announcement(guide: Guide, warning: RouteWarning, atM: number): string {
+  const { fromM, toM, choiceM, severity } = warning;
+  const words = warningWords(warning, toM - Math.max(fromM, atM));
+  const step = guide.route.steps[nextStepIndex(guide, atM)];
+  const choiceIsAhead = choiceM - atM > SAME_JUNCTION_M;
+  const choiceIsTurn =
+    step.maneuverType !== 'arrive' &&
+    step.atM > atM &&
+    choiceM >= step.atM - SAME_JUNCTION_M &&
+    choiceM <= step.atM + (step.exitM ?? 0) + SAME_JUNCTION_M;
+  const wellBeyond = fromM - choiceM > WELL_BEYOND_M;
+
+  let where = fromM - atM > SAME_JUNCTION_M ? ` in ${spokenDistance(fromM - atM)}` : ' ahead';
+  const hasLength = words.what.includes(' for ') && 'stretch' in warning;
+  if (hasLength) where = where === ' ahead' ? '' : `, starting${where}`;
+  if (choiceIsTurn) {
+    const junction = step.maneuverType.endsWith('roundabout') ? 'the roundabout' : 'this turn';
+    where = `${wellBeyond ? `, ${spokenDistance(fromM - choiceM)}` : ''} after ${junction}`;
+  }
+
+  const toChoice = spokenDistance(choiceM - atM);
+  if (severity === 'stop') {
+    const place = choiceIsTurn ? 'before the turn' : `at the junction in ${toChoice}`;
+    const stop = choiceIsAhead ? `Stop ${place}.` : 'Stop when it is safe.';
+    return `${phrase({ ...words, advice: 'your vehicle will not fit' }, where)} ${stop}`;
+  }
+  const lastTurning = choiceIsAhead && !choiceIsTurn && wellBeyond;
+  return phrase(words, where) + (lastTurning ? ` The last turning is in ${toChoice}.` : '');
+}
+
+export interface WarningMemory {
+  /** The first warning not yet given. */
+  next: number;
+  /** An impassable place that has been announced, and is repeated if the driver carries on. */
+  unheeded: number | null;
+}
+
+export const NO_WARNINGS_GIVEN: WarningMemory = { next: 0, unheeded: null };
+
+/** Each warning is given once, before the last junction at which the driver could act on it. */
+export function warningPrompts(
+  guide: Guide,
+  memory: WarningMemory,
+  atM: number,
+  leads: Leads,
+): [WarningMemory, Prompt[]] {
+  const { warnings } = guide;
+  const prompts: Prompt[] = [];
+  let { next, unheeded } = memory;
+
+  const obstacle = unheeded === null ? null : warnings[unheeded];
+  if (obstacle && atM >= Math.max(obstacle.fromM - leads.nearM, obstacle.choiceM - leads.nowM)) {
+    const words = { ...warningWords(obstacle, 0), advice: 'stop when it is safe' };
+    const text = phrase(words, ' ahead');
+    prompts.push({ kind: 'danger', topic: `stop ${unheeded}`, text, staleAtM: obstacle.toM });
+    unheeded = null;
+  }
+
+  for (; next < warnings.length && warnings[next].choiceM - atM <= leads.nearM; next++) {
+    const warning = warnings[next];
+    if (!warning.spoken || warning.toM < atM) continue;
+    if (warning.severity === 'stop' && warning.fromM - atM > 2 * leads.nowM) unheeded ??= next;
+    prompts.push({
+      // As a turn, "stop" follows the turn that it refers to, and nothing can cut it short.
+      kind: warning.severity === 'stop' ? 'turn' : 'warning',
+      topic: `warning ${next}`,
+      text: announcement(guide, warning, atM),
+      staleAtM: warning.toM,
+    });
+  }
+  return [{ next, unheeded }, prompts];
+}
+
+export const wrongTurnPrompt = ({ osmWayId, limit }: NearbyLimit): Prompt => ({
+  kind: 'danger',
+  topic: `wrong turn ${osmWayId}`,
+  text: phrase({ ...limitWords(limit), advice: 'stop when it is safe' }, ' ahead'),
+});
