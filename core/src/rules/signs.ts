@@ -103,6 +103,7 @@ export function bindingSigns(
   }
   for (const ban of road.bans ?? []) {
     if (!reaches(ban, vehicle, run, when)) continue;
+    if (ban.exempts?.some((group) => inGroup(vehicle, group))) continue;
     if (thousandths(vehicle.weightT) <= thousandths(ban.overWeightT ?? 0)) continue;
     (ban.exceptAccess && run?.forAccess ? waived : bans).push(ban);
   }
