@@ -2,6 +2,7 @@ export * from './cells';
 export * from './connection';
 export * from './copy';
 export * from './graphStore';
+export * from './importLock';
 export * from './mapSchema';
 export * from './mapVersions';
 export * from './migrate';

@@ -1,0 +1,3 @@
+export * from './elements';
+export * from './openOsmFile';
+export * from './source';
