@@ -1,1 +1,3 @@
-export {};
+export type * from './graph/input';
+export type { GeometryForm } from './plan/path';
+export { PlanRefusal } from './plan/refusal';
