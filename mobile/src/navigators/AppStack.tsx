@@ -3,7 +3,12 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { memo, useEffect, type ReactElement } from 'react';
 
+import TripHost from '../components/TripHost';
 import { useStorageAlerts } from '../hooks/useStorageAlerts';
+import OnboardingScreen from '../screens/onboarding/OnboardingScreen';
+import AboutScreen from '../screens/settings/AboutScreen';
+import AvoidedRoadsScreen from '../screens/settings/AvoidedRoadsScreen';
+import VehicleEditorScreen from '../screens/vehicles/VehicleEditorScreen';
 import { useServices } from '../services';
 import { useStoreDispatch, useStoreValue } from '../store/hooks';
 import { connectionChanged } from '../store/slices/lifecycle';
@@ -30,11 +35,15 @@ const AppStack = (): ReactElement => {
         {onboarded ? (
           <>
             <Stack.Screen name="Tabs" component={MainTabs} />
+            <Stack.Screen name="VehicleEditor" component={VehicleEditorScreen} />
+            <Stack.Screen name="AvoidedRoads" component={AvoidedRoadsScreen} />
+            <Stack.Screen name="About" component={AboutScreen} />
           </>
         ) : (
-          <Stack.Screen name="Onboarding" component={MainTabs} />
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         )}
       </Stack.Navigator>
+      <TripHost />
     </NavigationContainer>
   );
 };

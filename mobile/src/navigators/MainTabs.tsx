@@ -4,6 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Icon from '../components/Icon';
+import PlacesTab from '../screens/places/PlacesTab';
+import SettingsTab from '../screens/settings/SettingsTab';
+import VehiclesTab from '../screens/vehicles/VehiclesTab';
 import { lift, UNSCALED, useTheme } from '../theme';
 import type { TabRoutes } from './routes';
 
@@ -39,7 +42,11 @@ const MainTabs = (): ReactElement => {
         tabBarLabelStyle: [UNSCALED, { fontSize: 11, fontWeight: '600' }],
         tabBarStyle: { height: BAR_HEIGHT + bottom, borderTopWidth: 0, ...lift.mid },
       })}
-    ></Tabs.Navigator>
+    >
+      <Tabs.Screen name="Places" component={PlacesTab} />
+      <Tabs.Screen name="Vehicles" component={VehiclesTab} />
+      <Tabs.Screen name="Settings" component={SettingsTab} />
+    </Tabs.Navigator>
   );
 };
 

@@ -21,22 +21,24 @@ const MenuCard = ({ menu, onClose }: Props): ReactElement => {
       <Copy role="heading" variant="label" ink="muted" centred style={styles.title}>
         {menu.title}
       </Copy>
-      {menu.items.map(({ label, icon, destructive, onPress }, index) => (
-        <Pressable
-          key={index}
-          role="button"
-          style={({ pressed }) => [styles.divided, styles.item, pressed && styles.pressed]}
-          onPress={() => {
-            onClose();
-            onPress();
-          }}
-        >
-          <Icon name={icon} ink={destructive ? 'danger' : 'brand'} />
-          <Copy variant="strong" ink={destructive ? 'danger' : 'plain'} style={styles.label}>
-            {label}
-          </Copy>
-        </Pressable>
-      ))}
+      {menu.items
+        .filter((item) => item !== false)
+        .map(({ label, icon, destructive, onPress }, index) => (
+          <Pressable
+            key={index}
+            role="button"
+            style={({ pressed }) => [styles.divided, styles.item, pressed && styles.pressed]}
+            onPress={() => {
+              onClose();
+              onPress();
+            }}
+          >
+            <Icon name={icon} ink={destructive ? 'danger' : 'brand'} />
+            <Copy variant="strong" ink={destructive ? 'danger' : 'plain'} style={styles.label}>
+              {label}
+            </Copy>
+          </Pressable>
+        ))}
       <View style={styles.divided}>
         <Button label={t('cancel')} look="quiet" tone="neutral" onPress={onClose} />
       </View>

@@ -26,7 +26,8 @@ export interface MenuItem {
 
 export interface Menu {
   title: string;
-  items: MenuItem[];
+  /** False stands for an item that does not apply. */
+  items: (MenuItem | false)[];
 }
 
 export interface Prompts {
