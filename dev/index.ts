@@ -1,0 +1,5 @@
+import { phoneServices } from '@wide-berth/mobile/adapters/phoneServices';
+
+import { startDevApp } from './app/startDevApp';
+
+startDevApp(phoneServices);
