@@ -1,4 +1,5 @@
 const node = require('./jest.node');
+const phones = require('./mobile/jest.config');
 
 const nodeProject = (name) => ({
   ...node,
@@ -10,5 +11,5 @@ const nodeProject = (name) => ({
 
 module.exports = {
   testTimeout: 60_000,
-  projects: ['core', 'router', 'backend', 'dev'].map(nodeProject),
+  projects: [...['core', 'router', 'backend', 'dev'].map(nodeProject), ...phones.projects],
 };

@@ -1,0 +1,15 @@
+import type { Page } from '@playwright/test';
+
+declare function reportSpeech(text: string): Promise<void>;
+
+/** Headless Chromium has no voices, so this stands in for them beneath the real speech adapter. */
+export async function recordSpeech(page: Page, spoken: string[]) {
+  await page.exposeFunction('reportSpeech', (text: string) => spoken.push(text));
+  await page.addInitScript(() => {
+    speechSynthesis.speak = async (utterance) => {
+      utterance.dispatchEvent(new Event('start'));
+      await reportSpeech(utterance.text);
+      utterance.dispatchEvent(new Event('end'));
+    };
+  });
+}
