@@ -37,6 +37,8 @@ export interface RoadLimit extends SignScope {
 
 export interface RoadBan extends SignScope {
   overWeightT?: number;
+  /** Groups that a more specific sign lets through. */
+  exempts?: VehicleGroup[];
   /** The mapper's text for any condition. */
   signed?: string;
 }

@@ -1,0 +1,7 @@
+export { type Enforcement, joinCameras, readCamera, readEnforcement } from './cameras';
+export { readName, readRoadNumbers } from './names';
+export { type MappedWay, readWay } from './readWay';
+export { isRoad } from './roadClass';
+export type { WayContext } from './roadFacts';
+export { isRoadNode } from './roadNodes';
+export { isTurnRestriction, readTurnRestriction } from './turnRestrictions';
