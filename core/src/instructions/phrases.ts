@@ -58,7 +58,8 @@ export function actionPhrase(step: Maneuver): string {
     ? ` towards ${step.towards.slice(0, MAX_DESTINATIONS).join(' and ')}`
     : '';
   const target = (preposition: string): string => (road ? ` ${preposition} ${road}` : '') + towards;
-  const onto = target(step.staysOnRoad ? 'to stay on' : 'onto');
+  const ahead = step.turn === 'straight' && step.maneuverType !== 'roundabout';
+  const onto = target(step.staysOnRoad ? 'to stay on' : ahead ? 'along' : 'onto');
 
   switch (step.maneuverType) {
     case 'depart':

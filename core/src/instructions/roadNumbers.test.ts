@@ -1,4 +1,4 @@
-import { sayRoadNumbers, signedRoadNumber } from './roadNumbers';
+import { sayRoadNumbers } from './roadNumbers';
 
 test.each([
   ['A30', 'A thirty'],
@@ -15,15 +15,4 @@ test.each([
   ['Unit 4B12, LE15 6AA', 'Unit 4B12, LE15 6AA'],
 ])('%s is said as "%s"', (written, said) => {
   expect(sayRoadNumbers(written)).toBe(said);
-});
-
-test.each([
-  ['A48', 'A48'],
-  ['A1(M)', 'A1(M)'],
-  ['C1087;B9176', 'B9176'],
-  ['A82; A85', 'A82'],
-  ['U4821', undefined],
-  [undefined, undefined],
-])('the signed number of %s is %s', (ref, signed) => {
-  expect(signedRoadNumber(ref)).toBe(signed);
 });

@@ -7,7 +7,6 @@ const TENS = ['twenty', 'thirty', 'forty', 'fifty', 'sixty', 'seventy', 'eighty'
 const COMPASS_SUFFIXES: Record<string, string> = { N: 'north', E: 'east', S: 'south', W: 'west' };
 
 const ROAD_NUMBER = /\b([ABM]) ?([1-9]\d{0,3})\b(?: ?\((M|T)\))?(?: ?\(([NESW])\))?/g;
-const SIGNED_NUMBER = /^[ABM] ?[1-9]\d{0,3}(?: ?\([MT]\)| Toll)?$/;
 
 function sayUnderHundred(value: number): string {
   if (value < 20) return SMALL_NUMBERS[value];
@@ -30,14 +29,3 @@ export const sayRoadNumbers = (text: string): string =>
       .filter(Boolean)
       .join(' '),
   );
-
-/**
- * The number that a driver sees on signs. Councils also number their C and U roads, and mappers
- * record those, but no sign shows them.
- */
-export function signedRoadNumber(ref: string | null | undefined): string | undefined {
-  return ref
-    ?.split(/[;,/]/)
-    .map((part) => part.trim())
-    .find((part) => SIGNED_NUMBER.test(part));
-}

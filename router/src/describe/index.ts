@@ -1,0 +1,3 @@
+export * from './roadside';
+export { continuesRun } from './segments';
+export * from './writePlan';

@@ -1,0 +1,81 @@
+import type { RoadGraph } from '../graph/layout';
+import type { Course, GeometryForm } from '../plan/path';
+import { pointOffsetsM, positionAlong, toMillionths } from './arcShape';
+import type { JsonWriter } from './jsonWriter';
+
+const BACKSLASH = 92;
+/** A 32-bit value takes seven characters, any of which may need escaping. */
+const MAX_BYTES_PER_VALUE = 14;
+/** A map point this close to either end of the trip would only repeat it. */
+const SAME_POINT_M = 0.2;
+
+export interface Line {
+  /** Longitude and latitude in turn, in millionths of a degree. Valid until the next trace. */
+  coordinates: Int32Array;
+  /** The index of the point at each position, and then of the last point. */
+  indexAt: number[];
+}
+
+let scratch = new Int32Array(1 << 12);
+
+export function traceLine(graph: RoadGraph, { arcs, startM, endM }: Course): Line {
+  const { pointCoordinates, edgeFirstPoint, edgeLastPoint } = graph;
+  const last = arcs.length - 1;
+  let points = 2;
+  for (const arc of arcs) points += edgeLastPoint[arc >> 1] - edgeFirstPoint[arc >> 1];
+  if (scratch.length < 2 * points) scratch = new Int32Array(4 * points);
+
+  const coordinates = scratch;
+  const indexAt = [0];
+  coordinates.set(positionAlong(graph, arcs[0], startM).map(toMillionths));
+  let length = 2;
+  for (let at = 0; at <= last; at++) {
+    const arc = arcs[at];
+    const firstPoint = edgeFirstPoint[arc >> 1];
+    const lastPoint = edgeLastPoint[arc >> 1];
+    let from = 1;
+    let to = lastPoint - firstPoint;
+    if (at === 0 || at === last) {
+      const offsetsM = pointOffsetsM(graph, arc);
+      if (at === 0) while (from < to && offsetsM[from] < startM + SAME_POINT_M) from++;
+      if (at === last) for (to--; to >= from && offsetsM[to] > endM - SAME_POINT_M;) to--;
+    }
+    const step = arc & 1 ? -1 : 1;
+    let point = arc & 1 ? lastPoint - from : firstPoint + from;
+    for (let left = to - from; left >= 0; left--, point += step) {
+      coordinates[length++] = pointCoordinates[2 * point];
+      coordinates[length++] = pointCoordinates[2 * point + 1];
+    }
+    if (at < last) indexAt.push((length >> 1) - 1);
+  }
+  coordinates.set(positionAlong(graph, arcs[last], endM).map(toMillionths), length);
+  indexAt.push(length >> 1);
+  return { coordinates: coordinates.subarray(0, length + 2), indexAt };
+}
+
+/** The polyline library needs an array for each point, which alone would outlast the search. */
+function writePolyline(out: JsonWriter, coordinates: Int32Array): void {
+  const bytes = out.syntax('"').reserve(MAX_BYTES_PER_VALUE * coordinates.length);
+  let at = out.length;
+  for (let i = 0; i < coordinates.length; i++) {
+    // The format puts latitude first.
+    const index = i ^ 1;
+    const delta = coordinates[index] - (index < 2 ? 0 : coordinates[index - 2]);
+    let rest = (delta << 1) ^ (delta >> 31);
+    for (; rest >= 32; rest >>= 5) bytes[at++] = 95 + (rest & 31);
+    if (63 + rest === BACKSLASH) bytes[at++] = BACKSLASH;
+    bytes[at++] = 63 + rest;
+  }
+  out.length = at;
+  out.syntax('"');
+}
+
+export function writeLine(out: JsonWriter, { coordinates }: Line, form: GeometryForm): void {
+  if (form === 'polyline6') return writePolyline(out, coordinates);
+  out.syntax('[');
+  for (let i = 0; i < coordinates.length; i += 2) {
+    const [lon, lat] = [coordinates[i], coordinates[i + 1]];
+    out.syntax('[').decimal(lon, 6).syntax(',').decimal(lat, 6).syntax('],');
+  }
+  out.endList();
+}

@@ -1,0 +1,70 @@
+import type { LonLat, PlanNotice, RoutesRequest } from '@wide-berth/core';
+
+import type { RoadGraph } from '../graph/layout';
+import type { Course, GeometryForm, Path, VehicleView } from '../plan/path';
+import { camerasAlong } from './cameras';
+import { measureDrive, toOnePlace } from './drive';
+import { JsonWriter } from './jsonWriter';
+import { traceLine, writeLine } from './line';
+import { limitsNear } from './nearbyLimits';
+import { writePassingPlaces } from './passingPlaces';
+import type { Roadside } from './roadside';
+import { writeSegments } from './segments';
+import { stepsOf } from './steps/stepsOf';
+
+export interface FoundPlan {
+  graph: RoadGraph & Roadside;
+  request: RoutesRequest;
+  view: VehicleView;
+  paths: readonly Path[];
+  notices: readonly PlanNotice<LonLat[] | string>[];
+  geometry: GeometryForm;
+}
+
+const out = new JsonWriter();
+
+function writeCandidate(
+  { graph, request, view, geometry }: FoundPlan,
+  path: Path,
+  index: number,
+): void {
+  const { plan } = request;
+  const drive = measureDrive(graph, path);
+  const line = traceLine(graph, path);
+
+  out.openObject({
+    id: `${plan.id}-${index + 1}`,
+    planId: plan.id,
+    distanceM: toOnePlace(drive.atM[path.arcs.length]),
+    steps: stepsOf(drive, view, [plan.destLon, plan.destLat]),
+    cameras: camerasAlong(drive, graph.cameraSites),
+  });
+  writeLine(out.syntax(',"geometry":'), line, geometry);
+  const times = writeSegments(out.syntax(',"segments":'), drive, path, line, view);
+  out.syntax(',"durationS":').value(times.durationS);
+  out.syntax(',"trafficDurationS":').value(times.trafficDurationS);
+  writePassingPlaces(out.syntax(',"passingPlaces":'), drive);
+
+  out.syntax(',"nearbyLimits":[');
+  for (const { obstacle, course } of limitsNear(graph, graph.limitReach, path, view)) {
+    writeLine(out.openObject(obstacle).syntax(',"geometry":'), traceLine(graph, course), geometry);
+    out.syntax('},');
+  }
+  out.endList().syntax('},');
+}
+
+/** A RoutesResponse as UTF-8 JSON. */
+export function writePlan(found: FoundPlan): Uint8Array {
+  out.restart().syntax('{"candidates":[');
+  found.paths.forEach((path, index) => writeCandidate(found, path, index));
+  return out.endList().syntax(',"notices":').value(found.notices).syntax('}').finished();
+}
+
+export function pathLine(
+  graph: RoadGraph & Roadside,
+  course: Course,
+  form: GeometryForm,
+): LonLat[] | string {
+  writeLine(out.restart(), traceLine(graph, course), form);
+  return JSON.parse(out.bytes.toString('latin1', 0, out.length));
+}
