@@ -1,15 +1,25 @@
 import { type DynamicModule, Module } from '@nestjs/common';
 
+import { CamerasModule } from './cameras/cameras.module';
 import { CommonModule } from './common/common.module';
 import type { Log } from './common/log';
 import type { Settings } from './config/settings';
-import { MapModule } from './map/map.module';
+import { HealthModule } from './health/health.module';
+import { RegionsModule } from './regions/regions.module';
+import { RoadsModule } from './roads/roads.module';
+import { RoutesModule } from './routes/routes.module';
+import { TilesModule } from './tiles/tiles.module';
+import { TrafficModule } from './traffic/traffic.module';
+import type { TrafficSource } from './traffic/trafficSource';
 
 @Module({
-  imports: [MapModule],
+  imports: [CamerasModule, HealthModule, RegionsModule, RoadsModule, RoutesModule, TilesModule],
 })
 export class AppModule {
-  static forRoot(settings: Settings, log: Log): DynamicModule {
-    return { module: AppModule, imports: [CommonModule.forRoot(settings, log)] };
+  static forRoot(settings: Settings, log: Log, trafficSource?: TrafficSource): DynamicModule {
+    return {
+      module: AppModule,
+      imports: [CommonModule.forRoot(settings, log), TrafficModule.forRoot(trafficSource)],
+    };
   }
 }

@@ -8,6 +8,7 @@ import type { DestinationStream } from 'pino';
 import { AppModule } from './app.module';
 import { Log } from './common/log';
 import { configureApp } from './config/configureApp';
+import { drain } from './config/connections';
 import { type RawSettings, readSettings, type Settings, SettingsError } from './config/settings';
 import { LiveMapService } from './map/liveMap.service';
 import type { TrafficSource } from './traffic/trafficSource';
@@ -49,16 +50,23 @@ async function readCertificate({
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const settings = readSettings(options.settings);
   const log = new Log(settings.LOG_LEVEL, options.logDestination);
-  const app = await NestFactory.create<NestExpressApplication>(AppModule.forRoot(settings, log), {
+  const root = AppModule.forRoot(settings, log, options.trafficSource);
+  const app = await NestFactory.create<NestExpressApplication>(root, {
     httpsOptions: await readCertificate(settings),
     abortOnError: false,
     bodyParser: false,
     logger: false,
   });
   configureApp(app);
-  await app.listen(settings.PORT, settings.HOST);
+  await app.init();
+  await app.listen(settings.PORT, settings.HOST).catch(async ({ message }: Error) => {
+    await app.close();
+    throw new SettingsError(`HOST and PORT must name a free address on this machine: ${message}`);
+  });
   const url = await app.getUrl();
   log.info(`Listening on ${url}`);
   await app.get(LiveMapService).start();
-  return { url, close: () => app.close() };
+
+  let closing: Promise<void> | undefined;
+  return { url, close: () => (closing ??= drain(app.getHttpServer(), () => app.close())) };
 }

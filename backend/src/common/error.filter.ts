@@ -31,8 +31,9 @@ export class ErrorFilter implements ExceptionFilter {
       return;
     }
     if (statusCode === 503) response.setHeader('Retry-After', RETRY_AFTER_S);
+    response.removeHeader('ETag');
     response.setHeader('Cache-Control', 'no-store');
-    response.status(statusCode).json({ statusCode, code, message });
+    response.status(statusCode).type('json').json({ statusCode, code, message });
   }
 
   private explain(error: unknown): ErrorBody {

@@ -1,5 +1,6 @@
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { MAP_VERSION_HEADER } from '@wide-berth/core';
+import compression from 'compression';
 import helmet from 'helmet';
 
 import { acceptJsonBodies } from '../common/jsonBody';
@@ -7,6 +8,8 @@ import { Log } from '../common/log';
 import { logRequests } from '../common/requestLog';
 import { LiveMapService } from '../map/liveMap.service';
 import { pinLiveMap } from '../map/requestMap';
+import { limitConnections } from './connections';
+import { serveOpenApi } from './openApi';
 import { Settings, splitList } from './settings';
 
 const PREFLIGHT_CACHE_S = 86_400;
@@ -23,6 +26,7 @@ export function configureApp(app: NestExpressApplication): void {
   const settings = app.get(Settings);
   const origins = splitList(settings.CORS_ORIGINS);
 
+  limitConnections(app.getHttpServer());
   app.set('trust proxy', splitList(settings.TRUSTED_PROXIES));
   // What can be cached is tagged with the map's version, which spares hashing each body.
   app.set('etag', false);
@@ -34,6 +38,8 @@ export function configureApp(app: NestExpressApplication): void {
     exposedHeaders: HEADERS_THE_APP_READS,
     maxAge: PREFLIGHT_CACHE_S,
   });
+  app.use(compression());
   acceptJsonBodies(app);
   app.use(pinLiveMap(app.get(LiveMapService)));
+  serveOpenApi(app);
 }

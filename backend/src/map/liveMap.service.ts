@@ -1,6 +1,7 @@
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 
 import { Log } from '../common/log';
+import { reclaimSharedMemory, sizeOfBuffers } from '../common/workers';
 import { Settings } from '../config/settings';
 import {
   currentMap,
@@ -85,7 +86,9 @@ export class LiveMapService implements OnApplicationShutdown {
       if (!this.wasReachable) this.log.info('The database is answering again');
       this.wasReachable = true;
       if (latest && latest.version !== this.live?.version && !this.isStopped) {
-        this.loading ??= this.switchTo(latest).finally(() => (this.loading = undefined));
+        this.loading ??= this.switchTo(latest)
+          .then(reclaimSharedMemory)
+          .finally(() => (this.loading = undefined));
       }
     } catch (error) {
       const { message, code } = error as NodeJS.ErrnoException;
@@ -95,7 +98,8 @@ export class LiveMapService implements OnApplicationShutdown {
     return this.wasReachable;
   }
 
-  private async switchTo(version: MapVersion): Promise<void> {
+  /** Resolves to the size of whichever graph is left over: the old one, or a new one that failed. */
+  private async switchTo(version: MapVersion): Promise<number> {
     const database = openDatabase(this.settings.DATABASE_URL);
     let unused: LoadedMap | null = null;
     try {
@@ -108,6 +112,7 @@ export class LiveMapService implements OnApplicationShutdown {
       this.log.warn(`The map could not be loaded: ${(error as Error).message}`);
     }
     await Promise.all([this.release(unused), database.close()]);
+    return sizeOfBuffers(unused?.graph ?? {});
   }
 
   private async release(map: LoadedMap | null): Promise<void> {

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 
+import { CellsService } from './cells.service';
 import { LiveMapService } from './liveMap.service';
 
-@Module({ providers: [LiveMapService], exports: [LiveMapService] })
+@Module({ providers: [CellsService, LiveMapService], exports: [CellsService, LiveMapService] })
 export class MapModule {}

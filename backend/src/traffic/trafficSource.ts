@@ -2,10 +2,10 @@ import type { StoredGraph } from '../database';
 
 /** Parallel lists, one entry for each direction of a stretch between two OpenStreetMap nodes. */
 export interface SegmentSpeeds {
-  fromNodeIds: Float64Array;
-  toNodeIds: Float64Array;
+  fromNodes: Float64Array;
+  toNodes: Float64Array;
   /** Zero means closed. */
-  speedsKph: Float32Array;
+  kmh: Float32Array;
 }
 
 export interface TrafficReading {
@@ -19,3 +19,6 @@ export interface TrafficSource {
   /** Resolves to null when nothing has changed since the last reading for this graph. */
   read(graph: StoredGraph, signal: AbortSignal): Promise<TrafficReading | null>;
 }
+
+/** Why there are no speeds. `/health` shows the message, so it never names a path or an address. */
+export class FeedError extends Error {}

@@ -1,0 +1,7 @@
+import { Module } from '@nestjs/common';
+
+import { CamerasController } from './cameras.controller';
+import { CamerasService } from './cameras.service';
+
+@Module({ controllers: [CamerasController], providers: [CamerasService] })
+export class CamerasModule {}

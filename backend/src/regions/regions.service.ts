@@ -1,0 +1,72 @@
+import { Injectable } from '@nestjs/common';
+import {
+  type ArchiveCell,
+  type Bbox,
+  layOutRegion,
+  MAX_TILE_ZOOM,
+  type RegionLayout,
+  ROAD_CELL_ZOOM,
+} from '@wide-berth/core';
+
+import type { MapVersion } from '../database';
+import { CellsService } from '../map/cells.service';
+
+const BATCH_BYTES = 512 * 1024;
+
+/** Both ends are inclusive, as in HTTP. */
+export interface ByteRange {
+  start: number;
+  end: number;
+}
+
+/** Neighbouring cells of one kind, read with one query. */
+interface Batch {
+  offset: number;
+  size: number;
+  cells: ArchiveCell[];
+}
+
+function batchesOf({ head, cells }: RegionLayout): Batch[] {
+  const batches: Batch[] = [];
+  let offset = head.length;
+  for (const cell of cells) {
+    const last = batches.at(-1);
+    if (last && last.size < BATCH_BYTES && last.cells[0].kind === cell.kind) {
+      last.cells.push(cell);
+      last.size += cell.size;
+    } else {
+      batches.push({ offset, size: cell.size, cells: [cell] });
+    }
+    offset += cell.size;
+  }
+  return batches;
+}
+
+@Injectable()
+export class RegionsService {
+  constructor(private readonly cells: CellsService) {}
+
+  async layOut(map: MapVersion, bbox: Bbox): Promise<RegionLayout> {
+    const lists: ArchiveCell[][] = [];
+    for (let z = 0; z <= MAX_TILE_ZOOM; z++)
+      lists.push(await this.cells.list(map, 'tile', bbox, z));
+    for (const z of Object.values(ROAD_CELL_ZOOM)) {
+      lists.push(await this.cells.list(map, 'roads', bbox, z));
+    }
+    return layOutRegion({ bbox, mapVersion: map.version, fetchedAt: map.fetchedAt }, lists.flat());
+  }
+
+  /** Reads a batch only when the last was taken, and holds no connection in between. */
+  async *read(
+    map: MapVersion,
+    layout: RegionLayout,
+    { start, end }: ByteRange,
+  ): AsyncGenerator<Uint8Array> {
+    if (start < layout.head.length) yield layout.head.subarray(start, end + 1);
+    for (const { offset, size, cells } of batchesOf(layout)) {
+      if (offset + size <= start || offset > end) continue;
+      const bytes = Buffer.concat(await this.cells.readMany(map, cells[0].kind, cells));
+      yield bytes.subarray(Math.max(0, start - offset), end + 1 - offset);
+    }
+  }
+}
