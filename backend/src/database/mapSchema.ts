@@ -38,3 +38,9 @@ export async function createMapSchema({ db }: Database, schema: string): Promise
     )`.execute(db);
   await sql`CREATE INDEX ON ${sql.id(schema, 'camera')} USING gist (point(lon, lat))`.execute(db);
 }
+
+/** Gives the query planner its statistics, and lets size queries read the index alone. */
+export async function analyseMap({ db }: Database, schema: string): Promise<void> {
+  const tables = ['road_cell', 'tile', 'camera'].map((table) => sql.id(schema, table));
+  await sql`VACUUM (ANALYZE, PROCESS_TOAST false) ${sql.join(tables)}`.execute(db);
+}

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { userInfo } from 'node:os';
 
+import { localDatabaseUrl } from '@wide-berth/dev/support/localDatabaseUrl';
 import { Client } from 'pg';
 
 export interface ScratchDatabase {
@@ -8,15 +8,8 @@ export interface ScratchDatabase {
   drop(): Promise<void>;
 }
 
-function urlOf(database: string): string {
-  const user = encodeURIComponent(process.env.PGUSER ?? userInfo().username);
-  const url = new URL(process.env.DATABASE_URL || `postgres://${user}@127.0.0.1:5432`);
-  url.pathname = `/${database}`;
-  return url.href;
-}
-
 async function administer(...statements: string[]): Promise<void> {
-  const client = new Client(urlOf('postgres'));
+  const client = new Client(localDatabaseUrl('postgres'));
   await client.connect();
   try {
     for (const statement of statements) await client.query(statement);
@@ -30,7 +23,7 @@ export async function createScratchDatabase(): Promise<ScratchDatabase> {
   const name = `wide_berth_test_${randomBytes(6).toString('hex')}`;
   await administer(`CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`);
   return {
-    url: urlOf(name),
+    url: localDatabaseUrl(name),
     // WITH (FORCE) fails for an ordinary role whenever autovacuum is connected.
     drop: () =>
       administer(

@@ -1,0 +1,76 @@
+import {
+  analyseMap,
+  createMapSchema,
+  type Database,
+  dropUnusedMaps,
+  type ImportLock,
+  migrate,
+  nameNewMap,
+  openDatabase,
+  publishMap,
+  takeImportLock,
+} from '../database';
+import { buildMap } from './buildMap';
+import { ImportError } from './importError';
+import { openOsmFile, type OsmSource } from './osm';
+import type { OnProgress } from './progress';
+import { createScratchDir, removeScratchDir } from './scratchDir';
+import type { ImportSummary } from './summary';
+
+export interface ImportOptions {
+  databaseUrl: string;
+  /** `.osm.pbf` or `.osm` files, which may overlap. */
+  files: readonly string[];
+  onProgress?: OnProgress;
+}
+
+async function replaceMap(
+  database: Database,
+  lock: ImportLock,
+  sources: OsmSource[],
+  { databaseUrl, onProgress = () => undefined }: ImportOptions,
+): Promise<ImportSummary> {
+  await migrate(database);
+  await dropUnusedMaps(database);
+  const { version, schema } = nameNewMap();
+  const scratchDir = await createScratchDir(databaseUrl);
+  try {
+    await createMapSchema(database, schema);
+    const { bbox, ...built } = await buildMap(
+      sources,
+      { database, schema, scratchDir },
+      onProgress,
+    );
+    await analyseMap(database, schema);
+
+    const oldest = Math.min(...sources.map(({ date }) => date.getTime()));
+    const map = { version, schema, bbox, fetchedAt: new Date(oldest).toISOString() };
+    await lock.confirm();
+    await publishMap(database, map);
+    return { map, ...built };
+  } catch (error) {
+    // If the database is what failed, the next import tidies up instead.
+    await lock
+      .confirm()
+      .then(() => dropUnusedMaps(database))
+      .catch(() => undefined);
+    throw error;
+  } finally {
+    await removeScratchDir(scratchDir);
+  }
+}
+
+/** Builds a map beside the live one and then swaps them. After any failure the live one stands. */
+export async function importMap(options: ImportOptions): Promise<ImportSummary> {
+  const sources: OsmSource[] = [];
+  for (const file of options.files) sources.push(await openOsmFile(file));
+
+  const database = openDatabase(options.databaseUrl);
+  try {
+    const lock = await takeImportLock(database);
+    if (!lock) throw new ImportError('Another import into this database is already running.');
+    return await replaceMap(database, lock, sources, options).finally(lock.release);
+  } finally {
+    await database.close();
+  }
+}
