@@ -16,3 +16,4 @@ export * from './replanning';
 export * from './spokenMeasures';
 export * from './view';
 export type { RouteWarning } from './warnings';
+export { joinPrompt, REPEAT_TOPIC, repeatPrompt } from './turnPrompts';

@@ -57,6 +57,16 @@ export const roadsPinningRoute = (guide: Guide, atM: number, rival: PlannedRoute
   ),
 ];
 
+/** How far along this route a rival leaves it. */
+export function partingPointM(guide: Guide, atM: number, rival: PlannedRoute): number {
+  const shared = wayIdsOf(rival.segments);
+  const current = segmentIndexAt(guide, atM);
+  const index = guide.route.segments.findIndex(
+    ({ osmWayId }, i) => i > current && !shared.has(osmWayId),
+  );
+  return guide.segmentStartsM[index] ?? guide.line.lengthM;
+}
+
 /** The first candidate that saves real time without being worse for the vehicle in any way. */
 export function betterRoute(
   rest: RouteCandidate,

@@ -145,3 +145,15 @@ export function joinPrompt({ route }: Guide): Prompt {
   const road = spokenRoad(route.steps[0]);
   return { kind: 'turn', topic: 'join', text: `Join the route${road ? ` on ${road}` : ''}.` };
 }
+
+export const REPEAT_TOPIC = 'repeat';
+
+/** The next step again, as it stands now, for a driver who asks. */
+export const repeatPrompt = (step: Step, aheadM: number): Prompt => ({
+  kind: 'turn',
+  topic: REPEAT_TOPIC,
+  text:
+    aheadM > EXIT_LEAD_M
+      ? `In ${spokenDistance(aheadM)}, ${spokenClause(step)}.`
+      : `${spokenInstruction(step)}.`,
+});

@@ -1,4 +1,6 @@
+import { runTrips } from './trip/runTrips';
+import { speakPrompts } from './trip/speakPrompts';
 import type { StartListening } from './types';
 
 /** Each feature's side effects, started with the store. */
-export const LISTENERS: ((startListening: StartListening) => void)[] = [];
+export const LISTENERS: ((startListening: StartListening) => void)[] = [runTrips, speakPrompts];

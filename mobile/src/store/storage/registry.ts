@@ -1,3 +1,4 @@
+import { storedCourse, storedSession } from '../trip/stored';
 import {
   storedAvoidedRoads,
   storedPlaces,
@@ -14,4 +15,6 @@ export const STORED_KINDS: StoredKind[] = [
   storedPlaces,
   storedRecents,
   storedAvoidedRoads,
+  storedCourse,
+  storedSession,
 ];

@@ -1,0 +1,2 @@
+export { type EnrouteRequest, enrouteRequest } from './driving';
+export { selectIsGuiding } from './selectors';

@@ -1,0 +1,155 @@
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type {
+  GuidancePhase,
+  GuidanceState,
+  PlanNotice,
+  Prompt,
+  RouteCandidate,
+  RoutePlan,
+  TripSession,
+  TripState,
+  Vehicle,
+} from '@wide-berth/core';
+
+import type { BackendFailure } from '../../services/backend';
+
+/** The session is saved whenever it changes, so it follows the vehicle only this closely. */
+const CHECKPOINT_M = 500;
+
+/** What is being driven. It changes only with the route, and is stored whole. */
+export interface Course {
+  route: RouteCandidate;
+  plan: RoutePlan;
+  vehicle: Vehicle;
+  destinationLabel: string;
+}
+
+export interface Session extends TripSession {
+  atM: number;
+  /** Along routes since replaced. */
+  earlierM: number;
+  alertedCameras: string[];
+}
+
+/** A route that the driver is asked about, and that is never adopted unasked. */
+export type Proposal = { route: RouteCandidate; plan: RoutePlan; notices: PlanNotice[] } & (
+  { reason: 'blocked' } | { reason: 'faster'; savingS: number; untilM: number }
+);
+
+/** How the time now left compares with the route's own plan. */
+export interface TrafficUpdate {
+  factor: number;
+  live: boolean;
+}
+
+interface TripSlice {
+  course: Course | null;
+  /** `idle` is a trip found on the device at start-up; `ended` is one that has arrived. */
+  session: Session | null;
+  guidance: GuidanceState | null;
+  /** The only plan whose reply is still wanted. */
+  awaitedPlanId: string | null;
+  replan: { attempts: number; failure: BackendFailure | null };
+  proposal: Proposal | null;
+  /** Where the last quicker route that was offered turns off. */
+  offeredAtM: number | null;
+  traffic: TrafficUpdate | null;
+}
+
+const NOTHING_PENDING = {
+  awaitedPlanId: null,
+  replan: { attempts: 0, failure: null },
+  proposal: null,
+};
+
+const initialState: TripSlice = {
+  ...NOTHING_PENDING,
+  course: null,
+  session: null,
+  guidance: null,
+  offeredAtM: null,
+  traffic: null,
+};
+
+const STATE_IN_PHASE: Record<GuidancePhase, TripState> = {
+  joining: 'navigating',
+  following: 'navigating',
+  offRoute: 'offRoute',
+  arrived: 'ended',
+};
+
+function followGuidance(state: TripSlice, session: Session, guidance: GuidanceState): void {
+  const { progress, motion, said } = guidance;
+  const next = STATE_IN_PHASE[progress.phase];
+  if (next !== (session.state === 'rerouting' ? 'offRoute' : session.state)) {
+    Object.assign(state, NOTHING_PENDING);
+    session.state = next;
+  }
+  if (state.proposal?.reason === 'faster' && progress.atM > state.proposal.untilM) {
+    state.proposal = null;
+  }
+
+  const alerted = said.cameras.length > session.alertedCameras.length;
+  if (motion.fix && (alerted || Math.abs(progress.atM - session.atM) >= CHECKPOINT_M)) {
+    session.atM = progress.atM;
+    session.alertedCameras = said.cameras;
+    session.lastLat = motion.fix.lat;
+    session.lastLon = motion.fix.lon;
+  }
+}
+
+export const tripSlice = createSlice({
+  name: 'trip',
+  initialState,
+  reducers: {
+    courseRestored(state, { payload }: PayloadAction<Course>) {
+      state.course = payload;
+    },
+    sessionRestored(state, { payload }: PayloadAction<Session>) {
+      state.session = { ...payload, state: 'idle' };
+    },
+    routeTaken: (
+      _,
+      { payload }: PayloadAction<{ course: Course; session: Session; guidance: GuidanceState }>,
+    ) => ({ ...initialState, ...payload }),
+    guidanceAdvanced(state, { payload }: PayloadAction<GuidanceState>) {
+      state.guidance = payload;
+      if (state.session) followGuidance(state, state.session, payload);
+    },
+    planRequested(state, { payload }: PayloadAction<string>) {
+      state.awaitedPlanId = payload;
+      if (state.session?.state === 'offRoute') state.session.state = 'rerouting';
+    },
+    replanFellShort(state, { payload }: PayloadAction<BackendFailure | Proposal>) {
+      const failed = typeof payload === 'string';
+      state.replan = { attempts: state.replan.attempts + 1, failure: failed ? payload : null };
+      if (!failed) state.proposal = payload;
+      if (state.session) state.session.state = 'offRoute';
+    },
+    trafficRefreshed(
+      state,
+      { payload }: PayloadAction<{ traffic: TrafficUpdate; proposal: Proposal | null }>,
+    ) {
+      Object.assign(state, payload);
+      if (payload.proposal?.reason === 'faster') state.offeredAtM = payload.proposal.untilM;
+    },
+    proposalDeclined(state) {
+      state.proposal = null;
+    },
+    tripEnded: () => initialState,
+  },
+});
+
+export const {
+  guidanceAdvanced,
+  courseRestored,
+  planRequested,
+  proposalDeclined,
+  replanFellShort,
+  routeTaken,
+  sessionRestored,
+  trafficRefreshed,
+  tripEnded,
+} = tripSlice.actions;
+
+export const promptsRaised = createAction<Prompt[]>('trip/promptsRaised');
