@@ -9,3 +9,4 @@ export * from './import/importError';
 export * from './import/importMap';
 export * from './import/progressBar';
 export * from './import/summary';
+export * from './import/postcodes';

@@ -3,7 +3,7 @@ import { turnAngleDeg } from '@wide-berth/core';
 import type { Drive } from '../drive';
 import { factsOf } from '../graphTexts';
 import { wayOf } from '../../graph/read';
-import { angleBetween, bearingNear, turnOf } from './angles';
+import { angleBetween, bearingNear, slightly, turnOf } from './angles';
 import { type Choice, CORNER_DEG, FORK_DEG } from './choices';
 import type { Move } from './move';
 import { MOTORWAY, onLink, onOneWay, onRoundabout, PRIMARY, rankOf } from './roads';
