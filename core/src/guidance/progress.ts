@@ -184,7 +184,7 @@ export function progressAtFix(
   if (last.phase === 'joining') {
     const fromStartM = distanceM(point, guide.line.points[0]);
     if (fromStartM <= ON_ROUTE_M) next = { ...last, phase: 'following' };
-    if (fromStartM > last.joinGapM + JOINING_SLACK_M) next = { ...last, phase: 'following' };
+    if (fromStartM > last.joinGapM + JOINING_SLACK_M) next = { ...last, phase: 'offRoute' };
   }
   if (next.phase === 'following') next = follow(guide, next, motion, fix, gapS);
   if (next.phase !== 'following' || next.astrayS !== null) next = seek(guide, next, motion, fix);

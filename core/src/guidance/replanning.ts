@@ -1,6 +1,7 @@
-import type { PlannedRoute, RouteCandidate, RouteSegment } from '../model';
+import type { PlannedRoute, RouteCandidate, RouteSegment, Vehicle } from '../model';
 import { isNarrowerThan, travelTimeS } from '../rules';
 import { type Guide, segmentIndexAt } from './guide';
+import { OFF_ROUTE_M } from './progress';
 
 const FIRST_RETRY_MS = 5000;
 const LONGEST_RETRY_MS = 60_000;
@@ -21,17 +22,22 @@ const segmentsAhead = (guide: Guide, atM: number): RouteSegment[] =>
 
 /** The included roads that the driver has yet to reach. */
 export function includesAhead(guide: Guide, atM: number, wayIds: readonly string[]): string[] {
-  const reached = wayIdsOf(guide.route.segments.slice(0, segmentIndexAt(guide, atM) + 1));
-  const ahead = wayIdsOf(segmentsAhead(guide, atM));
-  return wayIds.filter((id) => ahead.has(id) && (atM === 0 || !reached.has(id)));
+  // A driver who misses a turn seems for a moment to have taken it.
+  const surelyM = atM - OFF_ROUTE_M;
+  return wayIds.filter((id) => {
+    const first = guide.route.segments.findIndex(({ osmWayId }) => osmWayId === id);
+    return first >= 0 && guide.segmentStartsM[first] > surelyM;
+  });
 }
 
 /** Whether a new route holds an obstacle that the driver did not accept with the old one. */
-export function isNewlyBlocked(guide: Guide, old: RouteCandidate, next: RouteCandidate): boolean {
+export function isNewlyBlocked(
+  old: RouteCandidate,
+  next: RouteCandidate,
+  vehicle: Vehicle,
+): boolean {
   const obstaclesOn = ({ segments, statuses }: RouteCandidate): RouteSegment[] =>
-    segments.filter(
-      (road, i) => statuses[i] === 'restricted' || isNarrowerThan(road, guide.vehicle),
-    );
+    segments.filter((road, i) => statuses[i] === 'restricted' || isNarrowerThan(road, vehicle));
   const accepted = wayIdsOf(obstaclesOn(old));
   return obstaclesOn(next).some(({ osmWayId }) => !accepted.has(osmWayId));
 }

@@ -5,6 +5,7 @@ import { type Guide, nextStepIndex } from './guide';
 import type { Leads } from './leads';
 import { type Prompt, sentence } from './prompt';
 import { spokenDistance } from './spokenMeasures';
+import { isLastChoice } from './warningPrompts';
 
 /** What can be said of one step, in order. Each is said at most once, and any may be left out. */
 const STAGES = ['follow', 'far', 'near', 'now', 'exit'] as const;
@@ -111,7 +112,11 @@ export function turnPrompts(
   const due = { step: index, stage, told: !isNew && memory.told };
   const text = wordsFor(steps, due, aheadM, leads);
   if (isNew && stage === 'follow' && aheadM <= leads.farM) due.stage = 'far';
-  if (text === null) return [due, []];
+  // A driver who has been told to stop before a turn is not then told to take it.
+  const isBarred =
+    stage === 'now' &&
+    guide.warnings.some((warning) => warning.severity === 'stop' && isLastChoice(step, warning));
+  if (text === null || isBarred) return [due, []];
   const early = stage !== 'now' && stage !== 'exit';
   const prompt: Prompt = {
     kind: stage === 'follow' ? 'status' : 'turn',

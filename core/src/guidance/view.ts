@@ -32,6 +32,8 @@ export interface GuidanceView {
   /** As the crow flies to the start of the route, while joining it. */
   toStartM: number;
   step: Step;
+  /** The road that the step leads onto. */
+  stepRoad: RouteSegment;
   toStepM: number;
   /** The junction is near enough for its lanes and what follows it to matter. */
   approaching: boolean;
@@ -94,6 +96,7 @@ export function guidanceView(guide: Guide, state: GuidanceState): GuidanceView {
     speedMps: motion.fix && !signalLost ? motion.speedMps : null,
     toStartM: distanceM(at, line.points[0]),
     step,
+    stepRoad: segmentAt(guide, guide.stepEndsM[index] ?? step.atM),
     toStepM,
     approaching,
     thenStep: next && gapToNextM(step, next) <= 2 * CLOSE_TURN_M ? next : null,

@@ -1,4 +1,4 @@
-import type { NearbyLimit } from '../model';
+import type { NearbyLimit, Step } from '../model';
 import { type Guide, nextStepIndex } from './guide';
 import type { Leads } from './leads';
 import { type Prompt, sentence } from './prompt';
@@ -10,38 +10,48 @@ const SAME_JUNCTION_M = 30;
 /** Further than this beyond its last junction, a warning must say that the choice comes sooner. */
 const WELL_BEYOND_M = 400;
 
-const phrase = ({ what, figure, advice }: WarningWords, where: string): string =>
-  sentence(`${what}${where}${figure ? `, ${figure}` : ''}`) +
-  (advice ? ` ${sentence(advice)}` : '');
+function phrase({ what, figure, advice }: WarningWords, place: (what: string) => string): string {
+  const warning = sentence(place(what) + (figure ? `, ${figure}` : ''));
+  return advice ? `${warning} ${sentence(advice)}` : warning;
+}
+
+const stopAhead = (words: WarningWords): string =>
+  phrase({ ...words, advice: 'stop when it is safe' }, (what) => `${what} ahead`);
+
+/** Whether a step is the driver's last chance to keep away from what a warning is about. */
+export const isLastChoice = (step: Step, { choiceM }: RouteWarning): boolean =>
+  step.maneuverType !== 'arrive' &&
+  choiceM >= step.atM - SAME_JUNCTION_M &&
+  choiceM <= step.atM + (step.exitM ?? 0) + SAME_JUNCTION_M;
 
 function announcement(guide: Guide, warning: RouteWarning, atM: number): string {
   const { fromM, toM, choiceM, severity } = warning;
   const words = warningWords(warning, toM - Math.max(fromM, atM));
   const step = guide.route.steps[nextStepIndex(guide, atM)];
   const choiceIsAhead = choiceM - atM > SAME_JUNCTION_M;
-  const choiceIsTurn =
-    step.maneuverType !== 'arrive' &&
-    step.atM > atM &&
-    choiceM >= step.atM - SAME_JUNCTION_M &&
-    choiceM <= step.atM + (step.exitM ?? 0) + SAME_JUNCTION_M;
+  const choiceIsTurn = step.atM > atM && isLastChoice(step, warning);
   const wellBeyond = fromM - choiceM > WELL_BEYOND_M;
+  const junction = step.maneuverType.endsWith('roundabout') ? 'the roundabout' : 'this turn';
 
-  let where = fromM - atM > SAME_JUNCTION_M ? ` in ${spokenDistance(fromM - atM)}` : ' ahead';
-  const hasLength = words.what.includes(' for ') && 'stretch' in warning;
-  if (hasLength) where = where === ' ahead' ? '' : `, starting${where}`;
-  if (choiceIsTurn) {
-    const junction = step.maneuverType.endsWith('roundabout') ? 'the roundabout' : 'this turn';
-    where = `${wellBeyond ? `, ${spokenDistance(fromM - choiceM)}` : ''} after ${junction}`;
-  }
+  const place = (what: string): string => {
+    if (choiceIsTurn) {
+      return wellBeyond
+        ? `${spokenDistance(fromM - choiceM)} after ${junction}, ${what}`
+        : `${what} after ${junction}`;
+    }
+    return fromM - atM > SAME_JUNCTION_M
+      ? `in ${spokenDistance(fromM - atM)}, ${what}`
+      : `${what} ahead`;
+  };
 
   const toChoice = spokenDistance(choiceM - atM);
   if (severity === 'stop') {
-    const place = choiceIsTurn ? 'before the turn' : `at the junction in ${toChoice}`;
-    const stop = choiceIsAhead ? `Stop ${place}.` : 'Stop when it is safe.';
-    return `${phrase({ ...words, advice: 'your vehicle will not fit' }, where)} ${stop}`;
+    const where = choiceIsTurn ? 'before the turn' : `at the junction in ${toChoice}`;
+    const stop = choiceIsAhead ? `Stop ${where}.` : 'Stop when it is safe.';
+    return `${phrase({ ...words, advice: 'your vehicle will not fit' }, place)} ${stop}`;
   }
   const lastTurning = choiceIsAhead && !choiceIsTurn && wellBeyond;
-  return phrase(words, where) + (lastTurning ? ` The last turning is in ${toChoice}.` : '');
+  return phrase(words, place) + (lastTurning ? ` The last turning is in ${toChoice}.` : '');
 }
 
 export interface WarningMemory {
@@ -66,8 +76,7 @@ export function warningPrompts(
 
   const obstacle = unheeded === null ? null : warnings[unheeded];
   if (obstacle && atM >= Math.max(obstacle.fromM - leads.nearM, obstacle.choiceM - leads.nowM)) {
-    const words = { ...warningWords(obstacle, 0), advice: 'stop when it is safe' };
-    const text = phrase(words, ' ahead');
+    const text = stopAhead(warningWords(obstacle, 0));
     prompts.push({ kind: 'danger', topic: `stop ${unheeded}`, text, staleAtM: obstacle.toM });
     unheeded = null;
   }
@@ -90,5 +99,5 @@ export function warningPrompts(
 export const wrongTurnPrompt = ({ osmWayId, limit }: NearbyLimit): Prompt => ({
   kind: 'danger',
   topic: `wrong turn ${osmWayId}`,
-  text: phrase({ ...limitWords(limit), advice: 'stop when it is safe' }, ' ahead'),
+  text: stopAhead(limitWords(limit)),
 });

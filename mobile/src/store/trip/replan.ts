@@ -5,10 +5,9 @@ import { type BackendFailure, failureOf } from '../../services/backend';
 import { showToast } from '../../services/toasts';
 import type { AppThunk } from '../types';
 import { announce, enrouteRequest, takeRoute } from './driving';
-import { guideFor } from './selectors';
 import { planRequested, replanFellShort } from './slice';
 
-export const isConnectionFailure = (failure: BackendFailure): boolean =>
+export const isConnectionFailure = (failure: BackendFailure): failure is 'offline' | 'timeout' =>
   failure === 'offline' || failure === 'timeout';
 
 /** One try at a new route for a vehicle that has left its own. Each outcome is spoken only once. */
@@ -34,7 +33,7 @@ export const replan =
 
     const { candidates, notices } = reply;
     const ranked = judgeRoutes(candidates, vehicle, Date.now(), plan.avoidNarrow);
-    const route = ranked.find((next) => !isNewlyBlocked(guideFor(course), course.route, next));
+    const route = ranked.find((next) => !isNewlyBlocked(course.route, next, vehicle));
     if (!route) {
       dispatch(replanFellShort({ reason: 'blocked', route: ranked[0], plan, notices }));
       if (!proposal) dispatch(announce('danger', 'blocked'));
