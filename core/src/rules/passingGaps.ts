@@ -1,10 +1,13 @@
+import { type LonLat, toLatLon, toLonLat } from '../geo';
 import type { PlannedRoute } from '../model';
 import { isSingleTrack, MILD_STUB_MAX_M } from './narrowness';
 import { extendSpan, type RouteSpan, spanEndM, spanOf } from './routeSpans';
 
-/** Its segments are those of the whole single-track stretch that it lies in. */
-export interface PassingGap extends RouteSpan {
-  /** How many passing places are mapped on that stretch. */
+export interface PassingGap {
+  lengthM: number;
+  /** Each is a passing place, or where the single track begins or ends. */
+  ends: [LonLat, LonLat];
+  /** How many passing places are mapped on the stretch of single track that the gap lies in. */
   mappedCount: number;
 }
 
@@ -29,10 +32,13 @@ export function longestPassingGap(route: PlannedRoute): PassingGap | null {
   for (const span of singleTrackSpans(route)) {
     const endM = spanEndM(span);
     const places = route.passingPlaces.filter(({ atM }) => atM >= span.atM && atM <= endM);
-    for (const [index, { atM, lat, lon }] of [span, ...places].entries()) {
-      const lengthM = (places[index]?.atM ?? endM) - atM;
+    const exit = route.geometry[route.segments[span.lastSegment].range[1]];
+    const stops = [span, ...places, { ...toLatLon(exit), atM: endM }];
+    for (let index = 1; index < stops.length; index++) {
+      const [from, to] = [stops[index - 1], stops[index]];
+      const lengthM = to.atM - from.atM;
       if (!longest || lengthM > longest.lengthM) {
-        longest = { ...span, atM, lat, lon, lengthM, mappedCount: places.length };
+        longest = { lengthM, ends: [toLonLat(from), toLonLat(to)], mappedCount: places.length };
       }
     }
   }

@@ -7,7 +7,7 @@ import { extendSpan, type RouteSpan, spanOf } from './routeSpans';
 /** An unbroken run of segments that are all Narrow, all Unknown, or Restricted by the same sign. */
 export interface FlaggedStretch extends RouteSpan {
   status: Exclude<RoadStatus, 'clear'>;
-  /** The gravest verdict in the stretch, and the first segment that has it. */
+  /** The gravest verdict in the stretch, and the longest segment that has it. */
   verdict: RoadVerdict;
   worstSegment: number;
   singleTrackM: number;
@@ -72,7 +72,10 @@ export function flaggedStretches(
       extendSpan(last, span);
       last.singleTrackM += singleTrackM;
       last.impassable ||= impassable;
-      if (isGraver(verdict, last.verdict)) Object.assign(last, { verdict, worstSegment: index });
+      const longer = segment.lengthM > route.segments[last.worstSegment].lengthM;
+      if (isGraver(verdict, last.verdict) || (longer && !isGraver(last.verdict, verdict))) {
+        Object.assign(last, { verdict, worstSegment: index });
+      }
     } else {
       const { status } = verdict;
       const worst = { verdict, worstSegment: index };
