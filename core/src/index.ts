@@ -1,3 +1,4 @@
+export * from './basemap';
 export * from './geo';
 export * from './guidance';
 export * from './instructions';

@@ -75,8 +75,9 @@ export interface MapViewProps {
   insets?: Partial<MapInsets>;
   /** False while another gesture, such as drawing a box, owns the screen. */
   interactive?: boolean;
+  /** Inside these the basemap never waits for the network. */
   archives?: readonly MapArchive[];
-  /** The backend cannot be reached, so the basemap comes from `archives` alone. */
+  /** The backend cannot be reached. When that ends, missing tiles are fetched again. */
   offline?: boolean;
   /** A tap on or near a road, flagged stretch, sign or hazard. */
   onRoadTap?(osmWayId: string, at: LonLat): void;

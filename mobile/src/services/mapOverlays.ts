@@ -76,6 +76,8 @@ export interface MapOverlays {
   traffic: readonly TrafficLine[];
   /** The stretches of `route` that are not clear. */
   flagged: readonly StatusLine[];
+  /** The stretch of `route` just behind the vehicle, greyed out. */
+  driven: LonLat[] | null;
   /** The line through the next junction, drawn as an arrow. */
   turnArrow: LonLat[] | null;
   /** Dotted lines from a pin to the road where the route starts or ends. */

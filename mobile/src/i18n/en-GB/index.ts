@@ -5,3 +5,8 @@ export { places } from './places';
 export { settings } from './settings';
 export { location } from './location';
 export { navigation } from './navigation';
+export { explore } from './explore';
+export { roads } from './roads';
+export { routes } from './routes';
+export { search } from './search';
+export { map } from './map';

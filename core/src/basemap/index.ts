@@ -1,0 +1,2 @@
+export * from './labelText';
+export * from './tileSchema';

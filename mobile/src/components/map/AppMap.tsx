@@ -1,0 +1,87 @@
+import { boxHolds, type LonLat } from '@wide-berth/core';
+import { createContext, memo, useCallback, useContext, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useServices } from '../../services';
+import type { MapArchive, MapViewProps, Viewport } from '../../services/map';
+import { useStoreValue } from '../../store/hooks';
+import { selectOnline } from '../../store/slices/lifecycle';
+import { corner, lift, space, themedStyles, useTheme } from '../../theme';
+import Copy from '../Copy';
+
+interface Props extends Omit<MapViewProps, 'scheme' | 'archives' | 'offline'> {
+  scheme?: MapViewProps['scheme'];
+  /** Says why the map is empty where there is neither a connection nor a downloaded region. */
+  explainsGaps?: boolean;
+}
+
+/** The downloaded regions that every map can draw from. */
+export const MapArchivesContext = createContext<readonly MapArchive[]>([]);
+
+/** The map as screens use it: themed, credited, and drawn from downloaded regions where it can be. */
+const AppMap = ({ scheme, explainsGaps, onViewportChange, ...rest }: Props): ReactElement => {
+  const { t } = useTranslation('map');
+  const styles = useStyles();
+  const { dark } = useTheme();
+  const { MapView } = useServices().map;
+  const archives = useContext(MapArchivesContext);
+  const offline = !useStoreValue(selectOnline);
+  const [centre, setCentre] = useState<LonLat | null>(null);
+
+  const viewportChanged = useCallback(
+    (viewport: Viewport) => {
+      setCentre(viewport.centre);
+      onViewportChange?.(viewport);
+    },
+    [onViewportChange],
+  );
+  const inGap = offline && centre !== null && !archives.some(({ bbox }) => boxHolds(bbox, centre));
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <MapView
+        {...rest}
+        scheme={scheme ?? (dark ? 'dark' : 'light')}
+        archives={archives}
+        offline={offline}
+        onViewportChange={viewportChanged}
+      />
+      <View style={[StyleSheet.absoluteFill, styles.clearArea, rest.insets]}>
+        {explainsGaps && inGap && (
+          <View style={styles.note}>
+            <Copy variant="label" centred aria-live="polite">
+              {t('notKept')}
+            </Copy>
+          </View>
+        )}
+        <Copy ink="muted" fixedSize style={styles.credit}>
+          {t('credit')}
+        </Copy>
+      </View>
+    </View>
+  );
+};
+
+const useStyles = themedStyles(({ colours }) => ({
+  clearArea: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  note: {
+    maxWidth: 280,
+    padding: space.m,
+    borderRadius: corner.m,
+    backgroundColor: colours.card,
+    ...lift.mid,
+  },
+  credit: {
+    position: 'absolute',
+    left: space.s,
+    bottom: 2,
+    paddingHorizontal: space.xs,
+    borderRadius: space.xs,
+    overflow: 'hidden',
+    fontSize: 10,
+    backgroundColor: `${colours.card}E6`,
+  },
+}));
+
+export default memo(AppMap);
