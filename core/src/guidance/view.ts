@@ -24,8 +24,9 @@ export interface PassingPlaceGaps {
 export interface GuidanceView {
   phase: GuidancePhase;
   signalLost: boolean;
-  /** On the route line while the vehicle is following it. */
   at: LonLat;
+  /** `at` has been drawn onto the route line, which the vehicle is following. */
+  onLine: boolean;
   atM: number;
   headingDeg: number;
   speedMps: number | null;
@@ -91,6 +92,7 @@ export function guidanceView(guide: Guide, state: GuidanceState): GuidanceView {
     phase,
     signalLost,
     at,
+    onLine,
     atM,
     headingDeg: (onLine ? null : motion.headingDeg) ?? headingOnLine(line, atM),
     speedMps: motion.fix && !signalLost ? motion.speedMps : null,

@@ -5,6 +5,7 @@ import { memo, useEffect, type ReactElement } from 'react';
 
 import TripHost from '../components/TripHost';
 import { useStorageAlerts } from '../hooks/useStorageAlerts';
+import NavigationScreen from '../screens/navigation/NavigationScreen';
 import OnboardingScreen from '../screens/onboarding/OnboardingScreen';
 import AboutScreen from '../screens/settings/AboutScreen';
 import AvoidedRoadsScreen from '../screens/settings/AvoidedRoadsScreen';
@@ -35,6 +36,11 @@ const AppStack = (): ReactElement => {
         {onboarded ? (
           <>
             <Stack.Screen name="Tabs" component={MainTabs} />
+            <Stack.Screen
+              name="Navigation"
+              component={NavigationScreen}
+              options={{ gestureEnabled: false }}
+            />
             <Stack.Screen name="VehicleEditor" component={VehicleEditorScreen} />
             <Stack.Screen name="AvoidedRoads" component={AvoidedRoadsScreen} />
             <Stack.Screen name="About" component={AboutScreen} />

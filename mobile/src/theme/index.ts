@@ -90,6 +90,12 @@ export const STATUS_TONES: Record<RoadStatus, Tone> = {
 /** Road signs look the same by day and by night. */
 export const SIGN_COLOURS = { red: '#D81E26', face: '#FFFFFF', ink: '#111111' } as const;
 
+export const ROAD_PLATES = {
+  motorway: { backgroundColor: '#0066B3', color: SIGN_COLOURS.face },
+  primary: { backgroundColor: '#00622F', color: '#FFD600' },
+  local: { backgroundColor: SIGN_COLOURS.face, color: SIGN_COLOURS.ink },
+} as const;
+
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 } as const;
 
 export const corner = { s: 8, m: 12, l: 16, xl: 24, full: 999 } as const;

@@ -53,7 +53,8 @@ export const navigation = {
   forDistance: 'For {{distance}}',
   inForDistance: 'In {{distance}}, for {{length}}',
   here: 'Here',
-  stopBefore: 'Too big to pass. Stop within {{distance}}.',
+  stopBefore: 'Stop at the junction in {{distance}}.',
+  willNotFit: 'Your vehicle will not fit.',
   stopNow: 'Stop when it is safe.',
   passing: {
     title: 'Passing places',
@@ -64,9 +65,6 @@ export const navigation = {
   },
   strip: {
     label: 'Route warnings',
-    narrow: '{{count}} narrow',
-    unknown: '{{count}} unknown',
-    restricted: '{{count}} restricted',
     disclaimer: 'Map data may be wrong. Follow road signs.',
   },
   arrival: {

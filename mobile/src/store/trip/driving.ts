@@ -16,7 +16,14 @@ import type { navigation } from '../../i18n/en-GB/navigation';
 import { newId } from '../../utils/newId';
 import type { AppThunk } from '../types';
 import { guideFor, selectGuidanceView, selectIsGuiding } from './selectors';
-import { guidanceAdvanced, type Course, promptsRaised, routeTaken, type Session } from './slice';
+import {
+  guidanceAdvanced,
+  type Course,
+  promptsRaised,
+  type Proposal,
+  routeTaken,
+  type Session,
+} from './slice';
 
 export const announce = (
   kind: PromptKind,
@@ -87,11 +94,16 @@ export const resumeTrip = (): AppThunk => (dispatch, getState) => {
   if (course && session) dispatch(beginGuiding(course, { ...session, state: 'navigating' }));
 };
 
-export const acceptProposal = (): AppThunk => (dispatch, getState) => {
-  const { course, proposal } = getState().trip;
-  if (!course || !proposal) return;
-  dispatch(takeRoute({ ...course, route: proposal.route, plan: proposal.plan }, proposal.notices));
-};
+export const acceptProposal =
+  (proposal: Proposal): AppThunk =>
+  (dispatch, getState) => {
+    const { course, proposal: standing } = getState().trip;
+    // The need may have passed while the driver was deciding.
+    if (!course || standing?.reason !== proposal.reason) return;
+    dispatch(
+      takeRoute({ ...course, route: proposal.route, plan: proposal.plan }, proposal.notices),
+    );
+  };
 
 export const repeatInstruction = (): AppThunk => (dispatch, getState) => {
   const { course } = getState().trip;

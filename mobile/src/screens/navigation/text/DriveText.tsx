@@ -1,0 +1,34 @@
+import { type ComponentProps, createContext, memo, type ReactElement, useContext } from 'react';
+
+import Copy from '../../../components/Copy';
+
+/** Points to add to the smallest text. `useFittedText` works it out. */
+export const TextBoostContext = createContext(0);
+
+/** As in the system's own text sizes, small text grows most. Warnings grow ahead of the rest. */
+const SIZES = {
+  huge: { variant: 'display', points: 36, growth: 0.4 },
+  large: { variant: 'title', points: 22, growth: 0.5 },
+  medium: { variant: 'heading', points: 17, growth: 0.7 },
+  warning: { variant: 'label', points: 14, growth: 1 },
+  small: { variant: 'label', points: 14, growth: 0.3 },
+} as const;
+
+interface Props extends Omit<ComponentProps<typeof Copy>, 'variant' | 'fixedSize'> {
+  size: keyof typeof SIZES;
+}
+
+const DriveText = ({ size, style, ...rest }: Props): ReactElement => {
+  const { variant, points, growth } = SIZES[size];
+  const fontSize = Math.round(points + growth * useContext(TextBoostContext));
+  return (
+    <Copy
+      fixedSize
+      variant={variant}
+      style={[{ fontSize, lineHeight: Math.round(fontSize * 1.2), flexShrink: 1 }, style]}
+      {...rest}
+    />
+  );
+};
+
+export default memo(DriveText);

@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+
+import type { Size } from '../../../hooks/useLayoutSize';
+
+const SMALLEST_POINTS = 14;
+const LEAST_BOOST = -3;
+/** Roughly how much taller the screen's text is for each point that it grows. */
+const HEIGHT_PER_POINT = 30;
+
+interface FittedText {
+  boost: number;
+  /** The driver has asked the system for much larger text. */
+  enlarged: boolean;
+  onScale(scale: number): void;
+  onContentLayout(event: LayoutChangeEvent): void;
+}
+
+/**
+ * A driver cannot scroll, so text is as large as the system asks only for as long as it all fits.
+ * What fits is remembered for each number of banners, so sizes stay steady from turn to turn.
+ */
+export function useFittedText(stage: Size, bannerCount: number): FittedText {
+  const [scale, onScale] = useState(1);
+  const [ceilings, setCeilings] = useState<Record<string, number>>({});
+  const keyFor = (banners: number): string => `${stage.width} ${stage.height} ${banners}`;
+
+  let boost = Math.max(0, Math.round((scale - 1) * SMALLEST_POINTS));
+  for (let banners = 0; banners <= bannerCount; banners++) {
+    boost = Math.min(boost, ceilings[keyFor(banners)] ?? boost);
+  }
+
+  const onContentLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    const overflow = Math.round(layout.height) - stage.height;
+    if (overflow <= 0 || Math.round(layout.width) !== stage.width) return;
+    const smaller = Math.max(LEAST_BOOST, boost - Math.ceil(overflow / HEIGHT_PER_POINT));
+    setCeilings((known) => ({ ...known, [keyFor(bannerCount)]: smaller }));
+  };
+
+  return { boost, enlarged: scale > 1.3, onScale, onContentLayout };
+}

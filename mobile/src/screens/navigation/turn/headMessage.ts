@@ -1,0 +1,65 @@
+import { formatDistance, type GuidanceView, type Units } from '@wide-berth/core';
+import { t } from 'i18next';
+
+import type { BackendFailure } from '../../../services/backend';
+import { isConnectionFailure } from '../../../store/trip/replan';
+import type { Course } from '../../../store/trip/slice';
+import { dotted } from '../../../wording/roadNames';
+import type { HeadMessage } from './MessageCard';
+
+interface Replanning {
+  failure: BackendFailure | null;
+  blocked: boolean;
+}
+
+function offRouteMessage({ failure, blocked }: Replanning): HeadMessage {
+  if (blocked) {
+    const lines = [t('navigation:blocked.message')];
+    return { tone: 'danger', icon: 'hand-left', title: t('navigation:blocked.title'), lines };
+  }
+  const title = t('navigation:offRoute.title');
+  if (!failure) {
+    return {
+      tone: 'neutral',
+      icon: 'git-branch',
+      title,
+      lines: [t('navigation:offRoute.finding')],
+    };
+  }
+  const cause = isConnectionFailure(failure)
+    ? t('navigation:offRoute.advice')
+    : t(`navigation:offRoute.cause.${failure === 'area_too_large' ? 'failed' : failure}`);
+  return {
+    tone: 'caution',
+    icon: 'cloud-offline',
+    title,
+    lines: [t('navigation:offRoute.failed'), cause],
+  };
+}
+
+/** What the top of the screen says in place of a turn, or null while following the route. */
+export function headMessage(
+  view: GuidanceView,
+  { route, destinationLabel }: Course,
+  replanning: Replanning,
+  units: Units,
+): HeadMessage | null {
+  switch (view.phase) {
+    case 'following':
+      return null;
+    case 'offRoute':
+      return offRouteMessage(replanning);
+    case 'joining': {
+      const { roadName, roadRef } = route.steps[0];
+      const lines = [dotted(formatDistance(view.toStartM, units), roadName ?? roadRef)];
+      return { tone: 'brand', icon: 'navigate', title: t('navigation:join'), lines };
+    }
+    case 'arrived':
+      return {
+        tone: 'good',
+        icon: 'flag',
+        title: t('navigation:arrival.title'),
+        lines: [destinationLabel],
+      };
+  }
+}

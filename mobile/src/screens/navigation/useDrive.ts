@@ -1,0 +1,89 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import type { GuidanceView, Settings } from '@wide-berth/core';
+import { type RefObject, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePrompts } from '../../components/prompts/usePrompts';
+import type { MapHandle, MapInsets } from '../../services/map';
+import { useStoreDispatch, useStoreValue } from '../../store/hooks';
+import { selectOnline } from '../../store/slices/lifecycle';
+import { settingsChanged } from '../../store/slices/settings';
+import { repeatInstruction } from '../../store/trip/driving';
+import { selectHasLiveTraffic } from '../../store/trip/selectors';
+import { type Course, tripEnded } from '../../store/trip/slice';
+import { type DriveAlert, driveAlerts } from './alerts/driveAlerts';
+import { useProposalAlert } from './alerts/useProposalAlert';
+import { headMessage } from './turn/headMessage';
+import type { HeadMessage } from './turn/MessageCard';
+import { type DriveMap, useDriveMap } from './useDriveMap';
+
+/** More cannot be taken in at a glance. */
+const MAX_ALERTS = 2;
+
+interface Drive extends DriveMap {
+  settings: Settings;
+  online: boolean;
+  liveTraffic: boolean;
+  message: HeadMessage | null;
+  alerts: DriveAlert[];
+  insets: Partial<MapInsets>;
+  setInsets(insets: MapInsets): void;
+  toggleVoice(): void;
+  repeat(): void;
+  openRoutes(): void;
+  endTrip(): void;
+}
+
+/** All that the Navigation screen does. Guidance itself runs in the store, screen or no screen. */
+export function useDrive(
+  map: RefObject<MapHandle | null>,
+  course: Course,
+  view: GuidanceView,
+): Drive {
+  const { t } = useTranslation('navigation');
+  const dispatch = useStoreDispatch();
+  const navigation = useNavigation();
+  const { confirm } = usePrompts();
+  const settings = useStoreValue((state) => state.settings);
+  const proposal = useStoreValue(({ trip }) => trip.proposal);
+  const failure = useStoreValue(({ trip }) => trip.replan.failure);
+  const [insets, setInsets] = useState<Partial<MapInsets>>({});
+  const question = useProposalAlert(proposal, course.vehicle);
+  const { voiceOn, units } = settings;
+
+  const endTrip = useCallback(() => void dispatch(tripEnded()), [dispatch]);
+  usePreventRemove(true, async () => {
+    const sure =
+      view.phase === 'arrived' ||
+      (await confirm({
+        title: t('leave.title'),
+        message: t('leave.message'),
+        confirmLabel: t('endTrip'),
+        cancelLabel: t('leave.stay'),
+      }));
+    if (sure) endTrip();
+  });
+
+  return {
+    ...useDriveMap(map, course, view, proposal, insets),
+    settings,
+    online: useStoreValue(selectOnline),
+    liveTraffic: useStoreValue(selectHasLiveTraffic),
+    message: headMessage(view, course, { failure, blocked: proposal?.reason === 'blocked' }, units),
+    alerts: driveAlerts(view, course, settings)
+      .concat(question ?? [])
+      .slice(0, MAX_ALERTS),
+    insets,
+    setInsets,
+    toggleVoice: useCallback(
+      () => void dispatch(settingsChanged({ voiceOn: !voiceOn })),
+      [dispatch, voiceOn],
+    ),
+    repeat: useCallback(() => dispatch(repeatInstruction()), [dispatch]),
+    openRoutes: useCallback(
+      () => navigation.navigate('RouteOptions', { mode: 'enroute' }),
+      [navigation],
+    ),
+    endTrip,
+  };
+}

@@ -1,0 +1,137 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+  boundsOf,
+  briefRoute,
+  type GuidanceView,
+  headingOnLine,
+  partOfLine,
+  pointOnLine,
+  toLonLat,
+} from '@wide-berth/core';
+import { type RefObject, useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
+
+import { routeOverlays } from '../../components/map/routeOverlays';
+import { signFace } from '../../components/signs/signMarks';
+import type { MapHandle, MapInsets } from '../../services/map';
+import { guideFor } from '../../store/trip/selectors';
+import type { Course, Proposal } from '../../store/trip/slice';
+
+export const CLOSEST_ZOOM = 16.8;
+const WIDEST_ZOOM = 14.8;
+const ZOOM_PER_MPS = 0.065;
+/** The map closes in on a junction from this far out. */
+const JUNCTION = { withinM: 200, zoom: 16.4 };
+/** The map takes a second to glide, so it is sent to where the vehicle will then be. */
+const GLIDE_S = 1;
+const ARROW_ARM_M = 30;
+/** More of the route than can be seen behind the vehicle. */
+const GREYED_BEHIND_M = 800;
+/** A driver who has moved the map gets it back without another touch. */
+const RECENTRE_AFTER_MS = 15_000;
+
+export interface DriveMap {
+  following: boolean;
+  onUserMove(): void;
+  showOverview(): void;
+  recentre(): void;
+}
+
+function zoomFor({ speedMps, toStepM, phase }: GuidanceView): number {
+  const bySpeed = Math.max(WIDEST_ZOOM, CLOSEST_ZOOM - (speedMps ?? 0) * ZOOM_PER_MPS);
+  // Away from the route, the driver needs to see the way back to it.
+  if (phase !== 'following') return Math.max(WIDEST_ZOOM, bySpeed - 1);
+  return toStepM <= JUNCTION.withinM ? Math.max(bySpeed, JUNCTION.zoom) : bySpeed;
+}
+
+/** Draws the route once, and moves only the vehicle and the camera with each fix. */
+export function useDriveMap(
+  map: RefObject<MapHandle | null>,
+  course: Course,
+  view: GuidanceView,
+  proposal: Proposal | null,
+  insets: Partial<MapInsets>,
+): DriveMap {
+  const focused = useIsFocused();
+  // A new object for each touch, so that the wait to recentre starts again.
+  const [camera, setCamera] = useState<{ mode: 'follow' | 'overview' | 'free' }>({
+    mode: 'follow',
+  });
+  const { line } = guideFor(course);
+  const { route, plan, vehicle, destinationLabel } = course;
+  const { step, phase } = view;
+  const obstacle = view.wrongTurn?.obstacle;
+  const offered = proposal?.route;
+  const moving = (view.speedMps ?? 0) > 2;
+
+  const overlays = useMemo(
+    () => routeOverlays(route, briefRoute(route, vehicle, Date.parse(plan.createdAt)), plan),
+    [route, vehicle, plan],
+  );
+  useEffect(() => {
+    map.current?.setOverlays({
+      ...overlays,
+      route,
+      pins: [{ kind: 'destination', at: [plan.destLon, plan.destLat], label: destinationLabel }],
+    });
+  }, [map, overlays, route, plan, destinationLabel]);
+
+  useEffect(() => {
+    const ahead = obstacle && {
+      ...signFace(obstacle.limit),
+      osmWayId: obstacle.osmWayId,
+      at: toLonLat(obstacle),
+      breached: true,
+    };
+    map.current?.setOverlays({
+      signs: ahead ? [...overlays.signs, ahead] : overlays.signs,
+      otherRoutes: offered ? [offered] : [],
+    });
+  }, [map, overlays, obstacle, offered]);
+
+  useEffect(() => {
+    const { atM, exitM = 0, maneuverType } = step;
+    const shown = phase === 'following' && maneuverType !== 'arrive';
+    map.current?.setOverlays({
+      turnArrow: shown ? partOfLine(line, atM - ARROW_ARM_M, atM + exitM + ARROW_ARM_M) : null,
+    });
+  }, [map, line, step, phase]);
+
+  useEffect(() => {
+    if (!focused) return;
+    const soonM = view.atM + (view.speedMps ?? 0) * GLIDE_S;
+    const { at, headingDeg } = view.onLine
+      ? {
+          at: pointOnLine(line, soonM),
+          headingDeg: headingOnLine(line, Math.min(soonM, line.lengthM)),
+        }
+      : view;
+    map.current?.setOverlays({
+      position: { at, headingDeg },
+      driven: partOfLine(line, view.atM - GREYED_BEHIND_M, view.atM),
+    });
+    if (camera.mode === 'follow') map.current?.follow({ at, headingDeg, zoom: zoomFor(view) });
+  }, [map, line, view, camera, focused]);
+
+  const showRest = useEffectEvent(() =>
+    map.current?.fitBounds(boundsOf([view.at, ...partOfLine(line, view.atM, line.lengthM)]), {
+      insets,
+    }),
+  );
+  useEffect(() => {
+    if (camera.mode === 'overview') showRest();
+  }, [camera, line, insets]);
+
+  const recentre = useCallback(() => setCamera({ mode: 'follow' }), []);
+  useEffect(() => {
+    if (camera.mode === 'follow' || !moving) return;
+    const timer = setTimeout(recentre, RECENTRE_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [camera, moving, recentre]);
+
+  return {
+    following: camera.mode === 'follow',
+    onUserMove: useCallback(() => setCamera({ mode: 'free' }), []),
+    showOverview: useCallback(() => setCamera({ mode: 'overview' }), []),
+    recentre,
+  };
+}
