@@ -6,6 +6,7 @@ import { DatabaseError } from 'pg';
 import { loadEnvFile } from './config/envFile';
 import { ImportError } from './import/importError';
 import { importMap } from './import/importMap';
+import { importPostcodes } from './import/postcodes';
 import { withProgressBar } from './import/progressBar';
 import { describeSummary } from './import/summary';
 
@@ -43,6 +44,16 @@ program
     const options = { databaseUrl: databaseUrl(), files: files.map(asTyped) };
     const summary = await withProgressBar((onProgress) => importMap({ ...options, onProgress }));
     console.log(describeSummary(summary));
+  });
+
+program
+  .command('import-postcodes')
+  .description('Replace the published postcodes with those of Code-Point Open')
+  .argument('<folder>', 'the unpacked download, or any folder of its CSV files')
+  .action(async (folder: string) => {
+    const { imported, withoutPosition } = await importPostcodes(databaseUrl(), asTyped(folder));
+    const [live, skipped] = [imported, withoutPosition].map((n) => n.toLocaleString('en-GB'));
+    console.log(`${live} postcodes are live. ${skipped} with no position were skipped.`);
   });
 
 program.parseAsync().catch((error: Error) => {

@@ -3,6 +3,7 @@ import { GraphBuilder } from '@wide-berth/router';
 
 import { copyCells, copyRows, saveGraph } from '../database';
 import type { OsmSource } from './osm/source';
+import { createPlacesSink } from './places';
 import type { OnProgress, Stage } from './progress';
 import { readMap } from './readMap';
 import { RoadCells } from './roads/roadCells';
@@ -11,7 +12,9 @@ import type { ImportSummary } from './summary';
 
 type BuiltMap = Omit<ImportSummary, 'map'> & { bbox: Bbox };
 
-const SINKS: [Stage, (context: SinkContext) => FeatureSink][] = [];
+const SINKS: [Stage, (context: SinkContext) => FeatureSink][] = [
+  ['Indexing places', createPlacesSink],
+];
 
 /** Its own function, so that the graph's memory is free again before the tiles are cut. */
 async function buildRoads(

@@ -5,3 +5,4 @@ export { isRoad } from './roadClass';
 export type { WayContext } from './roadFacts';
 export { isRoadNode } from './roadNodes';
 export { isTurnRestriction, readTurnRestriction } from './turnRestrictions';
+export { listOf } from './values';

@@ -1,0 +1,61 @@
+import { cellKey, cellsCovering, type LonLat } from '@wide-berth/core';
+
+import type { Tags } from '../osm/elements';
+import { readName } from '../tags';
+import { groupBy } from './clusters';
+import type { Draft } from './drafts';
+import type { Settlements } from './settlements';
+import { midpointOf } from './shapes';
+import { boxAt } from './spatialIndex';
+import { centralPart } from './streets';
+
+const IMPORTANCE: Record<string, number> = { M: 66, A: 60, B: 52 };
+const JUNCTION_IMPORTANCE = 40;
+/** About 24 km across, for where no town is mapped. */
+const STRETCH_ZOOM = 10;
+
+export const isNumberedJunction = (tags: Tags): boolean =>
+  tags.highway === 'motorway_junction' && tags.ref !== undefined;
+
+/** Gives a numbered road one entry for each town that it passes, and one for each junction. */
+export class NumberedRoads {
+  private readonly pointsByNumber = new Map<string, { point: LonLat }[]>();
+  private readonly exitsByPosition = new Map<string, Tags>();
+  private readonly junctions = new Map<string, Draft>();
+
+  addJunctionNode(point: LonLat, tags: Tags): void {
+    this.exitsByPosition.set(point.join(), tags);
+  }
+
+  addWay(number: string, line: LonLat[]): void {
+    const points = this.pointsByNumber.get(number) ?? [];
+    this.pointsByNumber.set(number, points);
+    points.push({ point: midpointOf(line) });
+    for (const point of line) {
+      const exit = this.exitsByPosition.get(point.join());
+      if (!exit) continue;
+      const label = `${number} junction ${exit.ref}`;
+      const names = [label, `${number} J${exit.ref}`, readName(exit) ?? ''].filter(Boolean);
+      this.junctions.set(label, {
+        label,
+        names,
+        kind: 'road',
+        importance: JUNCTION_IMPORTANCE,
+        point,
+      });
+    }
+  }
+
+  *drafts(settlements: Settlements): Generator<Draft> {
+    const stretchOf = ({ point }: { point: LonLat }): string =>
+      settlements.localityAt(point).claimants.find(({ rank }) => rank === 'town')?.name ??
+      cellKey(cellsCovering(boxAt(point), STRETCH_ZOOM)[0]);
+    for (const [label, points] of this.pointsByNumber) {
+      for (const stretch of groupBy(points, stretchOf)) {
+        const { point } = centralPart(stretch);
+        yield { label, names: [label], kind: 'road', importance: IMPORTANCE[label[0]], point };
+      }
+    }
+    yield* this.junctions.values();
+  }
+}

@@ -1,0 +1,45 @@
+import type { PlaceKind } from '@wide-berth/core';
+
+/** The kinds of place that can be asked for, and what drivers call them. The first is shown. */
+export const CATEGORY_NAMES = {
+  campsite: [
+    'Campsite',
+    'camp site',
+    'camping',
+    'camping site',
+    'campground',
+    'caravan site',
+    'caravan park',
+    'touring park',
+    'holiday park',
+  ],
+  fuel: ['Petrol station', 'petrol', 'diesel', 'fuel', 'fuel station', 'filling station'],
+  parking: ['Car park', 'carpark', 'parking'],
+  lorry_park: ['Lorry park', 'truck stop', 'truckstop', 'hgv parking', 'lorry parking'],
+  services: ['Services', 'service station', 'service area', 'motorway services'],
+  charging: ['Charging point', 'charger', 'ev charger', 'ev charging', 'charging station'],
+  repairs: ['Garage', 'car repair', 'mechanic', 'tyres'],
+  supermarket: ['Supermarket', 'superstore', 'groceries'],
+  pub: ['Pub'],
+  cafe: ['Café', 'coffee', 'coffee shop', 'tea room'],
+  restaurant: ['Restaurant', 'takeaway'],
+  hotel: ['Hotel', 'guest house', 'bed and breakfast', 'b&b'],
+  toilets: ['Toilets', 'toilet', 'loo'],
+  hospital: ['Hospital'],
+  pharmacy: ['Pharmacy', 'pharmacies', 'chemist'],
+  station: ['Railway station', 'station', 'train station'],
+  airport: ['Airport', 'airfield'],
+  ferry: ['Ferry terminal', 'ferry', 'ferries', 'ferry port'],
+  beach: ['Beach', 'beaches'],
+  church: ['Church', 'churches'],
+  school: ['School'],
+} as const;
+
+export type Category = keyof typeof CATEGORY_NAMES;
+
+export function kindOfCategory(category: Category | undefined): PlaceKind {
+  if (category === 'lorry_park') return 'parking';
+  return category === 'campsite' || category === 'fuel' || category === 'parking'
+    ? category
+    : 'place';
+}

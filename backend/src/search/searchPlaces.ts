@@ -1,0 +1,144 @@
+import { distanceM, type LonLat, type SearchResult, toLonLat } from '@wide-berth/core';
+
+import { refused } from '../common/errors';
+import { isInUk } from '../uk';
+import { readCoordinates } from './coordinates';
+import { allWordsOf, MAX_WORDS, roundDegrees } from './gazetteer';
+import { extractHouseNumber, findHouses } from './houses';
+import { findNearest, type KindQuery, readKindQuery } from './kinds';
+import { findByName, type Found } from './names/findByName';
+import { COST } from './names/spelling';
+import { MAX_RESULTS, type PlaceIndex, toResult } from './placeIndex';
+import { extractPostcode, findPartPostcode, findPostcode } from './postcodes';
+import { addresserAround } from './settlements';
+
+/** How far from a postcode's point, or a district's, a place given with it may lie. */
+const POSTCODE_REACH_M = 2_500;
+const DISTRICT_REACH_M = 20_000;
+
+const resultsOf = (found: Found[]): SearchResult[] => found.map(({ place }) => toResult(place));
+
+const isConvincing = ({ complete, cost }: Found): boolean => complete && cost <= COST.slip;
+
+const inDegrees = ([lon, lat]: LonLat, places: number): string =>
+  `${lat.toFixed(places)}, ${lon.toFixed(places)}`;
+
+async function atCoordinates(index: PlaceIndex, point: LonLat): Promise<SearchResult[]> {
+  if (!isInUk(point)) throw refused('outside_uk', 'That position is outside the United Kingdom.');
+  const [lon, lat] = point.map(roundDegrees);
+  const address = (await addresserAround(index, point))(point);
+  return [{ label: inDegrees(point, 5), address, kind: 'coordinates', lat, lon }];
+}
+
+async function byKind(index: PlaceIndex, query: KindQuery, near?: LonLat): Promise<SearchResult[]> {
+  let centre = near;
+  if (query.where.length > 0) {
+    const [anchor] = await findByName(index, query.where, near);
+    centre = anchor?.complete ? toLonLat(anchor.place) : undefined;
+  }
+  return centre ? (await findNearest(index, query.category, centre)).map(toResult) : [];
+}
+
+/** Places by kind, house number or name. */
+async function byWords(
+  index: PlaceIndex,
+  words: string[],
+  near?: LonLat,
+  postcode?: string,
+): Promise<SearchResult[]> {
+  const kind = readKindQuery(words);
+  const ofKind = kind ? await byKind(index, kind, near) : [];
+  if (kind?.isPlain && kind.where.length > 0 && ofKind.length > 0) return ofKind;
+
+  const named = await findByName(index, words, near);
+  // "Wing Hall campsite" and "Pier 64" are names first, and a kind or a house number second.
+  const first = named.filter((found) => isConvincing(found) && !kind?.isPlain);
+  const house = extractHouseNumber(words);
+  if (!house) return [...resultsOf(kind ? first : []), ...ofKind, ...resultsOf(named)];
+
+  const streets = (await findByName(index, house.rest, near)).filter(
+    ({ place }) => place.kind === 'street',
+  );
+  const likeliest = streets.filter(({ cost }) => cost < streets[0].cost + COST.completion);
+  return [
+    ...resultsOf(first.filter(({ cost }) => cost < COST.completion)),
+    ...(await findHouses(index, house.number, likeliest, postcode)),
+    ...resultsOf(first),
+    ...resultsOf(streets).map((street) => ({ ...street, approximate: true as const })),
+    ...resultsOf(named),
+  ];
+}
+
+/** The rest of a query, sought only around the postcode or district that came with it. */
+async function aroundPostcode(
+  index: PlaceIndex,
+  postcode: SearchResult,
+  words: string[],
+): Promise<SearchResult[]> {
+  if (words.length === 0) return [postcode];
+  const centre = toLonLat(postcode);
+  const results = await byWords(index, words.slice(0, MAX_WORDS), centre, postcode.label);
+  if (readKindQuery(words)?.isPlain) return [...results, postcode];
+  const reachM = postcode.approximate ? DISTRICT_REACH_M : POSTCODE_REACH_M;
+  const [best, ...others] = results.filter(
+    (result) => distanceM(centre, toLonLat(result)) <= reachM,
+  );
+  // A whole postcode marks the spot better than the middle of its street or town does.
+  const isVaguer = !best || (!postcode.approximate && /^(settlement|street|road)$/.test(best.kind));
+  return [...(isVaguer ? [postcode, best] : [best, postcode]), ...others].filter(Boolean);
+}
+
+async function byText(
+  index: PlaceIndex,
+  allWords: string[],
+  near?: LonLat,
+): Promise<SearchResult[]> {
+  const extracted = extractPostcode(allWords);
+  const postcode = extracted && (await findPostcode(index, extracted.code));
+  if (postcode) return aroundPostcode(index, postcode, extracted.rest);
+
+  const words = (extracted?.rest ?? allWords).slice(0, MAX_WORDS);
+  const partPostcodes = await findPartPostcode(index, words);
+  if (partPostcodes.length > 0) {
+    // M4 and B1 are roads before they are districts.
+    const named = (await findByName(index, words, near)).filter(isConvincing);
+    const roads = named.filter(
+      ({ place, cost }) => place.kind === 'road' && cost < COST.completion,
+    );
+    return [...resultsOf(roads).slice(0, MAX_RESULTS - 1), ...partPostcodes, ...resultsOf(named)];
+  }
+  const endsInRoadNumber = /^[abm]\d+$/.test(words.at(-1) ?? '');
+  const [district] =
+    words.length > 1 && !endsInRoadNumber ? await findPartPostcode(index, words.slice(-1)) : [];
+  return district
+    ? aroundPostcode(index, district, words.slice(0, -1))
+    : byWords(index, words, near);
+}
+
+/** Drops repeats, and adds the position to any address that still matches a namesake's. */
+function toldApart(results: SearchResult[]): SearchResult[] {
+  const byPlace = new Map<string, SearchResult>();
+  for (const result of results) {
+    const key = `${result.label} ${result.lon} ${result.lat}`;
+    if (byPlace.size < MAX_RESULTS && !byPlace.has(key)) byPlace.set(key, result);
+  }
+  const shown = [...byPlace.values()];
+  return shown.map((result) => {
+    const alike = shown.filter(
+      ({ label, address }) => label === result.label && address === result.address,
+    );
+    if (alike.length === 1) return result;
+    return { ...result, address: `${result.address} (${inDegrees(toLonLat(result), 4)})` };
+  });
+}
+
+export async function searchPlaces(
+  index: PlaceIndex,
+  query: string,
+  near?: LonLat,
+): Promise<SearchResult[]> {
+  const point = readCoordinates(query);
+  if (point) return atCoordinates(index, point);
+  // Someone planning from abroad still gets answers, only without the bias.
+  return toldApart(await byText(index, allWordsOf(query), near && isInUk(near) ? near : undefined));
+}
