@@ -20,9 +20,9 @@ export interface NodeFacts {
 
 const ROAD_NODE_KEYS = new Set(['barrier', 'ford', 'tidal', 'incline']);
 const ROAD_NODE_KINDS =
-  /passing_place|mini_roundabout|traffic_signals|motorway_junction|turning_(circle|loop)|ford/;
+  /passing_place|mini_roundabout|traffic_signals|motorway_junction|turning_(circle|loop)|speed_camera|ford/;
 
-/** Whether `readWay` has any use for this node's tags. */
+/** Whether `readWay` or `readCamera` has any use for this node's tags. */
 export function isRoadNode(tags: Tags): boolean {
   if (tags.highway !== undefined && ROAD_NODE_KINDS.test(tags.highway)) return true;
   for (const key in tags) {
