@@ -64,7 +64,9 @@ export function turnArrow(turn: TurnDirection): ArrowDrawing {
 
 /** All the ways on from one lane share a stem. */
 export const laneArrow = (turn: TurnDirection): ArrowDrawing =>
-  turn === 'straight' ? turnArrow(turn) : bend([24, 26], Math.min(TURN_ANGLES[turn], 135), 14);
+  [45, 90].includes(Math.abs(TURN_ANGLES[turn]))
+    ? bend([24, 26], TURN_ANGLES[turn], 14)
+    : turnArrow(turn);
 
 function roundabout(exitDeg: number): ArrowDrawing {
   // An exit right beside the entry would be drawn on top of it.
