@@ -23,7 +23,8 @@ export function writeSprite(folder: string): void {
   );
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${sheet.w}" height="${sheet.h}">${drawings.join('')}</svg>`;
   const picture = new Resvg(svg, { fitTo: { mode: 'zoom', value: PIXEL_RATIO } }).render();
-  writeFileSync(join(folder, 'sprite.png'), picture.asPng());
+  // A PNG by another name: Android builds turn `.png` assets into drawables, which have no file.
+  writeFileSync(join(folder, 'sprite.sheet'), picture.asPng());
 
   const index = slots.map(({ name, icon, ...slot }) => {
     const [x, y, width, height] = inPixels([slot.x, slot.y, icon.width, icon.height]);

@@ -1,0 +1,91 @@
+import type { Bbox, LonLat } from '@wide-berth/core';
+import type { Feature } from 'geojson';
+import { Map as MapLibre, type GeoJSONSource, type StyleSpecification } from 'maplibre-gl';
+
+import type { ScreenPoint } from '../../../src/services/map';
+import { MAX_ZOOM, MIN_ZOOM, type Pose } from '../camera';
+import type { OverlayStore } from '../overlays/OverlayStore';
+import { OVERLAY_SOURCE_IDS, type OverlaySourceId } from '../overlays/sources';
+import type { Motion, Renderer, RendererEvents, RendererProps, ScreenBox } from '../renderer';
+import { BACKEND_SOURCES, type MapStyle } from '../style';
+import { wholeStyle } from '../style/wholeStyle';
+
+export class BrowserMap implements Renderer {
+  private readonly map: MapLibre;
+  private readonly overlays: OverlayStore;
+  private readonly events: RendererEvents;
+  private readonly stopDrawing: () => void;
+
+  constructor(container: HTMLElement, props: RendererProps) {
+    const { events, overlays, firstPose } = props;
+    this.events = events;
+    this.overlays = overlays;
+    this.map = new MapLibre({
+      ...firstPose,
+      container,
+      minZoom: MIN_ZOOM,
+      maxZoom: MAX_ZOOM,
+      locale: { 'Map.Title': props.accessibilityLabel },
+      attributionControl: false,
+      dragRotate: false,
+      touchPitch: false,
+      renderWorldCopies: false,
+    });
+    this.map.touchZoomRotate.disableRotation();
+    this.map.keyboard.disableRotation();
+    this.restyle(props.mapStyle);
+
+    this.stopDrawing = overlays.subscribe((id) => this.draw(id));
+    this.map.on('style.load', () => OVERLAY_SOURCE_IDS.forEach((id) => this.draw(id)));
+    this.map.on('click', ({ point, lngLat }) => events.tapped(point, lngLat.toArray()));
+    // A long touch arrives as this, like a right click.
+    this.map.on('contextmenu', ({ lngLat }) => events.longPressed(lngLat.toArray()));
+    this.map.on('movestart', ({ originalEvent }) => originalEvent && events.gestureBegan());
+    this.map.on('moveend', () =>
+      events.settled({
+        centre: this.map.getCenter().toArray(),
+        zoom: this.map.getZoom(),
+        bbox: this.map.getBounds().toArray().flat() as Bbox,
+      }),
+    );
+    this.map.on('error', (event) => {
+      // A tile that cannot be had is no fault: the screens say when there is no connection.
+      if (!('tile' in event)) console.error(event.error);
+    });
+    events.attached(this);
+  }
+
+  restyle(style: MapStyle): void {
+    // The two renderers each carry their own copy of the style's types. A test validates it for both.
+    this.map.setStyle(wholeStyle(style, this.overlays) as StyleSpecification, { validate: false });
+  }
+
+  retryTiles(): void {
+    for (const id of BACKEND_SOURCES) if (this.map.getSource(id)) this.map.refreshTiles(id);
+  }
+
+  move(pose: Pose, { easing, durationMs: duration }: Motion): void {
+    if (duration === 0) this.map.jumpTo(pose);
+    else if (easing === 'fly') this.map.flyTo({ ...pose, duration });
+    else if (easing === 'ease') this.map.easeTo({ ...pose, duration });
+    else this.map.easeTo({ ...pose, duration, easing: (share) => share, essential: true });
+  }
+
+  async featuresIn(box: ScreenBox, layers: string[]): Promise<Feature[]> {
+    return this.map.getLayer(layers[0]) ? this.map.queryRenderedFeatures(box, { layers }) : [];
+  }
+
+  async coordinateAt({ x, y }: ScreenPoint): Promise<LonLat> {
+    return this.map.unproject([x, y]).toArray();
+  }
+
+  remove(): void {
+    this.stopDrawing();
+    this.events.attached(null);
+    this.map.remove();
+  }
+
+  private draw(id: OverlaySourceId): void {
+    void this.map.getSource<GeoJSONSource>(id)?.setData(this.overlays.dataOf(id));
+  }
+}

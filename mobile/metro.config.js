@@ -1,0 +1,1 @@
+module.exports = require('./adapters/map/metroConfig')(__dirname);
