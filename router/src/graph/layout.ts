@@ -37,8 +37,6 @@ export const ROAD_LAYOUT = {
   edgeOffsetM: Float32Array,
   /** How fast a car can take the edge's bends, whatever the road's class and limit. */
   edgeSpeedMps: Float32Array,
-  /** Average wait at the edge's signals and mini-roundabouts. */
-  edgeWaitS: Uint8Array,
   edgeProfile: Uint32Array,
   /** A Flatbush index of the edges' boxes. */
   edgeBoxes: Uint8Array,
@@ -49,6 +47,8 @@ export const ROAD_LAYOUT = {
   arcFlags: Uint8Array,
   /** The bearing on which the arc sets out, in 256ths of a circle. */
   arcBearing: Uint8Array,
+  /** Average wait at signals and mini-roundabouts, and to give way at the arc's end. */
+  arcWaitS: Uint8Array,
 
   /** Into `armArc`; one longer than the junctions. */
   junctionFirstArm: Uint32Array,
@@ -64,6 +64,43 @@ export const ROAD_LAYOUT = {
   /** Distinct JSON texts in UTF-8. Text 0 is `null`. */
   textStart: Uint32Array,
   textBytes: Uint8Array,
+} as const;
+
+/**
+ * How the roads hang together. A *hub* is a junction of three or more through roads. A *branch* is
+ * what is left connected when the hubs are taken out: a chain of edges with its culs-de-sac.
+ */
+export const NETWORK_LAYOUT = {
+  edgeBranch: Uint32Array,
+  /** Junctions share a network if each can be driven to from the other. */
+  junctionNetwork: Uint32Array,
+  networkLengthM: Float32Array,
+} as const;
+
+/**
+ * Turn restrictions, as the moves of an automaton. A state is an arc or, above the arcs, the part
+ * of a restricted sequence that has been driven so far.
+ */
+export const TURN_LAYOUT = {
+  /** Twice the state, plus one for a search that runs backwards. Ascending. */
+  moveFrom: Uint32Array,
+  moveArc: Uint32Array,
+  moveTo: Uint32Array,
+  /** Text id of the `SequenceRule`s that the move completes. */
+  moveRules: Uint32Array,
+  /** The last arc of each state above the arcs. */
+  sequenceArc: Uint32Array,
+} as const;
+
+/** A contraction hierarchy of the hubs. Its costs are kept apart, one array for each bound. */
+export const HIERARCHY_LAYOUT = {
+  /** The junction's rank among the hubs, or -1. */
+  junctionHub: Int32Array,
+  hubJunction: Uint32Array,
+  /** One longer than the hubs. */
+  hubFirstShortcut: Uint32Array,
+  /** The higher hub that the shortcut leads to. Ascending for each hub. */
+  shortcutHead: Uint32Array,
 } as const;
 
 export const COORDINATE_SCALE = 1e6;
@@ -97,12 +134,8 @@ export const ArcFlag = {
   oneWay: 8,
   roundabout: 16,
   ferry: 32,
-  /** Ends at a hub: a junction of three or more through roads. */
   endsAtHub: 64,
 } as const;
-
-type ArrayType = new (buffer: SharedArrayBuffer) => ArrayBufferView;
-export type Layout = Record<string, ArrayType>;
 
 export type ArraysOf<L extends Record<string, { prototype: unknown }>> = {
   readonly [Name in keyof L]: L[Name]['prototype'];
@@ -110,3 +143,7 @@ export type ArraysOf<L extends Record<string, { prototype: unknown }>> = {
 
 /** The roads and their junctions, without what only the search needs. */
 export type RoadGraph = ArraysOf<typeof ROAD_LAYOUT>;
+
+export type RoadNetwork = RoadGraph & ArraysOf<typeof NETWORK_LAYOUT & typeof TURN_LAYOUT>;
+
+export type Hierarchy = ArraysOf<typeof HIERARCHY_LAYOUT>;

@@ -62,3 +62,22 @@ export function waysWithId({ waysById, wayOsmId }: RoadGraph, osmWayId: number):
   while (at < waysById.length && wayOsmId[waysById[at]] === osmWayId) ways.push(waysById[at++]);
   return ways;
 }
+
+/** Every arc that leaves a junction, open or not. */
+export const armsOf = ({ armArc, junctionFirstArm }: RoadGraph, junction: number): number[] => {
+  const arms: number[] = [];
+  for (let arm = junctionFirstArm[junction]; arm < junctionFirstArm[junction + 1]; arm++) {
+    arms.push(armArc[arm]);
+  }
+  return arms;
+};
+
+/** A way's arcs from its first point to its last. */
+export const arcsAlong = ({ wayFirstEdge }: RoadGraph, way: number): number[] =>
+  Array.from(
+    { length: wayFirstEdge[way + 1] - wayFirstEdge[way] },
+    (_, index) => 2 * (wayFirstEdge[way] + index),
+  );
+
+/** The same roads, driven the other way. */
+export const reversed = (arcs: readonly number[]): number[] => arcs.map(reverseOf).reverse();

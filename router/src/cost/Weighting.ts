@@ -1,0 +1,91 @@
+import type { RoadNetwork } from '../graph/layout';
+import { arcOfState, findMove } from '../graph/turns';
+import { delayOn, isClosed, type TrafficSnapshot } from '../traffic/snapshot';
+import { type BoundName, boundName, CAUTION, type Preference } from './bounds';
+import { LANE_EXPOSURE_PER_M } from './exposure';
+import { LAST_RESORT } from './lastResorts';
+import type { Price } from './price';
+import { type Tariff, zoneEntryCost } from './Tariff';
+import type { TripPrices } from './TripPrices';
+
+/** What a request adds to the prices. None of it may lower a cost, or the bounds would be wrong. */
+export interface Surcharges {
+  traffic?: TrafficSnapshot | null;
+  excludedWays?: ReadonlySet<number>;
+  forbiddenEdges?: ReadonlySet<number>;
+  /** When given, every lane but these edges is a last resort. */
+  toleratedEdges?: ReadonlySet<number>;
+}
+
+/** How far a route has got: the turn automaton's state at the end of its last arc, and its cost. */
+export interface Progress {
+  state: number;
+  cost: number;
+}
+
+/** The costs that one search minimises. */
+export class Weighting {
+  readonly graph: RoadNetwork;
+  readonly tariff: Tariff;
+  readonly bound: BoundName;
+  private readonly caution: number;
+  private readonly surcharges: Surcharges | null;
+
+  constructor(
+    readonly prices: TripPrices,
+    preference: Preference,
+    surcharges: Surcharges = {},
+  ) {
+    const { traffic, excludedWays, forbiddenEdges, toleratedEdges } = surcharges;
+    this.graph = prices.graph;
+    this.tariff = prices.tariff;
+    this.bound = boundName(prices.tariff.pace, preference);
+    this.caution = CAUTION[preference];
+    const any = traffic || excludedWays?.size || forbiddenEdges?.size || toleratedEdges;
+    this.surcharges = any ? surcharges : null;
+  }
+
+  arcCost(arc: number, price: Price): number {
+    const cost = this.tariff.arcCost(arc, price, this.caution);
+    return this.surcharges ? cost + this.surcharge(this.surcharges, arc, price, 1) : cost;
+  }
+
+  partCost(arc: number, fromM: number, toM: number): number {
+    const price = this.prices.partPrice(arc, fromM, toM);
+    const share = (toM - fromM) / (this.graph.edgeLengthM[arc >> 1] || 1);
+    const cost = share * this.tariff.arcCost(arc, { ...price, penalty: 0 }, this.caution);
+    return cost + price.penalty + this.surcharge(this.surcharges ?? {}, arc, price, share);
+  }
+
+  /** Makes the turn onto an arc, without driving it. A banned turn costs infinitely much. */
+  turnOnto({ state, cost }: Progress, arc: number): Progress {
+    const { graph, tariff } = this;
+    const from = arcOfState(graph, state);
+    const move = findMove(graph, state, arc);
+    const turned =
+      cost + tariff.turnCost(from, arc) + zoneEntryCost(tariff.priceOf(from), tariff.priceOf(arc));
+    return move < 0
+      ? { state: arc, cost: turned }
+      : { state: graph.moveTo[move], cost: turned + this.prices.moveCost(move) };
+  }
+
+  private surcharge(surcharges: Surcharges, arc: number, price: Price, share: number): number {
+    const { traffic, excludedWays, forbiddenEdges, toleratedEdges } = surcharges;
+    const edge = arc >> 1;
+    if (price.zones && forbiddenEdges?.has(edge)) return Infinity;
+    const lengthM = share * this.graph.edgeLengthM[edge];
+    let cost = 0;
+    if (excludedWays?.has(this.graph.edgeWay[edge])) {
+      cost += LAST_RESORT.unwanted + lengthM * LAST_RESORT.unwantedPerM;
+    }
+    if (toleratedEdges && price.exposurePerM >= LANE_EXPOSURE_PER_M && !toleratedEdges.has(edge)) {
+      cost += LAST_RESORT.newLane;
+    }
+    if (traffic && traffic.arcCoverage[arc] > 0) {
+      cost += isClosed(traffic, arc)
+        ? LAST_RESORT.closedRoad
+        : share * delayOn(traffic, arc, this.tariff.arcSeconds(arc, price));
+    }
+    return cost;
+  }
+}

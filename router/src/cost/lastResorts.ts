@@ -1,0 +1,23 @@
+/**
+ * Costs, in seconds, of what a route does only when it must. Each outweighs any real sum of those
+ * above it, so one search finds the legal route or, failing that, the least harmful one.
+ */
+export const LAST_RESORT = {
+  /** For each edge of lane by which the widest route would get round a jam or a closure. */
+  newLane: 4e4,
+  /** For each edge, and each metre, that the driver asked to keep off. */
+  unwanted: 2e5,
+  unwantedPerM: 200,
+  /** For a vehicle that is hard to turn round. */
+  uturn: 1e8,
+  closedRoad: 4e8,
+  /** For entering roads that are open for access only. */
+  accessZone: 4e9,
+  /** For each edge on which a weight limit, a length limit or a ban is broken. */
+  rule: 4e10,
+  tooWide: 8e11,
+  tooTall: 8e12,
+} as const;
+
+/** Rises with each U-turn, closure, zone or breach in a cost, and with nothing less. */
+export const gravityOf = (cost: number): number => Math.floor(cost / LAST_RESORT.uturn);

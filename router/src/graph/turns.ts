@@ -1,0 +1,52 @@
+import { lowerBound } from './arrays';
+import type { TurnScope } from './input';
+import { ArcFlag, type RoadGraph, type RoadNetwork } from './layout';
+
+/** Why a sequence of arcs is watched for: it is banned for some, or it amounts to a U-turn. */
+export type SequenceRule = TurnScope | 'uturn';
+
+export const BEARING_STEPS = 256;
+export const STEPS_PER_DEGREE = BEARING_STEPS / 360;
+export const UTURN_STEPS = Math.round(150 * STEPS_PER_DEGREE);
+
+const { inward: INWARD, oneWay: ONE_WAY, roundabout: ROUNDABOUT } = ArcFlag;
+
+/** The angle between two arcs in 256ths of a circle, from -128 to 127, positive to the right. */
+export const turnSteps = ({ arcBearing }: RoadGraph, from: number, to: number): number =>
+  ((arcBearing[to] - arcBearing[from ^ 1]) & 255) - 128;
+
+/** One-way and no part of a roundabout, like one side of a dual carriageway. */
+export const isCarriageway = ({ arcFlags }: RoadGraph, arc: number): boolean =>
+  (arcFlags[arc] & (ONE_WAY | ROUNDABOUT)) === ONE_WAY;
+
+/** Back along the same road, or round the tip where two one-way arms meet. */
+export const isUturn = (graph: RoadGraph, from: number, to: number): boolean =>
+  to === (from ^ 1) ||
+  (Math.abs(turnSteps(graph, from, to)) >= UTURN_STEPS &&
+    isCarriageway(graph, from) &&
+    isCarriageway(graph, to));
+
+/** Where a through road goes on after an arc that does not end at a hub. */
+export function onwardArc(graph: RoadGraph, arc: number): number {
+  const { armArc, arcFlags } = graph;
+  let arm = graph.junctionFirstArm[graph.arcHead[arc]];
+  while (armArc[arm] === (arc ^ 1) || arcFlags[armArc[arm]] & INWARD) arm++;
+  return armArc[arm];
+}
+
+export const arcOfState = ({ arcHead, sequenceArc }: RoadNetwork, state: number): number =>
+  state < arcHead.length ? state : sequenceArc[state - arcHead.length];
+
+/** The automaton's move from a state onto an arc, or -1 if no restriction is concerned. */
+export function findMove(graph: RoadNetwork, state: number, arc: number, backwards = 0): number {
+  const { moveFrom, moveArc, arcFlags } = graph;
+  if (state < arcFlags.length && !(arcFlags[state] & ArcFlag.startsBan)) return -1;
+  const from = 2 * state + backwards;
+  for (let move = firstMove(moveFrom, from); moveFrom[move] === from; move++) {
+    if (moveArc[move] === arc) return move;
+  }
+  return -1;
+}
+
+const firstMove = (moveFrom: Uint32Array, from: number): number =>
+  lowerBound(moveFrom.length, (move) => moveFrom[move], from);

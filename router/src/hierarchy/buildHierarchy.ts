@@ -1,0 +1,77 @@
+import {
+  BOUND_UNITS_PER_S,
+  type BoundName,
+  boundName,
+  CAUTION,
+  PACES,
+  PREFERENCES,
+  UNREACHABLE,
+} from '../cost/bounds';
+import { ProfileTable } from '../cost/ProfileTable';
+import { Tariff } from '../cost/Tariff';
+import { sharedArray } from '../graph/arrays';
+import { ArcFlag, type Hierarchy, type RoadNetwork } from '../graph/layout';
+import { onwardArc } from '../graph/turns';
+import { contract, customise, type Shortcuts } from './contract';
+import { dissect } from './dissect';
+import { type HubGraph, linkHubs } from './links';
+
+/** Where each link's cost goes in a bound, or -1 for a link that returns to its own hub. */
+function slotLinks(hubs: HubGraph, rankOf: Uint32Array, shortcuts: Shortcuts): Int32Array {
+  const { hubFirstShortcut, shortcutHead } = shortcuts;
+  return Int32Array.from(hubs.linkHead, (head, link) => {
+    const from = rankOf[hubs.linkHead[hubs.linkTwin[link]]];
+    const to = rankOf[head];
+    if (from === to) return -1;
+    const shortcut = shortcutHead.indexOf(Math.max(from, to), hubFirstShortcut[Math.min(from, to)]);
+    return 2 * shortcut + (from < to ? 0 : 1);
+  });
+}
+
+function chainCost(tariff: Tariff, firstArc: number, caution: number): number {
+  const { graph } = tariff;
+  let cost = 0;
+  for (let arc = firstArc; graph.arcFlags[arc] & ArcFlag.open;) {
+    cost += tariff.arcCost(arc, tariff.priceOf(arc), caution);
+    if (graph.arcFlags[arc] & ArcFlag.endsAtHub) return cost;
+    const next = onwardArc(graph, arc);
+    cost += tariff.turnCost(arc, next);
+    arc = next;
+  }
+  return Infinity;
+}
+
+/** Builds the hierarchy of hubs, and prices it once for each pace and preference. */
+export function buildHierarchy(network: RoadNetwork): Hierarchy & Record<BoundName, Int32Array> {
+  const hubs = linkHubs(network);
+  const order = dissect(hubs, network.pointCoordinates);
+  const rankOf = new Uint32Array(order.length);
+  order.forEach((hub, rank) => (rankOf[hub] = rank));
+  const shortcuts = contract(hubs, order, rankOf);
+  const slots = slotLinks(hubs, rankOf, shortcuts);
+
+  const profiles = new ProfileTable(network);
+  const bounds = {} as Record<BoundName, Int32Array>;
+  for (const pace of PACES) {
+    const tariff = new Tariff(network, pace, 0, (arc) => profiles.floorOf(arc, pace));
+    for (const preference of PREFERENCES) {
+      const costs = sharedArray(Int32Array, 2 * shortcuts.shortcutHead.length).fill(UNREACHABLE);
+      slots.forEach((slot, link) => {
+        if (slot < 0) return;
+        const cost = chainCost(tariff, hubs.linkFirstArc[link], CAUTION[preference]);
+        costs[slot] = Math.min(costs[slot], Math.floor(cost * BOUND_UNITS_PER_S));
+      });
+      customise(shortcuts, costs);
+      bounds[boundName(pace, preference)] = costs;
+    }
+  }
+
+  const { junctionHub } = hubs;
+  const hubJunction = sharedArray(Uint32Array, order.length);
+  junctionHub.forEach((hub, junction) => {
+    if (hub < 0) return;
+    junctionHub[junction] = rankOf[hub];
+    hubJunction[rankOf[hub]] = junction;
+  });
+  return { junctionHub, hubJunction, ...shortcuts, ...bounds };
+}

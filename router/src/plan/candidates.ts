@@ -1,0 +1,106 @@
+import { compareCandidates, travelTimeS } from '@wide-berth/core';
+
+import { LAST_RESORT } from '../cost/lastResorts';
+import type { Graph } from '../graph/graph';
+import type { RoadGraph } from '../graph/layout';
+import { costOf, type Itinerary } from './course';
+import type { Outline } from './ends';
+import type { Plateaus } from './Plateaus';
+import type { Route } from './route';
+import type { Trip } from './Trip';
+
+const MAX_CANDIDATES = 3;
+const MAX_ALTERNATIVE_SEARCHES = 3;
+/** A fastest route this like the widest, and no more than this much quicker, is the same route. */
+const SAME_ROUTE = { share: 0.97, seconds: 30 };
+/** Any other candidate may share no more than this with one already chosen. */
+const MAX_SHARED = 0.85;
+const MAX_TIME_RATIO = 1.5;
+
+/** How much of a route's length another route also drives. */
+function sharedShare(graph: RoadGraph, route: Route, other: Route): number {
+  const own = new Int32Array(route.arcs).sort();
+  const others = new Int32Array(other.arcs).sort();
+  let sharedM = 0;
+  let totalM = 0;
+  for (let at = 0, match = 0; at < own.length; at++) {
+    while (match < others.length - 1 && others[match] < own[at]) match++;
+    totalM += graph.edgeLengthM[own[at] >> 1];
+    if (others[match] === own[at]) sharedM += graph.edgeLengthM[own[at] >> 1];
+  }
+  return totalM > 0 ? sharedM / totalM : 1;
+}
+
+/** How many times a route comes back to a junction. */
+const returnsOf = (graph: RoadGraph, { arcs }: Route): number =>
+  arcs.length - new Set(arcs.map((arc) => graph.arcHead[arc])).size;
+
+const hubsOf = (graph: Graph, arcs: readonly number[]): number[] =>
+  arcs.map((arc) => graph.junctionHub[graph.arcHead[arc]]).filter((hub) => hub >= 0);
+
+/** The longest run of a route between its waypoints, and how many waypoints come before it. */
+function longestLeg({ arcs }: Route, { waypoints }: Itinerary): { leg: number; arcs: number[] } {
+  let from = 0;
+  const legs = [...waypoints, []].map((waypoint, leg) => {
+    let to = from;
+    while (to < arcs.length && !waypoint.some(([first]) => first === arcs[to])) to++;
+    const found = { leg, arcs: arcs.slice(from, to) };
+    from = to + (waypoint[0]?.length ?? 0) - 1;
+    return found;
+  });
+  return legs.reduce((a, b) => (b.arcs.length > a.arcs.length ? b : a));
+}
+
+/** Routes by way of each promising plateau that no chosen route already takes. */
+function* alternatives(
+  trip: Trip,
+  plateaus: Plateaus,
+  { itinerary, fastest }: Outline,
+  chosen: readonly Route[],
+): Generator<Route | null> {
+  const { graph } = trip;
+  const { leg, arcs } = longestLeg(fastest, itinerary);
+  let searches = 0;
+  for (const plateau of plateaus.beside(
+    hubsOf(graph, arcs.slice(0, -1)),
+    trip.weighting('balanced').bound,
+  )) {
+    const arc = plateaus.firstArcOf(plateau);
+    if (arc === undefined || chosen.some((route) => route.arcs.includes(arc))) continue;
+    const waypoints = itinerary.waypoints.toSpliced(leg, 0, [[arc]]);
+    yield trip.route('balanced', { ...itinerary, waypoints });
+    if (++searches === MAX_ALTERNATIVE_SEARCHES) return;
+  }
+}
+
+/** The widest and the fastest route, and then whichever others are distinct and sensible. */
+export function chooseCandidates(trip: Trip, plateaus: Plateaus, outline: Outline): Route[] {
+  const { graph } = trip;
+  const { itinerary, fastest } = outline;
+  const widest = trip.widestRoute(itinerary) ?? fastest;
+  const likeness = sharedShare(graph, fastest, widest);
+  const savedS = travelTimeS(widest) - travelTimeS(fastest);
+  const isOneRoute = likeness >= SAME_ROUTE.share && savedS < SAME_ROUTE.seconds;
+  const chosen = isOneRoute ? [widest] : [widest, fastest];
+
+  const longestS = Math.max(travelTimeS(widest), MAX_TIME_RATIO * travelTimeS(fastest));
+  const offer = (route: Route | null): void => {
+    const isSensible =
+      route &&
+      travelTimeS(route) <= longestS &&
+      compareCandidates(route, widest, true) >= 0 &&
+      chosen.every((other) => sharedShare(graph, route, other) <= MAX_SHARED) &&
+      costOf(trip.weighting('fastest'), route) - fastest.cost < LAST_RESORT.newLane &&
+      (returnsOf(graph, route) === 0 || returnsOf(graph, route) <= returnsOf(graph, fastest));
+    if (isSensible) chosen.push(route);
+  };
+
+  // A route that is both the widest and the fastest is the best balance of the two as well.
+  if (!isOneRoute) offer(trip.route('balanced', itinerary));
+  if (chosen.length === MAX_CANDIDATES) return chosen;
+  for (const route of alternatives(trip, plateaus, outline, chosen)) {
+    offer(route);
+    if (chosen.length === MAX_CANDIDATES) break;
+  }
+  return chosen;
+}

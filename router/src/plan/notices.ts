@@ -1,0 +1,116 @@
+import {
+  type Avoidable,
+  bindingSigns,
+  isLarge,
+  type LonLat,
+  type Obstacle,
+  type PlanNotice,
+  toLatLon,
+} from '@wide-berth/core';
+
+import { MODEL_VEHICLES } from '../cost/bounds';
+import { LAST_RESORT } from '../cost/lastResorts';
+import { IS_AVOIDABLE } from '../cost/price';
+import { runOn } from '../cost/TripPrices';
+import { Weighting } from '../cost/Weighting';
+import { pathLine } from '../describe';
+import type { RoadNetwork } from '../graph/layout';
+import { parseText, roadOf, wayOf } from '../graph/read';
+import { findMove, isUturn, type SequenceRule } from '../graph/turns';
+import { isClosed } from '../traffic/snapshot';
+import { findCourse, type Itinerary, joinsAtM, leavesAtM } from './course';
+import { type GeometryForm, PathFlag } from './path';
+import { breaksSign, type Route } from './route';
+import type { Trip } from './Trip';
+
+export type Notice = PlanNotice<LonLat[] | string>;
+
+/** The signs that some routes break, once for each way, in driving order. */
+function obstaclesOn({ graph, prices }: Trip, routes: readonly Route[]): Obstacle[] {
+  const byWay = new Map<number, Obstacle>();
+  for (const route of routes) {
+    route.arcs.forEach((arc, at) => {
+      if (!breaksSign(route, at) || byWay.has(wayOf(graph, arc))) return;
+      const road = roadOf(graph, wayOf(graph, arc));
+      const [startM, endM] = [joinsAtM(route, at), leavesAtM(graph, route, at)];
+      const forAccess = (route.flags[at] & PathFlag.forAccess) !== 0;
+      const run = { ...runOn(graph, arc, startM, endM), forAccess };
+      const { breached, bans } = bindingSigns(road, prices.vehicle, run, prices.window);
+      const [entry] = pathLine(graph, { arcs: [arc], startM, endM }, 'coordinates') as LonLat[];
+      const { lat, lon } = (breached[0] ?? bans[0])?.at ?? toLatLon(entry);
+      const sign = breached.length > 0 ? { limit: breached[0] } : { ban: bans[0] };
+      byWay.set(wayOf(graph, arc), { osmWayId: road.osmWayId, name: road.name, lat, lon, ...sign });
+    });
+  }
+  return [...byWay.values()];
+}
+
+function turnsRound(graph: RoadNetwork, { arcs, cost }: Route): boolean {
+  if (cost < LAST_RESORT.uturn) return false;
+  let state = arcs[0];
+  return arcs.slice(1).some((arc, before) => {
+    const move = findMove(graph, state, arc);
+    state = move < 0 ? arc : graph.moveTo[move];
+    const rules = move < 0 ? null : parseText<SequenceRule[] | null>(graph, graph.moveRules[move]);
+    return isUturn(graph, arcs[before], arc) || rules?.includes('uturn');
+  });
+}
+
+function closedWays({ graph, traffic }: Trip, routes: readonly Route[]): string[] {
+  if (!traffic) return [];
+  const closed = routes.flatMap(({ arcs }) => arcs.filter((arc) => isClosed(traffic, arc)));
+  return [...new Set(closed.map((arc) => String(graph.wayOsmId[wayOf(graph, arc)])))];
+}
+
+/** Explains a detour by the first sign that keeps this vehicle off a small car's route. */
+function directRouteBarred(
+  trip: Trip,
+  itinerary: Itinerary,
+  unavoidable: readonly Obstacle[],
+  form: GeometryForm,
+): Notice[] {
+  const { graph, prices, search, excludedWays } = trip;
+  if (!prices.metBarredRoad) return [];
+  const carPrices = prices.with({ vehicle: MODEL_VEHICLES.car });
+  const direct = findCourse(
+    search,
+    new Weighting(carPrices, 'fastest', { excludedWays }),
+    itinerary,
+  );
+  if (!direct?.arcs.some((arc) => prices.isBarred(arc))) return [];
+  const obstacle = obstaclesOn(trip, [trip.time(direct)]).find(({ osmWayId }) =>
+    unavoidable.every((other) => other.osmWayId !== osmWayId),
+  );
+  if (!obstacle) return [];
+  const geometry = pathLine(graph, direct, form);
+  return [{ code: 'direct_route_barred', osmWayId: obstacle.osmWayId, obstacle, geometry }];
+}
+
+/** What the driver should know about the candidates as a whole. */
+export function noticesFor(
+  trip: Trip,
+  itinerary: Itinerary,
+  routes: readonly Route[],
+  avoid: readonly Avoidable[],
+  form: GeometryForm,
+): Notice[] {
+  const { graph, prices } = trip;
+  const notices: Notice[] = [];
+  const obstacles = obstaclesOn(
+    trip,
+    routes.filter(({ restrictedCount }) => restrictedCount > 0),
+  );
+  if (obstacles.length > 0) notices.push({ code: 'no_legal_route', obstacles });
+  notices.push(...directRouteBarred(trip, itinerary, obstacles, form));
+  for (const kind of new Set(avoid)) {
+    const isAvoided = (arc: number): boolean => IS_AVOIDABLE[kind](prices.profiles.profileOf(arc));
+    if (routes.some(({ arcs }) => arcs.some(isAvoided))) {
+      notices.push({ code: 'avoid_impossible', avoid: kind });
+    }
+  }
+  if (isLarge(prices.vehicle) && routes.some((route) => turnsRound(graph, route))) {
+    notices.push({ code: 'uturn_needed' });
+  }
+  for (const osmWayId of closedWays(trip, routes)) notices.push({ code: 'road_closed', osmWayId });
+  return notices;
+}

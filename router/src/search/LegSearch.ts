@@ -1,0 +1,114 @@
+import { LAST_RESORT } from '../cost/lastResorts';
+import type { Progress, Weighting } from '../cost/Weighting';
+import type { Graph } from '../graph/graph';
+import { tailOf } from '../graph/read';
+import { arcOfState } from '../graph/turns';
+import { Approach } from './Approach';
+import { Frontier } from './Frontier';
+
+/** Arcs that a leg may end by driving, and what they cost without the turns onto each. */
+export interface Goal {
+  arcs: readonly number[];
+  cost: number;
+}
+
+export interface Leg extends Progress {
+  /** Indexes into the starts and the goals. */
+  start: number;
+  goal: number;
+  /** From after the start's arc to the end of the goal's. */
+  arcs: number[];
+}
+
+/** How hard to look around the goal, and how far to trust the bound, for so many forward steps. */
+export interface Stage {
+  steps: number;
+  approachSteps: number;
+  inflation: number;
+}
+
+/**
+ * Nearly every search ends in the exact stages. One whose costs are far above the bounds, as when
+ * avoiding motorways across the country, goes on to trade a little exactness for time.
+ */
+export const STAGES: readonly Stage[] = [
+  { steps: 1500, approachSteps: 40, inflation: 1 },
+  { steps: 6000, approachSteps: 400, inflation: 1 },
+  { steps: 12000, approachSteps: 2500, inflation: 1 },
+  { steps: 8000, approachSteps: 5000, inflation: 1.03 },
+  { steps: 12000, approachSteps: 10000, inflation: 1.1 },
+  { steps: 20000, approachSteps: 25000, inflation: 1.25 },
+  { steps: 50000, approachSteps: 60000, inflation: 1.5 },
+];
+
+/** Finds the cheapest way from any start to any goal, by A*. Reuse one for all of a thread's searches. */
+export class LegSearch {
+  /** Called between stages, so that a search that is no longer wanted can be ended by throwing. */
+  checkpoint?: () => void;
+  private readonly frontier: Frontier;
+  private readonly approach: Approach;
+
+  constructor(
+    private readonly graph: Graph,
+    private readonly stages = STAGES,
+  ) {
+    this.frontier = new Frontier(graph, 0);
+    this.approach = new Approach(graph);
+  }
+
+  find(
+    weighting: Weighting,
+    starts: readonly Progress[],
+    goals: readonly Goal[],
+    under = Infinity,
+  ): Leg | null {
+    const { graph, frontier, approach } = this;
+    const goalJunctions = goals.map(({ arcs }) => tailOf(graph, arcs[0]));
+    const endArcs = [
+      ...starts.map(({ state }) => arcOfState(graph, state)),
+      ...goals.map(({ arcs }) => arcs[0]),
+    ];
+    const localBranches = [...new Set(endArcs.map((arc) => graph.edgeBranch[arc >> 1]))];
+    const fromGoals = goals.map(({ arcs, cost }) => ({ state: arcs[0] ^ 1, cost }));
+    frontier.start(weighting, localBranches, starts);
+    approach.start(weighting, localBranches, fromGoals);
+
+    let best = { label: -1, goal: -1, state: -1, cost: under };
+    const arrive = (label: number, junction: number): void => {
+      const reached = { state: frontier.labels.state[label], cost: frontier.labels.cost[label] };
+      goals.forEach(({ arcs, cost }, goal) => {
+        if (goalJunctions[goal] !== junction) return;
+        const end = arcs.reduce((progress, arc) => weighting.turnOnto(progress, arc), reached);
+        if (end.cost + cost < best.cost) {
+          best = { label, goal, state: end.state, cost: end.cost + cost };
+        }
+      });
+    };
+
+    for (let index = 0; index === 0 || frontier.leastKey < best.cost; index++) {
+      let steps = this.beginStage(index);
+      while (steps-- > 0 && frontier.leastKey < best.cost) {
+        const label = frontier.advance();
+        if (label < 0) continue;
+        const junction = frontier.junctionOf(label);
+        if (goalJunctions.includes(junction)) arrive(label, junction);
+      }
+    }
+    if (best.label < 0) return null;
+    const { start, arcs } = frontier.trace(best.label);
+    const { goal, state, cost } = best;
+    return { state, cost, start, goal, arcs: arcs.concat(goals[goal].arcs) };
+  }
+
+  /** Gives the stage's forward steps. Past the last stage, both sides take equal turns. */
+  private beginStage(index: number): number {
+    const { stages, approach, frontier } = this;
+    const { steps, approachSteps, inflation } = stages[Math.min(index, stages.length - 1)];
+    this.checkpoint?.();
+    approach.inflation = inflation;
+    approach.widen(approachSteps + steps * Math.max(0, index - stages.length + 1));
+    frontier.reopenAbove = inflation > 1 ? LAST_RESORT.newLane / 2 : 0;
+    frontier.follow(approach);
+    return steps;
+  }
+}
