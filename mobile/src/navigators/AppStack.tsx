@@ -7,6 +7,9 @@ import TripHost from '../components/TripHost';
 import { useStorageAlerts } from '../hooks/useStorageAlerts';
 import NavigationScreen from '../screens/navigation/NavigationScreen';
 import OnboardingScreen from '../screens/onboarding/OnboardingScreen';
+import RouteOptionsScreen from '../screens/routes/RouteOptionsScreen';
+import SearchScreen from '../screens/search/SearchScreen';
+import RegionEditorScreen from '../screens/regions/editor/RegionEditorScreen';
 import AboutScreen from '../screens/settings/AboutScreen';
 import AvoidedRoadsScreen from '../screens/settings/AvoidedRoadsScreen';
 import VehicleEditorScreen from '../screens/vehicles/VehicleEditorScreen';
@@ -36,12 +39,15 @@ const AppStack = (): ReactElement => {
         {onboarded ? (
           <>
             <Stack.Screen name="Tabs" component={MainTabs} />
+            <Stack.Screen name="Search" component={SearchScreen} />
+            <Stack.Screen name="RouteOptions" component={RouteOptionsScreen} />
             <Stack.Screen
               name="Navigation"
               component={NavigationScreen}
               options={{ gestureEnabled: false }}
             />
             <Stack.Screen name="VehicleEditor" component={VehicleEditorScreen} />
+            <Stack.Screen name="RegionEditor" component={RegionEditorScreen} />
             <Stack.Screen name="AvoidedRoads" component={AvoidedRoadsScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
           </>

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Icon from '../components/Icon';
+import ExploreTab from '../screens/explore/ExploreTab';
 import PlacesTab from '../screens/places/PlacesTab';
+import RegionsTab from '../screens/regions/RegionsTab';
 import SettingsTab from '../screens/settings/SettingsTab';
 import VehiclesTab from '../screens/vehicles/VehiclesTab';
 import { lift, UNSCALED, useTheme } from '../theme';
@@ -43,8 +45,10 @@ const MainTabs = (): ReactElement => {
         tabBarStyle: { height: BAR_HEIGHT + bottom, borderTopWidth: 0, ...lift.mid },
       })}
     >
+      <Tabs.Screen name="Explore" component={ExploreTab} />
       <Tabs.Screen name="Places" component={PlacesTab} />
       <Tabs.Screen name="Vehicles" component={VehiclesTab} />
+      <Tabs.Screen name="Regions" component={RegionsTab} />
       <Tabs.Screen name="Settings" component={SettingsTab} />
     </Tabs.Navigator>
   );

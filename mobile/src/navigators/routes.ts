@@ -1,13 +1,13 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Place } from '@wide-berth/core';
+import type { Bbox, Place, RoutePlan } from '@wide-berth/core';
 
 /** What picking a search result does: set an end of the trip, or keep it as a place. */
 export type SearchPurpose = 'destination' | 'start' | Place['kind'];
 
 export type TabRoutes = {
-  Explore: undefined;
+  Explore: { around?: Bbox } | undefined;
   Places: undefined;
   Vehicles: undefined;
   Regions: undefined;
@@ -18,9 +18,10 @@ export type StackRoutes = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Search: { purpose: SearchPurpose };
-  RouteOptions: undefined;
+  RouteOptions: { mode: RoutePlan['mode'] } | undefined;
   Navigation: undefined;
   VehicleEditor: { vehicleId?: string };
+  RegionEditor: undefined;
   AvoidedRoads: undefined;
   About: undefined;
 };

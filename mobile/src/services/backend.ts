@@ -1,14 +1,14 @@
-import type {
-  Bbox,
-  LatLon,
-  RefusalCode,
-  RegionEstimate,
-  RoadDetail,
-  RoadSegment,
-  RoutesRequest,
-  RoutesResponse,
-  SearchResult,
-  SpeedCamera,
+import {
+  REFUSAL_CODES,
+  type Bbox,
+  type LatLon,
+  type RegionEstimate,
+  type RoadDetail,
+  type RoadSegment,
+  type RoutesRequest,
+  type RoutesResponse,
+  type SearchResult,
+  type SpeedCamera,
 } from '@wide-berth/core';
 
 export interface SearchQuery {
@@ -44,7 +44,8 @@ export interface Backend {
   };
 }
 
-export type BackendFailure = RefusalCode | 'offline' | 'timeout' | 'busy' | 'failed';
+export const BACKEND_FAILURES = [...REFUSAL_CODES, 'offline', 'timeout', 'busy', 'failed'] as const;
+export type BackendFailure = (typeof BACKEND_FAILURES)[number];
 
 export class BackendError extends Error {
   constructor(readonly failure: BackendFailure) {

@@ -1,6 +1,11 @@
+import { keepRegions } from './regions/keepRegions';
 import { runTrips } from './trip/runTrips';
 import { speakPrompts } from './trip/speakPrompts';
 import type { StartListening } from './types';
 
 /** Each feature's side effects, started with the store. */
-export const LISTENERS: ((startListening: StartListening) => void)[] = [runTrips, speakPrompts];
+export const LISTENERS: ((startListening: StartListening) => void)[] = [
+  keepRegions,
+  runTrips,
+  speakPrompts,
+];

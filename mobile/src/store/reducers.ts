@@ -1,11 +1,14 @@
 import { combineSlices, type Reducer } from '@reduxjs/toolkit';
 
 import { backendApi } from './backendApi';
+import { regionsSlice } from './regions/slice';
 import { avoidedRoadsSlice } from './slices/avoidedRoads';
+import { journeySlice } from './slices/journey';
 import { lifecycleSlice, localDataCleared } from './slices/lifecycle';
 import { locationSlice } from './slices/location';
 import { placesSlice } from './slices/places';
 import { recentsSlice } from './slices/recents';
+import { routeOfferSlice } from './slices/routeOffer';
 import { settingsSlice } from './slices/settings';
 import { vehiclesSlice } from './slices/vehicles';
 import { tripSlice } from './trip/slice';
@@ -13,10 +16,13 @@ import { tripSlice } from './trip/slice';
 const slices = combineSlices(
   backendApi,
   avoidedRoadsSlice,
+  journeySlice,
   lifecycleSlice,
   locationSlice,
   placesSlice,
   recentsSlice,
+  regionsSlice,
+  routeOfferSlice,
   settingsSlice,
   tripSlice,
   vehiclesSlice,

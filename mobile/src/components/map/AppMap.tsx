@@ -1,11 +1,12 @@
 import { boxHolds, type LonLat } from '@wide-berth/core';
-import { createContext, memo, useCallback, useContext, useState, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../services';
-import type { MapArchive, MapViewProps, Viewport } from '../../services/map';
+import type { MapViewProps, Viewport } from '../../services/map';
 import { useStoreValue } from '../../store/hooks';
+import { selectRegionCopies } from '../../store/regions/selectors';
 import { selectOnline } from '../../store/slices/lifecycle';
 import { corner, lift, space, themedStyles, useTheme } from '../../theme';
 import Copy from '../Copy';
@@ -16,16 +17,13 @@ interface Props extends Omit<MapViewProps, 'scheme' | 'archives' | 'offline'> {
   explainsGaps?: boolean;
 }
 
-/** The downloaded regions that every map can draw from. */
-export const MapArchivesContext = createContext<readonly MapArchive[]>([]);
-
 /** The map as screens use it: themed, credited, and drawn from downloaded regions where it can be. */
 const AppMap = ({ scheme, explainsGaps, onViewportChange, ...rest }: Props): ReactElement => {
   const { t } = useTranslation('map');
   const styles = useStyles();
   const { dark } = useTheme();
   const { MapView } = useServices().map;
-  const archives = useContext(MapArchivesContext);
+  const archives = useStoreValue(selectRegionCopies);
   const offline = !useStoreValue(selectOnline);
   const [centre, setCentre] = useState<LonLat | null>(null);
 

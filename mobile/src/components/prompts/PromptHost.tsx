@@ -1,4 +1,4 @@
-import { memo, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,20 +16,28 @@ import {
 type Prompt = Menu | Question | TextQuestion;
 type Answer = string | null;
 
-/** One modal serves every dialog and menu, because iOS drops a modal that opens as another closes. */
+interface Waiting {
+  prompt: Prompt;
+  settle(answer: Answer): void;
+}
+
+/** One modal serves each dialog and menu in turn, as iOS drops a modal that opens as another closes. */
 const PromptHost = ({ children }: { children: ReactNode }): ReactElement => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [prompt, setPrompt] = useState<Prompt | null>(null);
-  const settle = useRef<(answer: Answer) => void>(undefined);
+  const [queue, setQueue] = useState<Waiting[]>([]);
+  const prompt = queue.at(0)?.prompt;
 
   const prompts = useMemo((): Prompts => {
+    // A double tap asks twice. The second waits for ever, so its action never runs.
     const open = (next: Prompt): Promise<Answer> =>
-      new Promise((resolve) => {
-        settle.current?.(null);
-        settle.current = resolve;
-        setPrompt(next);
-      });
+      new Promise((settle) =>
+        setQueue((waiting) =>
+          waiting.some((each) => each.prompt.title === next.title)
+            ? waiting
+            : [...waiting, { prompt: next, settle }],
+        ),
+      );
     return {
       confirm: async (question) => (await open(question)) !== null,
       askText: open,
@@ -38,10 +46,12 @@ const PromptHost = ({ children }: { children: ReactNode }): ReactElement => {
   }, []);
 
   const close = (answer: Answer): void => {
-    setPrompt(null);
-    settle.current?.(answer);
+    setQueue((waiting) => waiting.filter((each) => each !== queue[0]));
+    queue[0].settle(answer);
   };
-  const dismiss = (): void => close(null);
+  const dismiss = (): void => {
+    if (prompt && ('items' in prompt || !prompt.needsAnswer)) close(null);
+  };
 
   return (
     <PromptsContext value={prompts}>

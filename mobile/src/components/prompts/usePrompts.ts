@@ -11,6 +11,8 @@ export interface Question {
   confirmLabel: string;
   /** Null leaves only the confirming button. */
   cancelLabel?: string | null;
+  /** Only its own buttons close it. */
+  needsAnswer?: boolean;
 }
 
 export interface TextQuestion extends Question {

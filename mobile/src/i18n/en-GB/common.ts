@@ -4,6 +4,7 @@ export const common = {
   cancel: 'Cancel',
   close: 'Close',
   delete: 'Delete',
+  deleteNamed: 'Delete {{name}}?',
   ok: 'OK',
   retry: 'Try again',
   save: 'Save',

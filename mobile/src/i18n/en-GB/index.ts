@@ -10,3 +10,4 @@ export { roads } from './roads';
 export { routes } from './routes';
 export { search } from './search';
 export { map } from './map';
+export { regions } from './regions';

@@ -19,5 +19,5 @@ export const places = {
     forgetWayIn: 'Forget its way in',
   },
   rename: { title: 'Rename place', field: 'Name' },
-  remove: { title: 'Delete {{name}}?', message: 'It will be removed from this device.' },
+  remove: { message: 'It will be removed from this device.' },
 } as const;

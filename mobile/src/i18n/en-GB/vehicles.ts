@@ -16,7 +16,6 @@ export const vehicles = {
   },
   measures: { widthM: 'Width', heightM: 'Height', weightT: 'Weight', lengthM: 'Length' },
   remove: {
-    title: 'Delete {{name}}?',
     message: 'Its measurements will be removed from this device.',
     successor: 'Routes will then be checked for {{name}}.',
   },

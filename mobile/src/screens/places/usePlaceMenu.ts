@@ -3,6 +3,7 @@ import type { Place } from '@wide-berth/core';
 import { useTranslation } from 'react-i18next';
 
 import { usePrompts } from '../../components/prompts/usePrompts';
+import { useDeleteQuestion } from '../../hooks/useDeleteQuestion';
 import { useStoreDispatch } from '../../store/hooks';
 import { placeDeleted, placeEdited } from '../../store/slices/places';
 
@@ -13,7 +14,8 @@ export function usePlaceMenu(planTo: (place: Place) => void): (place: Place) => 
   const { t } = useTranslation(['places', 'common']);
   const navigation = useNavigation();
   const dispatch = useStoreDispatch();
-  const { askText, confirm, showMenu } = usePrompts();
+  const { askText, showMenu } = usePrompts();
+  const askToDelete = useDeleteQuestion();
 
   const rename = async ({ id, label: initial }: Place): Promise<void> => {
     const label = await askText({
@@ -25,14 +27,7 @@ export function usePlaceMenu(planTo: (place: Place) => void): (place: Place) => 
   };
 
   const remove = async ({ id, label }: Place): Promise<void> => {
-    const agreed = await confirm({
-      icon: 'trash-outline',
-      tone: 'danger',
-      title: t('remove.title', { name: label }),
-      message: t('remove.message'),
-      confirmLabel: t('common:delete'),
-    });
-    if (agreed) dispatch(placeDeleted(id));
+    if (await askToDelete(label, t('remove.message'))) dispatch(placeDeleted(id));
   };
 
   return (place) =>

@@ -6,6 +6,7 @@ import Button from '../../components/Button';
 import Copy from '../../components/Copy';
 import Page from '../../components/Page';
 import { usePrompts } from '../../components/prompts/usePrompts';
+import { useDeleteQuestion } from '../../hooks/useDeleteQuestion';
 import type { TabProps } from '../../navigators/routes';
 import { useStoreDispatch, useStoreValue } from '../../store/hooks';
 import { vehicleActivated, vehicleDeleted } from '../../store/slices/vehicles';
@@ -14,22 +15,17 @@ import VehicleCard from './VehicleCard';
 const VehiclesTab = ({ navigation }: TabProps<'Vehicles'>): ReactElement => {
   const { t } = useTranslation(['vehicles', 'common']);
   const dispatch = useStoreDispatch();
-  const { confirm, showMenu } = usePrompts();
+  const { showMenu } = usePrompts();
+  const askToDelete = useDeleteQuestion();
   const vehicles = useStoreValue((state) => state.vehicles);
 
   const activate = ({ id }: VehicleProfile): void => void dispatch(vehicleActivated(id));
 
   const remove = async ({ id, name, active }: VehicleProfile): Promise<void> => {
     const successor = vehicles.find((other) => other.id !== id);
-    const agreed = await confirm({
-      icon: 'trash-outline',
-      tone: 'danger',
-      title: t('remove.title', { name }),
-      message:
-        active && successor ? t('remove.successor', { name: successor.name }) : t('remove.message'),
-      confirmLabel: t('common:delete'),
-    });
-    if (agreed) dispatch(vehicleDeleted(id));
+    const consequence =
+      active && successor ? t('remove.successor', { name: successor.name }) : t('remove.message');
+    if (await askToDelete(name, consequence)) dispatch(vehicleDeleted(id));
   };
 
   const openMenu = (vehicle: VehicleProfile): void =>

@@ -1,3 +1,4 @@
+import { storedRegions } from '../regions/stored';
 import { storedCourse, storedSession } from '../trip/stored';
 import {
   storedAvoidedRoads,
@@ -15,6 +16,7 @@ export const STORED_KINDS: StoredKind[] = [
   storedPlaces,
   storedRecents,
   storedAvoidedRoads,
+  storedRegions,
   storedCourse,
   storedSession,
 ];

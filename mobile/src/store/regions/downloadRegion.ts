@@ -1,0 +1,58 @@
+import { RegionArchiveError } from '@wide-berth/core';
+
+import { failureOf } from '../../services/backend';
+import { pause } from '../../utils/pause';
+import { selectOnline } from '../slices/lifecycle';
+import type { AppThunk } from '../types';
+import { openArchive, verifyArchive } from './archives';
+import { selectRegionFiles } from './selectors';
+import { lostSignal, regionChanged, type Region, type RegionFault } from './slice';
+import { LowStorageError, transferRegion } from './transfer';
+
+function faultOf(error: unknown): RegionFault {
+  if (error instanceof LowStorageError) return { cause: 'storage', neededBytes: error.neededBytes };
+  return { cause: error instanceof RegionArchiveError ? error.fault : failureOf(error) };
+}
+
+/** Downloads and verifies a new copy, and only then puts it in the old one's place. */
+export const downloadRegion =
+  (region: Region, signal: AbortSignal): AppThunk<Promise<void>> =>
+  async (dispatch, getState, services) => {
+    let latest = region;
+    const stopIfCancelled = (): void => {
+      if (signal.aborted) throw new Error('The download was cancelled.');
+    };
+    const change = (changes: Partial<Region>): void => {
+      stopIfCancelled();
+      latest = { ...latest, ...changes };
+      dispatch(regionChanged({ id: region.id, ...changes }));
+    };
+
+    try {
+      const fileName = await transferRegion(region, services, signal, change);
+      const archive = await openArchive(services.files, fileName);
+      await verifyArchive(archive, () => pause(0).then(stopIfCancelled));
+      const downloadedAt = new Date().toISOString();
+      change({
+        status: 'ready',
+        progress: 1,
+        fileName,
+        sizeBytes: archive.sizeBytes,
+        downloadedAt,
+        partial: undefined,
+      });
+    } catch (error) {
+      if (signal.aborted) {
+        // A write that was under way may have brought the file back after it was removed.
+        const fileName = latest.partial?.fileName;
+        if (fileName && !selectRegionFiles(getState()).includes(fileName))
+          await services.files.remove(fileName);
+        return;
+      }
+      const fault = faultOf(error);
+      const carriesOn =
+        lostSignal(fault) && (latest.progress > region.progress || !selectOnline(getState()));
+      const partial = error instanceof RegionArchiveError ? undefined : latest.partial;
+      change(carriesOn ? { status: 'queued' } : { status: 'failed', fault, partial });
+    }
+  };
