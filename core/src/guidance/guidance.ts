@@ -14,11 +14,11 @@ import {
 import type { Prompt } from './prompt';
 import {
   arrivalPrompt,
-  departurePrompt,
   joinPrompt,
   NOTHING_TOLD,
   type TurnMemory,
   turnPrompts,
+  withDeparture,
 } from './turnPrompts';
 import {
   NO_WARNINGS_GIVEN,
@@ -141,10 +141,9 @@ export function advanceGuidance(
   const { phase, astrayS, awayM, atM } = progress;
   if (motion.fix && phase === 'following' && astrayS === null && awayM <= ON_ROUTE_M) {
     const leads = leadsAt(guide, atM, motion.speedMps);
-    if (said.turns.step < 0 && atM <= ON_ROUTE_M && motion.speedMps < UNDER_WAY_MPS) {
-      prompts.push(departurePrompt(guide));
-    }
-    said.turns = say(turnPrompts(guide, said.turns, atM, leads));
+    const settingOff = said.turns.step < 0 && atM <= ON_ROUTE_M && motion.speedMps < UNDER_WAY_MPS;
+    const [told, turns] = turnPrompts(guide, said.turns, atM, leads);
+    said.turns = say([told, settingOff ? withDeparture(guide, turns) : turns]);
     said.warnings = say(warningPrompts(guide, said.warnings, atM, leads));
     if (camerasOn) said.cameras = say(cameraPrompts(guide.cameraSites, said.cameras, atM));
     if (!wrongTurn) said.approach = null;

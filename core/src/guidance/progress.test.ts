@@ -82,6 +82,14 @@ describe('following', () => {
     expect(trip.said).toEqual(drive(corner).said);
   });
 
+  test('a stray first fix does not skip a turn just after the start', () => {
+    const drivesOut = drawnRoute([{ to: [0, 15] }, { to: [900, 15], name: 'Mill Lane' }]);
+    const trip = drive(drivesOut, {
+      receiver: (pose, ms) => exactFix(ms === 0 ? { ...pose, at: spot(20, 15) } : pose, ms),
+    });
+    expect(trip.said[0]).toBe('Head north and turn right onto Mill Lane.');
+  });
+
   test('with no signal it waits at a turn rather than guess that it was taken', () => {
     const trip = drive(corner, {
       receiver: (pose, ms) => (pose.atM < 900 ? exactFix(pose, ms) : null),

@@ -1,8 +1,9 @@
-import { distanceM, type LonLat, toLonLat, turnAngleDeg } from '../geo';
+import { distanceM, type LonLat, toLonLat } from '../geo';
 import type { Fix } from '../model';
 import { isFerry } from '../rules';
 import { type Guide, nextStepIndex, segmentAt, segmentIndexAt } from './guide';
-import { headingOnLine, type Projection, projectionsNear } from './measuredLine';
+import { bestFit, headingErrorDeg } from './matching';
+import { headingOnLine, projectionsNear } from './measuredLine';
 import { accuracyOf, isMoving, type Motion, reachM } from './motion';
 
 export const OFF_ROUTE_M = 50;
@@ -10,7 +11,7 @@ export const OFF_ROUTE_S = 8;
 /** Near enough to count as on the road itself. */
 export const ON_ROUTE_M = 30;
 const SEARCH_M = 150;
-/** A gap between fixes is no evidence, so little of it counts towards going off route. */
+/** A longer gap counts towards going off route only if several astray fixes came before it. */
 const MAX_COUNTED_GAP_S = 4;
 const FIXES_TO_REJOIN = 3;
 /** Faster than anyone reverses to a passing place. */
@@ -58,42 +59,33 @@ export const progressFrom = (atM: number, joinGapM: number): Progress => ({
   joinGapM,
 });
 
-/** Degrees between the vehicle's heading and a road's. A stationary vehicle agrees with any. */
-export const headingErrorDeg = (motion: Motion, roadDeg: number): number =>
-  motion.headingDeg === null || !isMoving(motion)
-    ? 0
-    : Math.abs(turnAngleDeg(motion.headingDeg, roadDeg));
-
-/** Prefers what is near, points the right way, and lies where the vehicle was expected. */
-function bestFit(
-  projections: readonly Projection[],
-  motion: Motion,
-  expectedM: number,
-  spreadM: number,
-): Projection | undefined {
-  let best: Projection | undefined;
-  let least = Infinity;
-  for (const projection of projections) {
-    const misfit =
-      projection.awayM +
-      60 * (headingErrorDeg(motion, projection.bearingDeg) / 180) ** 2 +
-      10 * Math.log1p(((projection.atM - expectedM) / spreadM) ** 2);
-    if (misfit < least) [best, least] = [projection, misfit];
-  }
-  return best;
-}
-
 function timeAstray(last: Progress, awayM: number, fix: Fix, gapS: number): number | null {
   const countedS = Math.max(0, Math.min(gapS, MAX_COUNTED_GAP_S));
   if (last.astrayS !== null) {
     // Only a fix that is surely back within the limit starts the count again.
     const isBack = awayM <= Math.max(ON_ROUTE_M, OFF_ROUTE_M - accuracyOf(fix));
-    return isBack ? null : last.astrayS + countedS;
+    const bridged = last.astrayS >= 1 && gapS > 0 && gapS <= MAX_RECKONING_S;
+    return isBack ? null : last.astrayS + (bridged ? gapS : countedS);
   }
   if (awayM <= OFF_ROUTE_M) return null;
   // The limit was crossed somewhere between the last fix and this one.
   const wasLeaving = last.awayM > ON_ROUTE_M / 2 && last.awayM <= OFF_ROUTE_M;
   return wasLeaving ? (countedS * (awayM - OFF_ROUTE_M)) / (awayM - last.awayM) : 0;
+}
+
+/** How far to move from the expected position towards a fix. Speed is measured far better than place. */
+function trustIn(
+  fix: Fix,
+  motion: Motion,
+  sinceS: number,
+  fromM: number,
+  surpriseM: number,
+): number {
+  if (fix.speedMps === null || Math.abs(surpriseM) > SEARCH_M) return 1;
+  // One stray fix must not carry a vehicle that has yet to set off past its first turn.
+  if (sinceS > MAX_COUNTED_GAP_S) return fromM === 0 && !isMoving(motion) ? 0 : 1;
+  const driftM = isMoving(motion) ? 4 + 3 * sinceS : 2;
+  return driftM ** 2 / (driftM ** 2 + accuracyOf(fix) ** 2);
 }
 
 /** Matches a fix only as far along as the vehicle could have gone, so a crossing is never a leap. */
@@ -126,10 +118,7 @@ function follow(guide: Guide, last: Progress, motion: Motion, fix: Fix, gapS: nu
   let isAstray = awayM > OFF_ROUTE_M;
 
   if (fit) {
-    // Speed is measured far better than position, so it steadies the position.
-    const driftM = isMoving(motion) ? 4 + 3 * sinceS : 2;
-    const steady = recent && fix.speedMps !== null && Math.abs(fit.atM - expectedM) < SEARCH_M;
-    const trust = steady ? driftM ** 2 / (driftM ** 2 + accuracyOf(fix) ** 2) : 1;
+    const trust = trustIn(fix, motion, sinceS, last.matchedM, fit.atM - expectedM);
     const matchedM = Math.max(0, Math.min(line.lengthM, expectedM + (fit.atM - expectedM) * trust));
     next.matchedM = matchedM;
     next.matchedMs = fix.timeMs;

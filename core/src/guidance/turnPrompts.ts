@@ -1,7 +1,7 @@
 import { spokenClause, spokenInstruction, spokenRoad } from '../instructions';
 import type { Step } from '../model';
 import { METRES_PER_MILE } from '../units';
-import { type Guide, nextStepIndex } from './guide';
+import { type Guide, nextStepIndex, segmentAt } from './guide';
 import type { Leads } from './leads';
 import { type Prompt, sentence } from './prompt';
 import { spokenDistance } from './spokenMeasures';
@@ -18,7 +18,7 @@ const MIN_PAUSE_S = 7;
 /** On a roundabout this long it is easy to lose count of the exits. */
 const LARGE_ROUNDABOUT_M = 120;
 const EXIT_LEAD_M = 40;
-const FOLLOW_MIN_M = METRES_PER_MILE;
+const FOLLOW_MIN_M = 1.25 * METRES_PER_MILE;
 
 export interface TurnMemory {
   step: number;
@@ -50,24 +50,28 @@ function laneAdvice({ lanes = [] }: Step): string {
   return side && noun ? ` Use the ${side} ${noun}.` : '';
 }
 
-function thenClause(steps: readonly Step[], index: number, leads: Leads): string {
-  const next = steps[index + 1];
-  const closeM = Math.max(CLOSE_TURN_M, leads.paceMps * CLOSE_TURN_S);
-  return next && gapToNextM(steps[index], next) <= closeM
-    ? `, then ${spokenClause(next, { brief: true })}`
-    : '';
+const isCloseBehind = (step: Step, next: Step, { paceMps }: Leads): boolean =>
+  gapToNextM(step, next) <= Math.max(CLOSE_TURN_M, paceMps * CLOSE_TURN_S);
+
+function thenClause(step: Step, next: Step | undefined, leads: Leads): string {
+  if (!next || !isCloseBehind(step, next, leads)) return '';
+  const clause = spokenClause(next, {
+    brief: true,
+    atJunction: next.maneuverType === 'end_of_road',
+  });
+  const isSecond = next.maneuverType === step.maneuverType;
+  return `, then ${isSecond ? clause.replace(/^at the /, 'at the next ') : clause}`;
 }
 
 function wordsFor(
-  steps: readonly Step[],
+  guide: Guide,
   { step: index, stage, told }: TurnMemory,
   aheadM: number,
   leads: Leads,
 ): string | null {
-  const step = steps[index];
-  const before = steps[index - 1];
+  const [before, step, next] = guide.route.steps.slice(index - 1, index + 2);
   const distance = spokenDistance(aheadM);
-  const then = thenClause(steps, index, leads);
+  const then = thenClause(step, next, leads);
   // There is nothing to get ready for on a slip road that only merges, or out at sea.
   const needsNotice = step.maneuverType !== 'merge' && step.maneuverType !== 'ferry_leave';
 
@@ -78,14 +82,21 @@ function wordsFor(
       if (step.maneuverType === 'arrive') return null;
       return sentence(spokenClause(step, { brief: told }) + then);
     case 'near':
+      if (index > 1 && isCloseBehind(before, step, leads)) return null;
       return needsNotice && aheadM - leads.nowM >= leads.paceMps * MIN_PAUSE_S
         ? `In ${distance}, ${spokenClause(step)}.${laneAdvice(step)}`
         : null;
     case 'far':
-      return needsNotice ? `In ${distance}, ${spokenClause(step)}.` : null;
+      return needsNotice && aheadM >= FOLLOW_MIN_M
+        ? `In ${distance}, ${spokenClause(step)}.`
+        : null;
     case 'follow': {
       if (!needsNotice || aheadM < FOLLOW_MIN_M) return null;
-      const road = before && spokenRoad({ roadName: null, roadRef: before.roadRef });
+      // A number is given only if the road keeps it all the way.
+      const [here, there] = [aheadM - CLOSE_TURN_M, CLOSE_TURN_M].map(
+        (backM) => segmentAt(guide, step.atM - backM).ref,
+      );
+      const road = here === there ? spokenRoad({ roadName: null, roadRef: here }) : null;
       return `Follow ${road ?? 'the road'} for ${distance}.`;
     }
   }
@@ -110,7 +121,7 @@ export function turnPrompts(
   if (!isNew && !isLater) return [memory, []];
 
   const due = { step: index, stage, told: !isNew && memory.told };
-  const text = wordsFor(steps, due, aheadM, leads);
+  const text = wordsFor(guide, due, aheadM, leads);
   if (isNew && stage === 'follow' && aheadM <= leads.farM) due.stage = 'far';
   // A driver who has been told to stop before a turn is not then told to take it.
   const isBarred =
@@ -127,12 +138,20 @@ export function turnPrompts(
   return [{ ...due, told: due.told || stage === 'near' }, [prompt]];
 }
 
-export const departurePrompt = ({ route }: Guide): Prompt => ({
-  kind: 'turn',
-  topic: 'depart',
-  text: `${spokenInstruction(route.steps[0])}.`,
-  staleAtM: Math.min(CLOSE_TURN_M, route.steps[0].distanceM),
-});
+/** Puts which way to set off in front of a trip's first prompts, in one breath with an immediate turn. */
+export function withDeparture({ route }: Guide, prompts: readonly Prompt[]): Prompt[] {
+  const [depart] = route.steps;
+  const [first, ...rest] = prompts;
+  const setOff = spokenInstruction(depart);
+  if (first?.topic === 'step 1 now') {
+    return [
+      { ...first, text: `${setOff} and ${first.text[0].toLowerCase()}${first.text.slice(1)}` },
+      ...rest,
+    ];
+  }
+  const staleAtM = Math.min(CLOSE_TURN_M, depart.distanceM);
+  return [{ kind: 'turn', topic: 'depart', text: `${setOff}.`, staleAtM }, ...prompts];
+}
 
 export function arrivalPrompt({ route }: Guide): Prompt {
   const last = route.steps[route.steps.length - 1];

@@ -8,7 +8,7 @@ import { leadsAt } from './leads';
 import { countUpTo, headingOnLine, pointOnLine } from './measuredLine';
 import { type GuidancePhase, ON_ROUTE_M } from './progress';
 import { CLOSE_TURN_M, gapToNextM } from './turnPrompts';
-import type { RouteWarning } from './warnings';
+import { REMOTE_M, type RouteWarning } from './warnings';
 import { FIXES_TO_WARN } from './wrongTurn';
 
 /** A point stays on the banner until the vehicle's tail is past it. */
@@ -82,7 +82,12 @@ export function guidanceView(guide: Guide, state: GuidanceState): GuidanceView {
   const approaching = toStepM <= Math.max(500, leadsAt(guide, atM, motion.speedMps).nearM);
 
   const current = following
-    ? guide.warnings.filter(({ toM }, i) => i < said.warnings.next && atM <= toM + PASSED_M)
+    ? guide.warnings.filter(
+        ({ choiceM, fromM, toM }, i) =>
+          i < said.warnings.next &&
+          atM <= toM + PASSED_M &&
+          (atM <= choiceM || fromM - atM <= REMOTE_M),
+      )
     : [];
   const narrow = current.find(
     (warning) => 'stretch' in warning && warning.severity === 'caution' && warning.fromM <= atM,

@@ -3,10 +3,9 @@ import { type Guide, nextStepIndex } from './guide';
 import type { Leads } from './leads';
 import { type Prompt, sentence } from './prompt';
 import { spokenDistance } from './spokenMeasures';
-import type { RouteWarning } from './warnings';
+import { type RouteWarning, SAME_JUNCTION_M } from './warnings';
 import { limitWords, type WarningWords, warningWords } from './warningWords';
 
-const SAME_JUNCTION_M = 30;
 /** Further than this beyond its last junction, a warning must say that the choice comes sooner. */
 const WELL_BEYOND_M = 400;
 
@@ -83,14 +82,15 @@ export function warningPrompts(
 
   for (; next < warnings.length && warnings[next].choiceM - atM <= leads.nearM; next++) {
     const warning = warnings[next];
-    if (!warning.spoken || warning.toM < atM) continue;
+    const staleAtM = warning.toM + SAME_JUNCTION_M;
+    if (!warning.spoken || staleAtM < atM) continue;
     if (warning.severity === 'stop' && warning.fromM - atM > 2 * leads.nowM) unheeded ??= next;
     prompts.push({
       // As a turn, "stop" follows the turn that it refers to, and nothing can cut it short.
       kind: warning.severity === 'stop' ? 'turn' : 'warning',
       topic: `warning ${next}`,
       text: announcement(guide, warning, atM),
-      staleAtM: warning.toM,
+      staleAtM,
     });
   }
   return [{ next, unheeded }, prompts];

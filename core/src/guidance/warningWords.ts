@@ -43,7 +43,11 @@ export const limitWords = (limit: RoadLimit): WarningWords => ({
   figure: isMeasured(limit) ? spokenLimit(limit) : undefined,
 });
 
-function stretchWords({ verdict, singleTrackM }: FlaggedStretch, lengthM: number): WarningWords {
+function stretchWords(
+  { verdict, singleTrackM }: FlaggedStretch,
+  lengthM: number,
+  moreM = 0,
+): WarningWords {
   switch (verdict.reason) {
     case 'over_limit':
       return { ...limitWords(verdict.limit), advice: 'your vehicle is over the limit' };
@@ -52,9 +56,13 @@ function stretchWords({ verdict, singleTrackM }: FlaggedStretch, lengthM: number
     case 'narrower_than_vehicle':
       return { what: 'very narrow road' };
     default:
-      if (lengthM < SHORT_STRETCH_M) return { what: 'road narrows' };
       return {
-        what: `${singleTrackM > 0 ? 'single track' : 'narrow road'} for ${spokenDistance(lengthM)}`,
+        what:
+          lengthM < SHORT_STRETCH_M
+            ? 'the road narrows'
+            : `${singleTrackM > 0 ? 'single track' : 'narrow road'} for ${spokenDistance(lengthM)}`,
+        figure:
+          moreM < SHORT_STRETCH_M ? undefined : `and again for ${spokenDistance(moreM)} further on`,
       };
   }
 }
@@ -101,4 +109,6 @@ function hazardWords(hazard: RouteHazard): WarningWords {
 
 /** The words for a warning, of which `lengthM` is still to be driven. */
 export const warningWords = (warning: RouteWarning, lengthM: number): WarningWords =>
-  'stretch' in warning ? stretchWords(warning.stretch, lengthM) : hazardWords(warning.hazard);
+  'stretch' in warning
+    ? stretchWords(warning.stretch, lengthM, warning.moreM)
+    : hazardWords(warning.hazard);

@@ -34,6 +34,21 @@ describe('on the route', () => {
     );
   });
 
+  test('beyond a remote junction, the first stretch speaks for the rest, and a ford is told again', () => {
+    const warnings = warningsOn([
+      { to: [0, 1000] },
+      { to: [0, 1800], singleTrack },
+      { to: [0, 6000] },
+      { to: [0, 7600], singleTrack, lastChoiceM: 5000, features: [{ kind: 'ford' }] },
+    ]);
+    expect(warnings.map(({ text }) => text)).toEqual([
+      'In a quarter of a mile, single track for half a mile, and again for one mile further on.',
+      'In three miles, ford. Check the depth. The last turning is in a quarter of a mile.',
+      'In a quarter of a mile, single track for one mile.',
+      'In a quarter of a mile, ford. Check the depth.',
+    ]);
+  });
+
   test.each([
     [{ features: [{ kind: 'ford' }] }, 'ford. Check the depth.'],
     [{ features: [{ kind: 'tidal' }] }, 'tidal road. Check safe crossing times.'],

@@ -12,6 +12,9 @@ import {
 const SAME_STRETCH_M = 400;
 /** Bends, hills and the like are told once for each run of them. */
 const SAME_RUN_M = 1500;
+export const SAME_JUNCTION_M = 30;
+/** Too far ahead to keep in mind, or on the screen. */
+export const REMOTE_M = 3000;
 
 /** Hazards that a driver may want to turn away from, rather than just slow down for. */
 const WORTH_AVOIDING = new Set<RouteHazard['kind']>([
@@ -33,12 +36,34 @@ export type RouteWarning = {
   /** `stop`: the vehicle cannot physically pass. `breach`: it may not. */
   severity: 'stop' | 'breach' | 'caution';
   spoken: boolean;
+  /** More of the same further on, with no junction between. */
+  moreM?: number;
 } & ({ stretch: FlaggedStretch } | { hazard: RouteHazard });
 
 function isSpoken(hazard: RouteHazard, earlier: RouteHazard | undefined): boolean {
   if (hazard.kind === 'unmeasured_bridge' && hazard.under === 'road') return false;
   const standsAlone = hazard.kind === 'tight_fit' || hazard.kind === 'ford';
   return standsAlone || !earlier || hazard.atM - spanEndM(earlier) > SAME_RUN_M;
+}
+
+/**
+ * Many things can lie beyond one remote junction. There, the first of each kind speaks for the rest,
+ * which are told as they come. A hazard told of miles early is told again.
+ */
+function spreadOut(warnings: readonly RouteWarning[]): RouteWarning[] {
+  const firsts = new Map<string, RouteWarning>();
+  return warnings.flatMap((warning) => {
+    const kind = 'hazard' in warning ? warning.hazard.kind : warning.severity;
+    const first = firsts.get(kind);
+    const onTheSpot = { ...warning, choiceM: warning.fromM };
+    if (first && Math.abs(warning.choiceM - first.choiceM) <= SAME_JUNCTION_M) {
+      first.moreM = (first.moreM ?? 0) + warning.toM - warning.fromM;
+      return onTheSpot;
+    }
+    firsts.set(kind, warning);
+    const forgettable = 'hazard' in warning && warning.fromM - warning.choiceM > REMOTE_M;
+    return forgettable ? [warning, onTheSpot] : warning;
+  });
 }
 
 /** A route's warnings, in the order in which they fall due. */
@@ -82,5 +107,5 @@ export function routeWarnings(
     });
     latest.set(kind, hazard);
   }
-  return warnings.sort((a, b) => a.choiceM - b.choiceM || a.fromM - b.fromM);
+  return spreadOut(warnings).sort((a, b) => a.choiceM - b.choiceM || a.fromM - b.fromM);
 }

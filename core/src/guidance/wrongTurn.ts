@@ -1,9 +1,10 @@
 import { toLonLat } from '../geo';
 import type { Fix } from '../model';
 import type { Guide } from './guide';
+import { headingErrorDeg } from './matching';
 import { projectionsNear } from './measuredLine';
 import { accuracyOf, isMoving, type Motion } from './motion';
-import { headingErrorDeg, ON_ROUTE_M, type Progress } from './progress';
+import { ON_ROUTE_M, type Progress } from './progress';
 
 const MIN_STRAY_M = 15;
 /** One fix may be noise. */
