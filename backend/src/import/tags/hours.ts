@@ -11,9 +11,14 @@ export interface Timetable {
   always: WeeklyInterval[];
 }
 
+interface Sample {
+  monday: Date;
+  weeks: number;
+  periods: ReturnType<OpeningHours['getOpenIntervals']>;
+}
+
 export const ALL_WEEK: WeeklyInterval[] = [[0, MINUTES_PER_WEEK]];
 
-const WEEKS = 52;
 const MS_PER_MINUTE = 60_000;
 // For bank holidays and sunsets. The library ignores coordinates unless they are strings.
 const MID_UK = {
@@ -55,21 +60,27 @@ const respell = (text: string): string =>
     .replace(/\b24:00(?=\s*-)/g, '00:00')
     .replace(/\b([01]\d|2[1-3])([0-5]\d)\s*-\s*([0-2]\d)([0-5]\d)\b/g, '$1:$2-$3:$4');
 
+function sampleWeeks(hours: OpeningHours, mapDate: string): Sample {
+  // A January week, with no clock change, stands for a timetable that is the same every week.
+  const [day, weeks] = hours.isWeekStable() ? [`${mapDate.slice(0, 4)}-01-15`, 1] : [mapDate, 52];
+  const monday = new Date(`${day.slice(0, 10)}T00:00`);
+  monday.setDate(monday.getDate() - ((monday.getDay() + 6) % 7));
+  const end = new Date(monday);
+  end.setDate(monday.getDate() + weeks * 7);
+  return { monday, weeks, periods: hours.getOpenIntervals(monday, end) };
+}
+
 /** Reads opening-hours text over the year from the map's date. Null if it is unreadable. */
 export const readTimetable = memoise((text: string, mapDate: string): Timetable | null => {
-  const monday = new Date(`${mapDate.slice(0, 10)}T00:00`);
-  monday.setDate(monday.getDate() - ((monday.getDay() + 6) % 7));
-  const yearOn = new Date(monday);
-  yearOn.setDate(monday.getDate() + WEEKS * 7);
-
   const spelled = respell(text);
   if (/\bSH\b/.test(spelled)) return null;
-  let periods;
+  let sample: Sample;
   try {
-    periods = new OpeningHours(spelled, MID_UK).getOpenIntervals(monday, yearOn);
+    sample = sampleWeeks(new OpeningHours(spelled, MID_UK), mapDate);
   } catch {
     return null;
   }
+  const { monday, weeks, periods } = sample;
   const weeksInForce = new Uint8Array(MINUTES_PER_WEEK);
   const origin = wallClockMinutes(monday);
   for (const [from, to] of periods) {
@@ -81,6 +92,6 @@ export const readTimetable = memoise((text: string, mapDate: string): Timetable 
   const uncertain = periods.some(([, , unknown]) => unknown);
   return {
     ever: intervalsWhere((minute) => weeksInForce[minute] > 0),
-    always: uncertain ? [] : intervalsWhere((minute) => weeksInForce[minute] >= WEEKS),
+    always: uncertain ? [] : intervalsWhere((minute) => weeksInForce[minute] >= weeks),
   };
 });

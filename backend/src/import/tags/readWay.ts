@@ -1,9 +1,7 @@
 import {
   isFerry,
-  isLink,
   type LonLat,
   offsetsAlong,
-  type RoadFacts,
   type RoadFeature,
   type RoadLimit,
   type RoadPoint,
@@ -14,13 +12,13 @@ import type { Tags } from '../osm/elements';
 import { readAccess } from './access';
 import { readOneWayBans } from './direction';
 import { readDurationS } from './ferry';
-import { findHairpins } from './hairpins';
+import { findHairpins, mayHoldHairpins } from './hairpins';
 import { readLimits, strictestValue } from './limits';
 import { readMark } from './marks';
 import { readRoadClass } from './roadClass';
 import { readRoadFacts, type WayContext } from './roadFacts';
 import { readHazards, readNode } from './roadNodes';
-import { readSigns } from './signs';
+import { readSigns, withExitSign } from './signs';
 import { readPracticalMph } from './speed';
 import { isUnpaved } from './surface';
 
@@ -38,16 +36,6 @@ const FORECOURT = /^(driveway|parking_aisle|parking|drive-through|slipway|yard)$
 
 const isForAccessByDefault = (tags: Tags): boolean =>
   tags.highway === 'track' || (tags.service !== undefined && FORECOURT.test(tags.service));
-
-/** Loops, slip roads, car parks and the ends of closes turn tightly by design. */
-const mayHoldHairpins = (road: RoadFacts, { tags, nodeIds }: MappedWay): boolean =>
-  nodeIds.length > 2 &&
-  !road.oneWay &&
-  !isLink(road) &&
-  !isFerry(road) &&
-  (road.highwayClass !== 'service' || (road.name !== null && tags.service === undefined)) &&
-  nodeIds.indexOf(nodeIds[nodeIds.length - 1]) === nodeIds.length - 1 &&
-  nodeIds.lastIndexOf(nodeIds[0]) === 0;
 
 /** A sign's node often repeats the way's figure, without the way's exemptions. */
 const repeats = (onNode: RoadLimit, onWay: RoadLimit): boolean =>
@@ -93,8 +81,8 @@ export function readWay(way: MappedWay, context: WayContext): GraphWay | null {
   const passingPlaceCount = marks.filter((mark) => mark.passingPlace).length;
   const road = readRoadFacts(tags, { id, highwayClass, passingPlaceCount }, context);
   if (isUnpaved(tags)) features.push({ kind: 'unpaved' });
-  if (mayHoldHairpins(road, way)) {
-    for (const apex of findHairpins(geometry, offsetsM())) {
+  if (mayHoldHairpins(road, tags, nodeIds)) {
+    for (const apex of findHairpins(road, geometry, offsetsM())) {
       features.push({ kind: 'hairpin', at: pointAt(apex) });
     }
   }
@@ -114,7 +102,7 @@ export function readWay(way: MappedWay, context: WayContext): GraphWay | null {
     nodeIds,
     geometry,
     marks: marks.length > 0 ? marks : undefined,
-    signs: readSigns(tags, road.oneWay),
+    signs: readSigns(withExitSign(road, tags, nodeTags[0]), road.oneWay),
     ferryDurationS: isFerry(road) ? readDurationS(tags.duration) : undefined,
     practicalSpeedMph: readPracticalMph(tags) ?? undefined,
   };

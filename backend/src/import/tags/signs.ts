@@ -1,4 +1,4 @@
-import type { TravelDirection, TurnDirection } from '@wide-berth/core';
+import { isLink, type RoadFacts, type TravelDirection, type TurnDirection } from '@wide-berth/core';
 import type { SignsByDirection, WaySigns } from '@wide-berth/router';
 
 import type { Tags } from '../osm/elements';
@@ -13,6 +13,8 @@ const ARROWS: ReadonlyMap<string, TurnDirection> = new Map([
   ['sharp_right', 'sharp_right'],
   ['reverse', 'uturn'],
 ]);
+
+const ROAD_NUMBER = /\b[MAB]\d{1,4}\b(?:\(M\))?/g;
 
 const distinct = <Item>(items: Item[]): Item[] => [...new Set(items)];
 
@@ -46,6 +48,14 @@ function hasSignKey(tags: Tags): boolean {
       return true;
   }
   return false;
+}
+
+/** Older mapping puts a slip road's sign on its first node, as `exit_to=A48 Newport;A467 Risca`. */
+export function withExitSign(road: RoadFacts, tags: Tags, firstNode: Tags | undefined): Tags {
+  const sign = firstNode?.exit_to;
+  if (!sign || !isLink(road) || road.oneWay !== 'forward') return tags;
+  const destination = sign.replace(ROAD_NUMBER, '').replace(/[,/]/g, ';');
+  return { destination, 'destination:ref': sign.match(ROAD_NUMBER)?.join(';'), ...tags };
 }
 
 /** Signed destinations, junction numbers and lane arrows. */
