@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { localDatabaseUrl } from '@wide-berth/dev/support/localDatabaseUrl';
+import { localDatabaseUrl } from '@wide-berth/dev/support/localDatabase';
 import { Client } from 'pg';
 
 export interface ScratchDatabase {

@@ -5,6 +5,9 @@ import type { MapFlaws } from '../summary';
 import { assembleMultipolygon } from './multipolygon';
 import { isRing, type NodeStore, type WayPiece } from './nodeStore';
 
+const AREA_TYPES = ['multipolygon', 'boundary'];
+const RING_ROLES = ['outer', 'inner', ''];
+
 /** Gives sinks the shapes that they want. Ways must come after all the rest. */
 export class FeatureFeed {
   private readonly multipolygons: { id: number; tags: Tags; outer: number[]; inner: number[] }[] =
@@ -26,10 +29,11 @@ export class FeatureFeed {
   }
 
   addRelation({ id, members, tags }: OsmRelation): void {
-    if (tags.type !== 'multipolygon' || this.wanting(tags, 'relation').length === 0) return;
+    if (!AREA_TYPES.includes(tags.type ?? '') || this.wanting(tags, 'relation').length === 0)
+      return;
     const rings = { outer: new Set<number>(), inner: new Set<number>() };
     for (const { type, ref, role } of members) {
-      if (type !== 'way') continue;
+      if (type !== 'way' || !RING_ROLES.includes(role)) continue;
       rings[role === 'inner' ? 'inner' : 'outer'].add(ref);
       this.memberWays.set(ref, null);
     }
