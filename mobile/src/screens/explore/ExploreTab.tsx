@@ -1,0 +1,114 @@
+import { memo, useMemo, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import LocationPrompt from '../../components/LocationPrompt';
+import AppMap from '../../components/map/AppMap';
+import MapPanel from '../../components/map/MapPanel';
+import { usePanelLayout } from '../../components/map/usePanelLayout';
+import RoundButton from '../../components/RoundButton';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import type { TabProps } from '../../navigators/routes';
+import type { MapHandle } from '../../services/map';
+import { space, TOUCH_TARGET } from '../../theme';
+import RoadDetail from '../road/RoadDetail';
+import JourneyCard from './JourneyCard';
+import Legend from './Legend';
+import PlaceShortcuts from './PlaceShortcuts';
+import SearchBar from './SearchBar';
+import { useExplore } from './useExplore';
+
+const ExploreTab = ({ route }: TabProps<'Explore'>): ReactElement => {
+  const { t } = useTranslation('explore');
+  const safe = useSafeAreaInsets();
+  const map = useRef<MapHandle>(null);
+  const panel = usePanelLayout();
+  const { vehicle, road, coverage, mapEvents, closeRoad, recentre, retryRoads } = useExplore(
+    map,
+    panel,
+    route.params?.around,
+  );
+  const [head, onHeadLayout] = useLayoutSize({ width: 0, height: 112 });
+  const [foot, onFootLayout] = useLayoutSize({ width: 0, height: 52 });
+
+  const { beside, covers, sideWidth } = panel;
+  const inspecting = road !== null;
+  const insets = useMemo(
+    () =>
+      inspecting
+        ? { ...covers, top: safe.top, right: safe.right }
+        : { ...safe, top: safe.top + (beside ? 0 : head.height), bottom: beside ? 0 : foot.height },
+    [beside, covers, foot.height, head.height, inspecting, safe],
+  );
+  const margins = { top: safe.top, left: safe.left, right: safe.right };
+  const recentreButton = (
+    <View style={styles.clearing}>
+      <RoundButton floating icon="locate" ink="brand" label={t('recentre')} onPress={recentre} />
+    </View>
+  );
+
+  return (
+    <View style={styles.stage} onLayout={panel.onStageLayout}>
+      <AppMap ref={map} accessibilityLabel={t('map')} insets={insets} explainsGaps {...mapEvents} />
+      {road && vehicle ? (
+        <MapPanel
+          layout={panel}
+          detail={
+            <RoadDetail key={road.osmWayId} road={road} vehicle={vehicle} onClose={closeRoad} />
+          }
+        />
+      ) : (
+        <View style={[styles.controls, margins, beside && styles.across]}>
+          <View
+            onLayout={onHeadLayout}
+            style={[styles.head, beside && { width: sideWidth - safe.left }]}
+          >
+            <SearchBar />
+            <PlaceShortcuts />
+          </View>
+          <View style={styles.rest}>
+            {!beside && recentreButton}
+            <ScrollView
+              tabIndex={0}
+              onLayout={onFootLayout}
+              style={styles.foot}
+              contentContainerStyle={styles.cards}
+            >
+              <JourneyCard />
+              <LocationPrompt />
+              <Legend coverage={coverage} onRetry={retryRoads} />
+            </ScrollView>
+            {beside && recentreButton}
+          </View>
+        </View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, overflow: 'hidden' },
+  controls: { position: 'absolute', bottom: 0, pointerEvents: 'box-none' },
+  across: { flexDirection: 'row' },
+  head: {
+    gap: space.s,
+    paddingTop: space.s,
+    paddingHorizontal: space.l,
+    pointerEvents: 'box-none',
+  },
+  rest: { flex: 1, pointerEvents: 'box-none' },
+  clearing: {
+    flexGrow: 1,
+    minHeight: 2 * TOUCH_TARGET,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    paddingHorizontal: space.l,
+    paddingBottom: space.s,
+    pointerEvents: 'box-none',
+  },
+  foot: { flexGrow: 0 },
+  cards: { gap: space.s, paddingHorizontal: space.l, paddingVertical: space.s },
+});
+
+export default memo(ExploreTab);

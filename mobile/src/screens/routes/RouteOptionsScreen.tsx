@@ -1,0 +1,187 @@
+import { toLonLat } from '@wide-berth/core';
+import {
+  memo,
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import Copy from '../../components/Copy';
+import AppMap from '../../components/map/AppMap';
+import MapPanel from '../../components/map/MapPanel';
+import { usePanelLayout } from '../../components/map/usePanelLayout';
+import RoundButton from '../../components/RoundButton';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import type { StackProps } from '../../navigators/routes';
+import type { MapHandle } from '../../services/map';
+import { useStoreValue } from '../../store/hooks';
+import { corner, lift, space, themedStyles } from '../../theme';
+import TextScaleProbe from '../../components/TextScaleProbe';
+import RoadDetail from '../road/RoadDetail';
+import AlongTheWay from './AlongTheWay';
+import BeforeYouGo from './BeforeYouGo';
+import CandidateList from './CandidateList';
+import CheckedVehicle from './CheckedVehicle';
+import ChosenRoads from './ChosenRoads';
+import JourneyEnds from './JourneyEnds';
+import JourneyExtras from './JourneyExtras';
+import NoRoutesYet from './NoRoutesYet';
+import PlanNotices from './PlanNotices';
+import StartBar from './StartBar';
+import TightestTiles from './TightestTiles';
+import { useRouteOptions } from './useRouteOptions';
+
+const OPENING_ZOOM = 12;
+/** Above this, the journey's ends and the vehicle move into the list, where they can scroll. */
+const LARGE_TEXT_SCALE = 1.6;
+
+const RouteOptionsScreen = ({ navigation, route }: StackProps<'RouteOptions'>): ReactElement => {
+  const styles = useStyles();
+  const { t } = useTranslation(['routes', 'common']);
+  const safe = useSafeAreaInsets();
+  const mode = route.params?.mode ?? 'pretrip';
+  const destination = useStoreValue((state) => state.journey.destination);
+  const map = useRef<MapHandle>(null);
+  const panel = usePanelLayout();
+  const [head, onHeadLayout] = useLayoutSize({ width: 0, height: 0 });
+  const [textScale, setTextScale] = useState(1);
+  const largeText = textScale > LARGE_TEXT_SCALE;
+  const endsFloat = !panel.beside && !largeText;
+
+  const { left, bottom } = panel.covers;
+  const top = safe.top + (endsFloat ? head.height + space.s : 0);
+  const insets = useMemo(
+    () => ({ top, left, bottom, right: safe.right }),
+    [top, left, bottom, safe.right],
+  );
+  const options = useRouteOptions(mode, map, panel, insets);
+  const { chosen, bounds, inspected, lens, showWhole } = options;
+  // The cards answer a tap at once, and the longer briefing follows.
+  const briefed = useDeferredValue(chosen);
+
+  const explore = useCallback(
+    () => navigation.popTo('Tabs', { screen: 'Explore', params: { around: bounds ?? undefined } }),
+    [bounds, navigation],
+  );
+
+  return (
+    <View style={styles.stage} onLayout={panel.onStageLayout}>
+      <AppMap
+        ref={map}
+        accessibilityLabel={t('map')}
+        initialView={
+          destination ? { centre: toLonLat(destination), zoom: OPENING_ZOOM } : undefined
+        }
+        insets={insets}
+        {...options.mapEvents}
+      />
+      <TextScaleProbe onScale={setTextScale} />
+      <View style={[styles.overMap, { top: safe.top, left, right: safe.right }]}>
+        {endsFloat && (
+          <View onLayout={onHeadLayout}>
+            <JourneyEnds floating fixed={mode === 'enroute'} />
+          </View>
+        )}
+        <View style={styles.buttons}>
+          {!endsFloat && (
+            <RoundButton
+              floating
+              icon="arrow-back"
+              label={t('common:back')}
+              onPress={navigation.goBack}
+            />
+          )}
+          {options.lookingCloser && (
+            <>
+              <Copy fixedSize variant="caption" ink="muted" style={styles.note}>
+                {t('uncoloured')}
+              </Copy>
+              <RoundButton
+                floating
+                icon="scan"
+                ink="brand"
+                label={t('showWhole')}
+                onPress={showWhole}
+              />
+            </>
+          )}
+        </View>
+      </View>
+
+      <MapPanel
+        layout={panel}
+        footer={<StartBar withVehicle={!largeText} />}
+        detail={
+          chosen &&
+          inspected && (
+            <RoadDetail
+              key={inspected.road.osmWayId}
+              {...inspected}
+              vehicle={chosen.offer.vehicle}
+              onClose={showWhole}
+            />
+          )
+        }
+      >
+        {panel.beside && !largeText && <JourneyEnds fixed={mode === 'enroute'} />}
+        {chosen ? (
+          <>
+            <PlanNotices briefed={chosen} lens={lens} />
+            <CandidateList />
+          </>
+        ) : (
+          <NoRoutesYet hindrance={options.hindrance} retry={options.retry} mode={mode} />
+        )}
+        {largeText && (
+          <>
+            <CheckedVehicle />
+            <JourneyEnds fixed={mode === 'enroute'} />
+          </>
+        )}
+        {chosen && briefed && (
+          <>
+            <BeforeYouGo briefed={briefed} lens={lens} />
+            <TightestTiles briefed={briefed} lens={lens} />
+            <AlongTheWay key={briefed.route.id} briefed={briefed} lens={lens} />
+          </>
+        )}
+        <ChosenRoads onPick={mode === 'pretrip' ? explore : undefined} />
+        <JourneyExtras />
+      </MapPanel>
+    </View>
+  );
+};
+
+const useStyles = themedStyles(({ colours }) => ({
+  stage: { flex: 1, overflow: 'hidden' },
+  overMap: {
+    position: 'absolute',
+    gap: space.s,
+    paddingTop: space.s,
+    paddingHorizontal: space.l,
+    pointerEvents: 'box-none',
+  },
+  buttons: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    gap: space.s,
+    pointerEvents: 'box-none',
+  },
+  note: {
+    flexShrink: 1,
+    paddingHorizontal: space.s,
+    paddingVertical: space.xs,
+    borderRadius: corner.s,
+    backgroundColor: colours.card,
+    ...lift.low,
+  },
+}));
+
+export default memo(RouteOptionsScreen);

@@ -1,0 +1,48 @@
+import { formatDuration, type RouteCandidate, type Trade, type Units } from '@wide-berth/core';
+import { t } from 'i18next';
+
+import { burdenInWords, minutesInWords } from './quantities';
+import { roadName } from './roadNames';
+
+const VIA_ROADS = 2;
+const NOTICEABLE_DELAY_S = 30;
+
+/** `9 minutes more avoids 3.1 miles of single track` */
+export function tradeSentence(trade: Trade, units: Units): string {
+  const burden = 'burden' in trade && trade.burden ? burdenInWords(trade.burden, units) : '';
+  if (!('minutes' in trade)) {
+    return t(`routes:trade.${trade.kind}${burden ? '' : 'Clear'}`, { burden });
+  }
+  const time = minutesInWords(trade.minutes);
+  return t(`routes:trade.${trade.kind}${trade.minutes > 0 ? '' : 'Level'}`, { time, burden });
+}
+
+/** The roads that carry most of a route, in driving order. */
+export function viaRoads({ segments }: RouteCandidate): string | null {
+  const metres = new Map<string, number>();
+  for (const { ref, name, lengthM } of segments) {
+    const road = ref ?? name;
+    if (road) metres.set(road, (metres.get(road) ?? 0) + lengthM);
+  }
+  const longest = [...metres].sort((a, b) => b[1] - a[1]).slice(0, VIA_ROADS);
+  const roads = [...metres.keys()].filter((road) => longest.some(([name]) => name === road));
+  return roads.length > 0 ? t('routes:card.via', { roads: roads.join(', ') }) : null;
+}
+
+export const isDelayed = ({ durationS, trafficDurationS }: RouteCandidate): boolean =>
+  (trafficDurationS ?? 0) - durationS >= NOTICEABLE_DELAY_S;
+
+export function trafficNote(route: RouteCandidate): string {
+  if (route.trafficDurationS === null) return t('routes:card.noTraffic');
+  const time = formatDuration(route.trafficDurationS - route.durationS);
+  return isDelayed(route) ? t('routes:card.delay', { time }) : t('routes:card.noDelay');
+}
+
+export function excludedRoadsUsed(
+  { segments }: RouteCandidate,
+  excludeWayIds: string[],
+): string | null {
+  const excluded = new Set(excludeWayIds);
+  const names = new Set(segments.filter(({ osmWayId }) => excluded.has(osmWayId)).map(roadName));
+  return names.size > 0 ? t('routes:card.usesExcluded', { roads: [...names].join(', ') }) : null;
+}
