@@ -31,7 +31,9 @@ export const MayBeLeftOut = (): PropertyDecorator =>
 
 function faultsOf(errors: ValidationError[], path = ''): string[] {
   return errors.flatMap(({ property, constraints = {}, children = [] }) => [
-    ...Object.values(constraints).map((message) => path + message),
+    ...Object.values(constraints).map((message) =>
+      message.replace(new RegExp(`\\b${property}\\b`), `${path}$&`),
+    ),
     ...faultsOf(children, `${path}${property}.`),
   ]);
 }

@@ -33,8 +33,8 @@ function isNetwork(text: string): boolean {
   return isRange || NAMED_NETWORKS.includes(text);
 }
 
-const isOrigin = (text: string): boolean =>
-  text === '*' || (/^https?:\/\//i.test(text) && URL.canParse(text));
+export const isWebAddress = (text: string): boolean =>
+  /^https?:\/\//i.test(text) && URL.canParse(text);
 
 function NumberSetting(min: number, max: number, { whole = true } = {}): PropertyDecorator {
   const isValid = (value: number): boolean =>
@@ -76,7 +76,7 @@ export class Settings {
   readonly TRUSTED_PROXIES: string = '';
 
   @Satisfies(
-    (text: string) => splitList(text).every(isOrigin),
+    (text: string) => text === '*' || splitList(text).every(isWebAddress),
     '* or a list of origins, such as https://app.example.org',
   )
   readonly CORS_ORIGINS: string = '*';
@@ -95,14 +95,13 @@ export class Settings {
 
   @IsOptional()
   @Satisfies(
-    (text: string) =>
-      !text.includes('://') || (/^(https?|file):/i.test(text) && URL.canParse(text)),
+    (text: string) => !text.includes('://') || text.startsWith('file:///') || isWebAddress(text),
     'a file path or an http(s) URL',
   )
   readonly TRAFFIC_FEED?: string;
 
   @NumberSetting(0.05, 3600, { whole: false })
-  readonly TRAFFIC_REFRESH_S: number = 30;
+  readonly TRAFFIC_REFRESH_S: number = 15;
 
   @NumberSetting(1, 86400)
   readonly TRAFFIC_MAX_AGE_S: number = 900;

@@ -14,9 +14,11 @@ export const pinLiveMap =
     next();
   };
 
-/** The map that this request is answered from. Without one, the answer is 503. */
-export const RequestMap = createParamDecorator((_: unknown, context: ExecutionContext) => {
+/** The map that a request is answered from. Without one, the answer is 503. */
+export function mapOf(context: ExecutionContext): LoadedMap {
   const map: LoadedMap | null = context.switchToHttp().getResponse<Response>().locals.map;
   if (!map) throw unavailable('No map is loaded yet.');
   return map;
-});
+}
+
+export const RequestMap = createParamDecorator((_: unknown, context) => mapOf(context));

@@ -34,10 +34,7 @@ export class RegionsController {
   @ApiOkResponse({ description: 'The size of the download.', type: RegionEstimateDto })
   estimate(@Query() { bbox }: BboxQueryDto, @RequestMap() map: LoadedMap): Promise<RegionEstimate> {
     refuseUnservedBox(bbox, MAX_REGION_SIDE_KM);
-    return this.estimates.run(1, async () => ({
-      sizeBytes: (await this.regions.layOut(map, bbox)).sizeBytes,
-      placeName: null,
-    }));
+    return this.estimates.run(1, () => this.regions.estimate(map, bbox));
   }
 
   @Get('download')

@@ -4,12 +4,15 @@ import {
   type Bbox,
   layOutRegion,
   MAX_TILE_ZOOM,
+  type RegionEstimate,
   type RegionLayout,
   ROAD_CELL_ZOOM,
 } from '@wide-berth/core';
 
+import { DatabaseService } from '../common/database.service';
 import type { MapVersion } from '../database';
 import { CellsService } from '../map/cells.service';
+import { largestSettlementIn } from '../search/settlements';
 
 const BATCH_BYTES = 512 * 1024;
 
@@ -44,7 +47,15 @@ function batchesOf({ head, cells }: RegionLayout): Batch[] {
 
 @Injectable()
 export class RegionsService {
-  constructor(private readonly cells: CellsService) {}
+  constructor(
+    private readonly cells: CellsService,
+    private readonly database: DatabaseService,
+  ) {}
+
+  async estimate(map: MapVersion, bbox: Bbox): Promise<RegionEstimate> {
+    const { sizeBytes } = await this.layOut(map, bbox);
+    return { sizeBytes, placeName: await largestSettlementIn(this.database, map, bbox) };
+  }
 
   async layOut(map: MapVersion, bbox: Bbox): Promise<RegionLayout> {
     const lists: ArchiveCell[][] = [];

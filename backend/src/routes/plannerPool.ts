@@ -28,9 +28,17 @@ export class PlannerPool {
       workerData: graph,
       minThreads: settings.PLAN_WORKERS,
       maxThreads: settings.PLAN_WORKERS,
+      stricterFIFO: true,
       recordTiming: false,
     });
     this.workers.on('error', (error) => log.error('A planning worker failed', error));
+  }
+
+  get isFull(): boolean {
+    const queuedEach = this.underWay.size / this.settings.PLAN_WORKERS - 1;
+    return (
+      queuedEach >= MAX_QUEUED_PER_WORKER || queuedEach * this.typicalPlanMs > MAX_EXPECTED_WAIT_MS
+    );
   }
 
   /** Rejects if the workers cannot use the graph. */
@@ -58,13 +66,6 @@ export class PlannerPool {
   async close(): Promise<void> {
     while (this.underWay.size > 0) await Promise.allSettled(this.underWay);
     await this.workers.destroy();
-  }
-
-  private get isFull(): boolean {
-    const queuedEach = this.underWay.size / this.settings.PLAN_WORKERS - 1;
-    return (
-      queuedEach >= MAX_QUEUED_PER_WORKER || queuedEach * this.typicalPlanMs > MAX_EXPECTED_WAIT_MS
-    );
   }
 
   private async runWithinDeadline(task: QueuedPlan): Promise<PlanOutcome> {

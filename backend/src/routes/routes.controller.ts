@@ -1,4 +1,4 @@
-import { Body, Controller, HttpCode, Post, Query, Res } from '@nestjs/common';
+import { Body, Controller, HttpCode, Post, Query, Res, UseGuards } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
 import type { Response } from 'express';
 
@@ -6,9 +6,11 @@ import type { LoadedMap } from '../map/liveMap.service';
 import { RequestMap } from '../map/requestMap';
 import { RoutesQueryDto, RoutesRequestDto } from './dto/routesRequest.dto';
 import { RoutesResponseDto } from './dto/routesResponse.dto';
+import { PlannerLoadGuard } from './plannerLoad.guard';
 import { RoutesService } from './routes.service';
 
 @Controller('routes')
+@UseGuards(PlannerLoadGuard)
 export class RoutesController {
   constructor(private readonly routes: RoutesService) {}
 

@@ -40,6 +40,10 @@ export class RoutesService implements MapDependant {
     this.pools.delete(map);
   }
 
+  isFull(map: LoadedMap): boolean {
+    return this.pools.get(map)?.isFull ?? false;
+  }
+
   plan(
     map: LoadedMap,
     request: RoutesRequest,

@@ -2,9 +2,10 @@ import { createHash } from 'node:crypto';
 import { readFile, stat } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { isWebAddress } from '../config/settings';
 import { FeedError } from './trafficSource';
 
-export const MAX_FEED_MB = 256;
+const MAX_FEED_MB = 256;
 
 // How long a file must stand unchanged before it counts as fully written.
 const SETTLE_MS = 250;
@@ -46,7 +47,7 @@ async function fetchFile(path: string | URL, held?: Edition): Promise<Fetched> {
   throw new FeedError('The feed is still being written.');
 }
 
-async function fetchUrl(url: URL, held?: Edition): Promise<Fetched> {
+async function fetchUrl(url: URL, signal: AbortSignal, held?: Edition): Promise<Fetched> {
   const headers = new Headers(held?.etag ? { 'If-None-Match': held.etag } : {});
   // fetch refuses a URL that holds a login.
   if (url.username) {
@@ -54,31 +55,37 @@ async function fetchUrl(url: URL, held?: Edition): Promise<Fetched> {
     headers.set('Authorization', `Basic ${login.toString('base64')}`);
     url.username = url.password = '';
   }
-  const response = await fetch(url, { headers });
+  const response = await fetch(url, { headers, signal });
   if (response.status === 304 && held) return { edition: held };
   if (response.status !== 200) throw new FeedError(`The feed answered ${response.status}.`);
 
+  // With no date, a feed is as old as its last change, so one that has frozen still expires.
+  const lastModified = response.headers.get('Last-Modified') ?? '';
+  const digest = createHash('sha1').update(lastModified);
   const chunks: Uint8Array[] = [];
   let size = 0;
   for await (const chunk of response.body ?? []) {
     refuseOverLimit((size += chunk.length));
+    digest.update(chunk);
     chunks.push(chunk);
   }
-  const bytes = Buffer.concat(chunks);
-  // With no date, a feed is as old as its last change, so one that has frozen still expires.
-  const modified = response.headers.get('Last-Modified') ?? '';
-  const id = createHash('sha1').update(modified).update(bytes).digest('hex');
+  const id = digest.digest('hex');
   if (id === held?.id) return { edition: held };
-  const measuredAtMs = Math.min(Date.parse(modified) || Infinity, Date.now());
-  return { edition: { id, measuredAtMs, etag: response.headers.get('ETag') ?? undefined }, bytes };
+  const measuredAtMs = Math.min(Date.parse(lastModified) || Infinity, Date.now());
+  const etag = response.headers.get('ETag') ?? undefined;
+  return { edition: { id, measuredAtMs, etag }, bytes: Buffer.concat(chunks) };
 }
 
-export async function fetchFeed(location: string, held?: Edition): Promise<Fetched> {
+export async function fetchFeed(
+  location: string,
+  signal: AbortSignal,
+  held?: Edition,
+): Promise<Fetched> {
   try {
-    if (/^https?:/i.test(location)) return await fetchUrl(new URL(location), held);
+    if (isWebAddress(location)) return await fetchUrl(new URL(location), signal, held);
     return await fetchFile(/^file:/i.test(location) ? new URL(location) : location, held);
   } catch (error) {
-    if (error instanceof FeedError) throw error;
+    if (error instanceof FeedError || signal.aborted) throw error;
     const { code } = ((error as Error).cause ?? error) as NodeJS.ErrnoException;
     throw new FeedError(
       code === 'ENOENT'

@@ -1,15 +1,9 @@
+import type { TrafficRows } from '@wide-berth/router';
+
 import type { StoredGraph } from '../database';
 
-/** Parallel lists, one entry for each direction of a stretch between two OpenStreetMap nodes. */
-export interface SegmentSpeeds {
-  fromNodes: Float64Array;
-  toNodes: Float64Array;
-  /** Zero means closed. */
-  kmh: Float32Array;
-}
-
 export interface TrafficReading {
-  speeds: SegmentSpeeds;
+  speeds: TrafficRows;
   /** When the speeds were true. They expire from this moment, not from when they were read. */
   measuredAt: Date;
 }
