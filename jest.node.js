@@ -6,8 +6,11 @@ const ES_MODULES = [
   'flatbush',
   'flatqueue',
   'kdbush',
+  'lineclip',
   'pbf',
+  'polylabel',
   'supercluster',
+  'tinyqueue',
 ];
 
 module.exports = {

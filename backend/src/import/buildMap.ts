@@ -2,6 +2,7 @@ import type { Bbox, SpeedCamera } from '@wide-berth/core';
 import { GraphBuilder } from '@wide-berth/router';
 
 import { copyCells, copyRows, saveGraph } from '../database';
+import { createBasemapSink } from './basemap';
 import type { OsmSource } from './osm/source';
 import { createPlacesSink } from './places';
 import type { OnProgress, Stage } from './progress';
@@ -14,6 +15,7 @@ type BuiltMap = Omit<ImportSummary, 'map'> & { bbox: Bbox };
 
 const SINKS: [Stage, (context: SinkContext) => FeatureSink][] = [
   ['Indexing places', createPlacesSink],
+  ['Cutting tiles', createBasemapSink],
 ];
 
 /** Its own function, so that the graph's memory is free again before the tiles are cut. */
