@@ -42,8 +42,8 @@ function exitPhrase(exit: number | undefined): string {
 }
 
 /** Where a step happens, as the start of its sentence. Often nothing. */
-export function placePhrase({ maneuverType, exit, junctionRef }: Maneuver): string {
-  if (maneuverType === 'roundabout') return exit === undefined ? '' : 'at the roundabout, ';
+export function placePhrase({ maneuverType, exit, throughMiddle, junctionRef }: Maneuver): string {
+  if (maneuverType === 'roundabout') return exit || throughMiddle ? 'at the roundabout, ' : '';
   if (maneuverType === 'mini_roundabout') return 'at the mini-roundabout, ';
   if (maneuverType === 'end_of_road') return 'at the end of the road, ';
   return junctionRef ? `at junction ${junctionRef}, ` : '';
@@ -78,7 +78,7 @@ export function actionPhrase(step: Maneuver): string {
     case 'merge':
       return `join ${road ?? 'the main carriageway'}${towards}`;
     case 'roundabout':
-      return exitPhrase(step.exit) + onto;
+      return (step.throughMiddle ? `${turn} through the middle` : exitPhrase(step.exit)) + onto;
     case 'mini_roundabout':
       return turn + (step.staysOnRoad ? towards : onto);
     case 'uturn':

@@ -6,7 +6,7 @@ test.each([
   ['Head north-east on Mill Lane', step('depart', { headingDeg: 50, roadName: 'Mill Lane' })],
   ['Head north', step('depart', { headingDeg: 350 })],
   [
-    'Turn left onto the A48',
+    'Turn left onto the A48 (Chepstow Road)',
     step('turn', { turn: 'left', roadName: 'Chepstow Road', roadRef: 'A48' }),
   ],
   [

@@ -13,9 +13,13 @@ function asSentence(step: Maneuver, clause: string): string {
   return arrivesAhead ? 'Arrive at your destination' : clause[0].toUpperCase() + clause.slice(1);
 }
 
-/** For the screen: "Turn left onto the A303". */
-export const writtenInstruction = (step: Maneuver): string =>
-  asSentence(step, placePhrase(step) + actionPhrase(step));
+/** For the screen. A street corner shows the name and not the number, so a turn gives both. */
+export function writtenInstruction(step: Maneuver): string {
+  const { maneuverType, roadRef, roadName, towards } = step;
+  const isCorner = maneuverType === 'turn' || maneuverType === 'end_of_road';
+  const street = isCorner && roadRef && roadName && !towards ? ` (${roadName})` : '';
+  return asSentence(step, placePhrase(step) + actionPhrase(step)) + street;
+}
 
 /** To follow "In half a mile," or "then": "turn left onto the A three oh three". */
 export function spokenClause(step: Maneuver, { brief, atJunction }: SpeechOptions = {}): string {

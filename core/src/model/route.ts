@@ -98,6 +98,8 @@ export interface Step extends LatLon {
   turnRound?: true;
   /** Roundabouts: the exit's number, counted clockwise. */
   exit?: number;
+  /** Roundabouts: the route takes a road across the island, so its exit has no number. */
+  throughMiddle?: true;
   /** Roundabouts: the exit's bearing from the approach. -90 is left, 0 ahead and 90 right. */
   exitAngleDeg?: number;
   /** Roundabouts and U-turns across a dual carriageway: metres from entering to leaving. */

@@ -3,7 +3,7 @@ import { reverseOf, wayOf } from '../../graph/read';
 import type { VehicleView } from '../../plan/path';
 import type { Drive } from '../drive';
 import { angleBetween } from './angles';
-import { kinship, MOTORWAY, onFerry, onLink, onOneWay, rankOf, SERVICE } from './roads';
+import { kinship, labelOf, MOTORWAY, onFerry, onLink, onOneWay, rankOf, SERVICE } from './roads';
 
 /** From here on a change of direction at a junction feels like a turn, whichever road has priority. */
 export const CORNER_DEG = 55;
@@ -36,8 +36,11 @@ export function passesSideRoads({ graph, arcs }: Drive, at: number): boolean {
   const end = junctionFirstArm[graph.arcHead[from] + 1];
   if (end - first === 2) return true;
   if (Math.abs(angleBetween(graph, from, to)) > 25) return false;
-  const rank = rankOf(graph, to);
-  if (rank > rankOf(graph, from) || onLink(graph, from) !== onLink(graph, to)) return false;
+  if (wayOf(graph, from) !== wayOf(graph, to)) {
+    const sameKind =
+      rankOf(graph, from) === rankOf(graph, to) && onLink(graph, from) === onLink(graph, to);
+    if (!sameKind || labelOf(graph, from) !== labelOf(graph, to)) return false;
+  }
   for (let i = first; i < end; i++) {
     if (armArc[i] !== to && Math.abs(angleBetween(graph, from, armArc[i])) < 60) return false;
   }
@@ -86,10 +89,10 @@ export function tempts({ graph }: Drive, { from, taken }: Choice, rival: Arm): b
 
   if (lesserBy > 0 && taken.kinship >= rival.kinship && taken.rank === rankOf(graph, from)) {
     // The white lines follow the bigger road round a bend.
-    if (lesserBy > 1) return ours >= CORNER_DEG && theirs < 30;
+    if (lesserBy > 1) return ours >= 80 || (ours >= CORNER_DEG && theirs < 30);
     return ours >= CORNER_DEG || (ours > 30 && theirs < ours - 15);
   }
-  if (onLink(graph, rival.arc) && !onLink(graph, taken.arc) && taken.kinship > 0) return ours > 30;
+  if (onLink(graph, rival.arc) && !onLink(graph, taken.arc)) return ours > 30;
   if (ours >= CORNER_DEG) return true;
   return theirs < ours + (taken.kinship > rival.kinship && lesserBy >= 0 ? 15 : 35);
 }

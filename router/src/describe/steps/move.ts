@@ -11,4 +11,5 @@ export interface Move {
   /** The turn that a lane's arrow should show, positive to the right. */
   angleDeg?: number;
   exit?: number;
+  throughMiddle?: true;
 }

@@ -6,29 +6,32 @@ import { passesSideRoads } from './choices';
 import { joinMoves } from './joinMoves';
 import type { Move } from './move';
 import { onFerry, onRoundabout } from './roads';
-import { armsAfter, miniRoundaboutAt, roundaboutAt } from './roundabouts';
+import { miniRoundaboutAt, ringAfter, roundaboutAt } from './roundabouts';
 import { turnAt } from './turns';
 
-function moveAt(drive: Drive, at: number, view: VehicleView): Move | null {
-  const { graph, arcs } = drive;
+function moveAt(drive: Drive, at: number, view: VehicleView, last: Move): Move | null {
+  const { graph, arcs, atM } = drive;
   const from = arcs[at - 1];
   const to = arcs[at];
   if ((graph.arcFlags[from] | graph.arcFlags[to]) & (ArcFlag.ferry | ArcFlag.roundabout)) {
-    if (onFerry(graph, to))
-      return onFerry(graph, from) ? null : { type: 'ferry_board', at, onto: at };
-    if (onFerry(graph, from)) return { type: 'ferry_leave', at, onto: at };
-    // A roundabout is described whole from its entry, so the drive is on one only if it began there.
-    return onRoundabout(graph, from) && at > 1
+    if (onFerry(graph, from) !== onFerry(graph, to)) {
+      return { type: onFerry(graph, to) ? 'ferry_board' : 'ferry_leave', at, onto: at };
+    }
+    if (onFerry(graph, to)) return null;
+    if (!onRoundabout(graph, from)) return roundaboutAt(drive, at);
+    // The trip began on this roundabout, so there is no entry to count exits from.
+    return onRoundabout(graph, to)
       ? null
-      : roundaboutAt(drive, onRoundabout(graph, from) ? 0 : at);
+      : { type: 'roundabout', at, onto: at, turn: 'slight_left' };
   }
   if (graph.pointMarks[headPointOf(graph, from)] & Mark.miniRoundabout) {
     return miniRoundaboutAt(drive, at, view);
   }
   if (to === reverseOf(from)) return { type: 'uturn', at, onto: at, turn: 'uturn' };
   if (passesSideRoads(drive, at)) return null;
-  const touchesRoundabout = armsAfter(graph, from).some((arm) => onRoundabout(graph, arm));
-  return touchesRoundabout ? roundaboutAt(drive, at) : turnAt(drive, at, view);
+  // An entry and the first exit can share a point of the ring.
+  if (ringAfter(graph, from) !== undefined) return roundaboutAt(drive, at);
+  return turnAt(drive, at, view, last.type === 'depart' ? Infinity : atM[at] - atM[last.onto]);
 }
 
 /** Everything that a driver must be told, from setting off to arriving. */
@@ -36,9 +39,10 @@ export function movesOf(drive: Drive, view: VehicleView): Move[] {
   const end = drive.arcs.length;
   const moves: Move[] = [{ type: 'depart', at: 0, onto: 0 }];
   for (let at = 1; at < end; at++) {
-    const move = moveAt(drive, at, view);
+    const last = moves[moves.length - 1];
+    const move = moveAt(drive, at, view, last);
     if (!move) continue;
-    const joined = joinMoves(drive, moves[moves.length - 1], move);
+    const joined = joinMoves(drive, last, move);
     if (joined) moves.pop();
     moves.push(joined ?? move);
     at = move.onto;

@@ -5,6 +5,7 @@ import { wayOf } from '../../graph/read';
 
 export const MOTORWAY = ROAD_CLASSES.indexOf('motorway');
 export const PRIMARY = ROAD_CLASSES.indexOf('primary');
+export const SECONDARY = ROAD_CLASSES.indexOf('secondary');
 const TRUNK = ROAD_CLASSES.indexOf('trunk');
 const UNCLASSIFIED = ROAD_CLASSES.indexOf('unclassified');
 export const SERVICE = ROAD_CLASSES.indexOf('service');

@@ -13,6 +13,7 @@ const TRACK = ROAD_CLASSES.indexOf('track');
 /** Roads flare as they meet a roundabout, so their bearings are taken from further back. */
 const FLARE_M = 20;
 const APPROACH_M = 60;
+const MAX_ISLAND_M = 250;
 
 export function armsAfter(graph: RoadGraph, arc: number): number[] {
   const junction = graph.arcHead[arc];
@@ -22,6 +23,10 @@ export function armsAfter(graph: RoadGraph, arc: number): number[] {
   }
   return arms;
 }
+
+/** The arc by which a roundabout leaves the junction at the end of an arc, if one does. */
+export const ringAfter = (graph: RoadGraph, arc: number): number | undefined =>
+  armsAfter(graph, arc).find((arm) => onRoundabout(graph, arm));
 
 /** Exits left behind at one junction. Traffic runs clockwise, so the island is to the right. */
 function exitsPassed(graph: RoadGraph, from: number, to: number): number {
@@ -34,13 +39,31 @@ function exitsPassed(graph: RoadGraph, from: number, to: number): number {
   ).length;
 }
 
-/** The whole passage of a roundabout that is entered at `at`. A trip may start or end on one. */
+function endOfRing({ graph, arcs }: Drive, at: number): number {
+  let end = at;
+  while (end < arcs.length && onRoundabout(graph, arcs[end])) end++;
+  return end;
+}
+
+/** Where a road across the island meets the ring again. Null if the drive leaves on the outside. */
+function farSideOfIsland({ graph, arcs, atM }: Drive, at: number): number | null {
+  const from = arcs[at - 1];
+  const ring = ringAfter(graph, from);
+  if (ring === undefined || angleBetween(graph, from, arcs[at]) < angleBetween(graph, from, ring))
+    return null;
+  for (let on = at + 1; on < arcs.length && atM[on] - atM[at] < MAX_ISLAND_M; on++) {
+    if (ringAfter(graph, arcs[on - 1]) !== undefined) return on;
+  }
+  return null;
+}
+
+/** The whole passage of a roundabout that is entered at `at`. Null if the trip ends on it. */
 export function roundaboutAt(drive: Drive, at: number): Move | null {
   const { graph, arcs } = drive;
-  let onto = at;
-  while (onto < arcs.length && onRoundabout(graph, arcs[onto])) onto++;
+  const leaves = endOfRing(drive, at);
+  const farSide = leaves < arcs.length ? farSideOfIsland(drive, leaves) : null;
+  const onto = farSide === null ? leaves : endOfRing(drive, farSide);
   if (onto === arcs.length) return null;
-  if (at === 0) return { type: 'roundabout', at: onto, onto, turn: 'slight_left' };
 
   let exit = 1;
   for (let on = at + 1; on <= onto; on++) exit += exitsPassed(graph, arcs[on - 1], arcs[on]);
@@ -52,7 +75,10 @@ export function roundaboutAt(drive: Drive, at: number): Move | null {
   const fullCircle = apparentDeg > 160 || (exit > 1 && apparentDeg < (exit > 2 ? -100 : -150));
   const angleDeg = fullCircle ? 180 : Math.round(apparentDeg);
   const turn = fullCircle ? 'uturn' : turnOf(angleDeg);
-  return { type: 'roundabout', at, onto, turn, angleDeg, exit };
+  const move: Move = { type: 'roundabout', at, onto, turn, angleDeg };
+  if (farSide === null) move.exit = exit;
+  else move.throughMiddle = true;
+  return move;
 }
 
 export function miniRoundaboutAt(drive: Drive, at: number, view: VehicleView): Move {

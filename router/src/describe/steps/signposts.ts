@@ -4,7 +4,7 @@ import { junctionRefOf, tailOf, wayOf } from '../../graph/read';
 import type { Drive } from '../drive';
 import { cachedText, signsOn } from '../graphTexts';
 import type { Move } from './move';
-import { labelOf, onFerry, onLink, onRoundabout } from './roads';
+import { labelOf, onFerry, onLink, onOneWay, onRoundabout } from './roads';
 import { endOfLink } from './slipRoads';
 
 /** The unnamed scraps of road inside a junction are no longer than this. */
@@ -15,17 +15,28 @@ type Signpost = Pick<Maneuver, 'roadName' | 'roadRef' | 'staysOnRoad' | 'towards
 /** The position of the road that a move is for, looking past slip roads and scraps. */
 function namingPosition(drive: Drive, { type, onto }: Move, next: Move): number {
   const { graph, arcs, atM } = drive;
-  if (type !== 'depart' && onLink(graph, arcs[onto])) {
-    let end = endOfLink(drive, onto);
-    while (type === 'slip_off' && end < arcs.length && onRoundabout(graph, arcs[end])) {
-      end = endOfLink(drive, end + 1);
-    }
-    return end < arcs.length && !onRoundabout(graph, arcs[end]) ? end : onto;
+  // "For the A48" may name a road beyond a roundabout, where "onto the A48" may not.
+  const pointsAhead = type === 'slip_off' || (type === 'fork' && onOneWay(graph, arcs[onto]));
+  let first = type === 'depart' ? onto : endOfLink(drive, onto);
+  while (pointsAhead && first < arcs.length && onRoundabout(graph, arcs[first])) {
+    first = endOfLink(drive, first + 1);
   }
-  for (let on = onto; on < next.at && atM[on] - atM[onto] < JUNCTION_SCRAP_M; on++) {
-    if (labelOf(graph, arcs[on]) !== 0) return on;
+  if (first === arcs.length || onRoundabout(graph, arcs[first])) return onto;
+
+  const end = pointsAhead || first >= next.at ? arcs.length : next.at;
+  const reachM = (pointsAhead ? 4 : 1) * JUNCTION_SCRAP_M;
+  for (let on = first; on < end && atM[on] - atM[first] < reachM; on++) {
+    if (labelOf(graph, arcs[on]) !== 0 && !onRoundabout(graph, arcs[on])) return on;
   }
   return onto;
+}
+
+/** What the road before a position is called, looking back past scraps. 0 on a slip road. */
+function labelBefore({ graph, arcs, atM }: Drive, at: number): number {
+  let on = at - 1;
+  const isScrap = (): boolean => onOneWay(graph, arcs[on]) && labelOf(graph, arcs[on]) === 0;
+  while (on > 0 && isScrap() && atM[at] - atM[on] < JUNCTION_SCRAP_M) on--;
+  return onLink(graph, arcs[on]) ? 0 : labelOf(graph, arcs[on]);
 }
 
 /** What the signs at a move say. */
@@ -41,9 +52,7 @@ export function signpostFor(drive: Drive, move: Move, next: Move): Signpost {
   if (type === 'depart' || type === 'merge' || onFerry(graph, named)) return signpost;
 
   const label = labelOf(graph, named);
-  if (label !== 0 && label === labelOf(graph, arcs[at - 1]) && !onLink(graph, arcs[at - 1])) {
-    signpost.staysOnRoad = true;
-  }
+  if (label !== 0 && label === labelBefore(drive, at)) signpost.staysOnRoad = true;
   for (let on = type === 'roundabout' ? onto : at; on < next.at; on++) {
     if (atM[on] - atM[onto] > JUNCTION_SCRAP_M && !onLink(graph, arcs[on])) break;
     const signs = signsOn(graph, arcs[on]);

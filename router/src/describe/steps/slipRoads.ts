@@ -3,8 +3,8 @@ import { turnAngleDeg } from '@wide-berth/core';
 import type { Drive } from '../drive';
 import { factsOf } from '../graphTexts';
 import { wayOf } from '../../graph/read';
-import { angleBetween, bearingNear, slightly, turnOf } from './angles';
-import { type Choice, CORNER_DEG, FORK_DEG } from './choices';
+import { angleBetween, bearingNear, turnOf } from './angles';
+import { CORNER_DEG, FORK_DEG } from './choices';
 import type { Move } from './move';
 import { MOTORWAY, onLink, onOneWay, onRoundabout, PRIMARY, rankOf } from './roads';
 
@@ -13,7 +13,7 @@ const MIN_SLIP_ROAD_M = 120;
 const FAST_ROAD_MPH = 50;
 
 /** A motorway, or one side of a fast dual carriageway. */
-function isFastRoad({ graph }: Drive, arc: number): boolean {
+export function isFastRoad({ graph }: Drive, arc: number): boolean {
   if (onLink(graph, arc) || onRoundabout(graph, arc)) return false;
   if (rankOf(graph, arc) === MOTORWAY) return true;
   if (rankOf(graph, arc) > PRIMARY || !onOneWay(graph, arc)) return false;
@@ -47,18 +47,4 @@ export function slipRoadAt(drive: Drive, move: Move): Move | null {
   const sameSide = angleDeg * (move.angleDeg ?? 0) > 0;
   if (!sameSide || Math.abs(angleDeg) < FORK_DEG || Math.abs(angleDeg) > 150) return null;
   return { type: 'turn', at, onto: end, turn: turnOf(angleDeg), angleDeg };
-}
-
-/** The end of a slip road, where it runs in beside traffic that is already on a fast road. */
-export function mergeAt(
-  drive: Drive,
-  at: number,
-  { from, taken, others, rivals }: Choice,
-): Move | null {
-  const { graph } = drive;
-  if (!onLink(graph, from) || rivals.length > 0 || Math.abs(taken.angleDeg) >= CORNER_DEG)
-    return null;
-  const mainline = others.find(({ arc }) => !onLink(graph, arc));
-  if (!mainline || !isFastRoad(drive, taken.arc)) return null;
-  return { type: 'merge', at, onto: at, turn: slightly(mainline.angleDeg) };
 }

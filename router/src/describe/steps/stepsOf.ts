@@ -40,6 +40,7 @@ function stepFor(drive: Drive, move: Move, next: Move): Step {
     headingDeg: at === 0 ? Math.round(bearingNear(drive, 0, -5, 5)) % 360 : undefined,
     turnRound: (type === 'uturn' && arcs[at] === reverseOf(arcs[at - 1])) || undefined,
     exit: move.exit,
+    throughMiddle: move.throughMiddle,
     exitAngleDeg: type === 'roundabout' ? move.angleDeg : undefined,
     exitM: onto > at ? Math.floor(atM[onto] - atM[at]) : undefined,
     lanes: lanesFor(drive, move),
