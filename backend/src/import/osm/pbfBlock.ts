@@ -73,7 +73,8 @@ export class PbfBlock {
   private tagsOf(keys: number[], values: number[]): Tags {
     if (keys.length === 0) return NO_TAGS;
     checkLimit('tags on an element', keys.length);
-    const tags: Record<string, string> = {};
+    // With no prototype V8 makes it a hash table, which suits countless different sets of keys.
+    const tags: Record<string, string> = Object.create(null);
     for (let i = 0; i < keys.length; i++) tags[this.text(keys[i])] = this.text(values[i]);
     return tags;
   }
