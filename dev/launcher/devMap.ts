@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { mkdir, readdir, readFile, stat, writeFile } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 
-import { currentMap, importMap, type Database } from '@wide-berth/backend';
+import { currentMap, importMap, withProgressBar, type Database } from '@wide-berth/backend';
 
 import { sampleDistrictXml } from '../district';
 import { LaunchError } from './LaunchError';
@@ -63,6 +63,8 @@ export async function loadDevMap(
   if (rowCount !== 0) return;
 
   console.log(`Importing ${extract ?? 'the sample district'}…`);
-  await importMap({ databaseUrl, files: [source.file] });
+  await withProgressBar((onProgress) =>
+    importMap({ databaseUrl, files: [source.file], onProgress }),
+  );
   await database.pool.query('INSERT INTO dev_import VALUES ($1)', await stamp());
 }

@@ -5,6 +5,7 @@ import type { LatLon } from '@wide-berth/core';
 
 import { landmark } from '../district/landmarks';
 import { runExpo } from '../support/expo';
+import { SimulatedTraffic } from '../traffic/simulatedTraffic';
 import { prepareDevDatabase } from './devDatabase';
 import { loadDevMap } from './devMap';
 import { LaunchError } from './LaunchError';
@@ -30,6 +31,7 @@ async function main(): Promise<void> {
   const start = await prepareMap(databaseUrl);
 
   const backend = await startServer({
+    trafficSource: process.env.TRAFFIC_FEED ? undefined : new SimulatedTraffic(),
     settings: {
       LOG_LEVEL: 'warn',
       PLAN_WORKERS: 1,

@@ -8,6 +8,7 @@ import { Provider } from 'react-redux';
 import CrashBoundary from './components/CrashBoundary';
 import PromptHost from './components/prompts/PromptHost';
 import RestoreGate from './components/RestoreGate';
+import TextScaleProvider from './components/TextScaleProvider';
 import ToastHost from './components/ToastHost';
 import { startI18n } from './i18n';
 import AppStack from './navigators/AppStack';
@@ -26,13 +27,15 @@ export function createApp(services: Services, Companion?: ComponentType): Compon
         <ServicesContext value={services}>
           <GestureHandlerRootView style={styles.fill}>
             <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.fill}>
-              <CrashBoundary>
-                <RestoreGate>
-                  <PromptHost>
-                    <AppStack />
-                  </PromptHost>
-                </RestoreGate>
-              </CrashBoundary>
+              <TextScaleProvider>
+                <CrashBoundary>
+                  <RestoreGate>
+                    <PromptHost>
+                      <AppStack />
+                    </PromptHost>
+                  </RestoreGate>
+                </CrashBoundary>
+              </TextScaleProvider>
               <ToastHost />
             </SafeAreaProvider>
             {Companion && <Companion />}

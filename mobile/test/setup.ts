@@ -9,4 +9,13 @@ jest.mock(
 );
 jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
 
+// The query cache keeps replies for minutes, and its timers would hold Jest open as long.
+const startTimer = setTimeout;
+const timers: NodeJS.Timeout[] = [];
+globalThis.setTimeout = ((...args: Parameters<typeof setTimeout>) => {
+  timers.push(startTimer(...args));
+  return timers.at(-1);
+}) as typeof setTimeout;
+afterAll(() => timers.forEach(clearTimeout));
+
 configure({ asyncUtilTimeout: 15_000 });

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { ActivityIndicator, Pressable, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useLargeText } from '../hooks/useTextScale';
 import { corner, PRESSED, space, themedStyles, useTheme, type Tone } from '../theme';
 import Copy from './Copy';
 import Icon, { type IconName } from './Icon';
@@ -29,6 +30,7 @@ const Button = ({
 }: Props): ReactElement => {
   const theme = useTheme();
   const styles = useStyles();
+  const roomy = !useLargeText();
   const activeInk: Ink = look === 'solid' ? 'onSolid' : tone;
   const ink = disabled ? 'muted' : activeInk;
   return (
@@ -48,7 +50,7 @@ const Button = ({
       ]}
     >
       {busy && <ActivityIndicator aria-hidden color={inkColour(theme, ink)} />}
-      {icon && !busy && <Icon name={icon} ink={ink} />}
+      {icon && roomy && !busy && <Icon name={icon} ink={ink} />}
       <Copy variant="strong" ink={ink} centred style={styles.label}>
         {label}
       </Copy>

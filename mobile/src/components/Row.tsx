@@ -1,6 +1,7 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useLargeText } from '../hooks/useTextScale';
 import { space, themedStyles, type Tone } from '../theme';
 import Copy from './Copy';
 import Icon, { type IconName } from './Icon';
@@ -18,9 +19,10 @@ interface Props {
 
 const Row = ({ label, hint, icon, tone, onPress, trailing }: Props): ReactElement => {
   const styles = useStyles();
+  const roomy = !useLargeText();
   const content = (
     <>
-      {icon && <IconDisc icon={icon} tone={tone} />}
+      {icon && roomy && <IconDisc icon={icon} tone={tone} />}
       <View style={styles.words}>
         <Copy variant="strong" ink={tone === 'danger' ? tone : 'plain'}>
           {label}

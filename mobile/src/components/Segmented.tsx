@@ -40,13 +40,13 @@ const Segmented = <Value extends string>({
   );
 };
 
-const useStyles = themedStyles(({ colours, tones }) => ({
+const useStyles = themedStyles(({ dark, colours, tones }) => ({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     padding: 3,
     borderRadius: corner.m,
-    backgroundColor: tones.neutral.tint,
+    backgroundColor: dark ? colours.page : tones.neutral.tint,
   },
   segment: {
     flexGrow: 1,
@@ -57,7 +57,7 @@ const useStyles = themedStyles(({ colours, tones }) => ({
     paddingHorizontal: space.m,
     borderRadius: corner.m - 3,
   },
-  chosen: { backgroundColor: colours.card, ...lift.low },
+  chosen: { backgroundColor: dark ? tones.neutral.tint : colours.card, ...lift.low },
 }));
 
 export default Segmented;

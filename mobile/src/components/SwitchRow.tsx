@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
 
+import { useLargeText } from '../hooks/useTextScale';
 import { corner, lift, PRESSED, space, themedStyles } from '../theme';
 import Copy from './Copy';
 
@@ -19,6 +20,7 @@ interface Props {
 /** The whole row is the switch, so that it is easy to hit in a cab. */
 const SwitchRow = ({ label, hint, value, onChange, style }: Props): ReactElement => {
   const styles = useStyles();
+  const stacked = useLargeText() && !!hint;
   return (
     <Pressable
       role="switch"
@@ -26,9 +28,9 @@ const SwitchRow = ({ label, hint, value, onChange, style }: Props): ReactElement
       aria-checked={value}
       accessibilityHint={hint}
       onPress={() => onChange(!value)}
-      style={({ pressed }) => [styles.row, pressed && PRESSED, style]}
+      style={({ pressed }) => [styles.row, stacked && styles.stacked, pressed && PRESSED, style]}
     >
-      <View style={styles.words}>
+      <View style={[styles.words, stacked && styles.wholeLine]}>
         <Copy variant="strong">{label}</Copy>
         {!!hint && (
           <Copy variant="caption" ink="muted">
@@ -61,6 +63,8 @@ const useStyles = themedStyles(({ colours, tones }) => ({
     paddingHorizontal: space.l,
     paddingVertical: space.m,
   },
+  stacked: { flexWrap: 'wrap' },
+  wholeLine: { minWidth: '100%' },
   words: { flex: 1, gap: 2 },
   track: {
     width: THUMB + TRAVEL + 6,

@@ -47,7 +47,7 @@ export const lightTheme: Theme = {
   },
   tones: {
     neutral: { ink: '#475569', tint: '#E8EDF4', solid: '#334155' },
-    brand: { ink: '#1D4ED8', tint: '#EFF6FF', solid: '#2563EB' },
+    brand: { ink: '#1D4ED8', tint: '#E3EDFE', solid: '#2563EB' },
     good: { ink: '#166534', tint: '#DCFCE7', solid: '#15803D' },
     caution: { ink: '#92400E', tint: '#FEF3C7', solid: '#B45309' },
     danger: { ink: '#B91C1C', tint: '#FEE9E9', solid: '#DC2626' },

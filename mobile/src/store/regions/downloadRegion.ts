@@ -5,7 +5,7 @@ import { pause } from '../../utils/pause';
 import { selectOnline } from '../slices/lifecycle';
 import type { AppThunk } from '../types';
 import { openArchive, verifyArchive } from './archives';
-import { selectRegionFiles } from './selectors';
+import { selectRegion, selectRegionFiles } from './selectors';
 import { lostSignal, regionChanged, type Region, type RegionFault } from './slice';
 import { LowStorageError, transferRegion } from './transfer';
 
@@ -19,8 +19,10 @@ export const downloadRegion =
   (region: Region, signal: AbortSignal): AppThunk<Promise<void>> =>
   async (dispatch, getState, services) => {
     let latest = region;
+    const cancelled = (): boolean =>
+      signal.aborted || selectRegion(getState(), region.id)?.status !== 'downloading';
     const stopIfCancelled = (): void => {
-      if (signal.aborted) throw new Error('The download was cancelled.');
+      if (cancelled()) throw new Error('The download was cancelled.');
     };
     const change = (changes: Partial<Region>): void => {
       stopIfCancelled();
@@ -42,7 +44,7 @@ export const downloadRegion =
         partial: undefined,
       });
     } catch (error) {
-      if (signal.aborted) {
+      if (cancelled()) {
         // A write that was under way may have brought the file back after it was removed.
         const fileName = latest.partial?.fileName;
         if (fileName && !selectRegionFiles(getState()).includes(fileName))

@@ -10,6 +10,7 @@ import Button from '../../../components/Button';
 import Copy from '../../../components/Copy';
 import Notice from '../../../components/Notice';
 import { useSettledValue } from '../../../hooks/useSettledValue';
+import { useLargeText } from '../../../hooks/useTextScale';
 import { useStoreDispatch, useStoreValue } from '../../../store/hooks';
 import { regionEstimate } from '../../../store/regions/estimates';
 import { regionOrdered } from '../../../store/regions/slice';
@@ -36,6 +37,7 @@ const RegionOrderPanel = ({
   const { t } = useTranslation(['regions', 'common']);
   const { colours, tones } = useTheme();
   const dispatch = useStoreDispatch();
+  const roomy = !useLargeText();
   const askName = useRegionName();
   const units = useStoreValue(selectUnits);
   const regions = useStoreValue((state) => state.regions);
@@ -62,14 +64,16 @@ const RegionOrderPanel = ({
 
   return (
     <>
-      <View>
-        <Copy role="heading" variant="heading">
-          {t('editor.title')}
-        </Copy>
-        <Copy variant="caption" ink="muted">
-          {hint}
-        </Copy>
-      </View>
+      {roomy && (
+        <View>
+          <Copy role="heading" variant="heading">
+            {t('editor.title')}
+          </Copy>
+          <Copy variant="caption" ink="muted">
+            {hint}
+          </Copy>
+        </View>
+      )}
       <View>
         <View aria-live="polite" style={styles.figures}>
           <Copy variant="strong">{extentWords(bbox, units)}</Copy>
@@ -114,6 +118,11 @@ const RegionOrderPanel = ({
         disabled={!estimate}
         onPress={order}
       />
+      {!roomy && (
+        <Copy variant="caption" ink="muted">
+          {hint}
+        </Copy>
+      )}
     </>
   );
 };

@@ -11,6 +11,7 @@ import { StyleSheet, View } from 'react-native';
 
 import Copy from '../../../components/Copy';
 import TextField from '../../../components/TextField';
+import { useLargeText } from '../../../hooks/useTextScale';
 import { space } from '../../../theme';
 import { formatMeasure } from '../formatMeasure';
 import { entersFeet, readEntry, type SizeFault } from './sizeEntry';
@@ -37,6 +38,7 @@ const SizeField = ({ measure, control }: Props): ReactElement => {
   });
   const { text, inches } = field.value;
   const name = t(`measures.${measure}`);
+  const stacked = useLargeText();
   const inFeet = entersFeet(measure, units);
 
   const wordsFor = (fault: SizeFault): string => {
@@ -62,8 +64,8 @@ const SizeField = ({ measure, control }: Props): ReactElement => {
 
   return (
     <View style={styles.field}>
-      <View style={styles.boxes}>
-        <View style={styles.box}>
+      <View style={[styles.boxes, !stacked && styles.sideBySide]}>
+        <View style={!stacked && styles.box}>
           <TextField
             label={measure === 'lengthM' ? t('form.optional', { measure: name }) : name}
             suffix={t(`form.suffix.${measure === 'weightT' ? 'tonnes' : lengthUnit}`)}
@@ -76,7 +78,7 @@ const SizeField = ({ measure, control }: Props): ReactElement => {
           />
         </View>
         {inFeet && (
-          <View style={styles.box}>
+          <View style={!stacked && styles.box}>
             <TextField
               label={t('form.inches')}
               aria-label={t('form.inchesOf', { measure: name })}
@@ -99,7 +101,8 @@ const SizeField = ({ measure, control }: Props): ReactElement => {
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  boxes: { flexDirection: 'row', gap: space.s },
+  boxes: { gap: space.s },
+  sideBySide: { flexDirection: 'row' },
   box: { flex: 1 },
 });
 
