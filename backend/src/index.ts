@@ -10,3 +10,6 @@ export * from './import/importMap';
 export * from './import/progressBar';
 export * from './import/summary';
 export * from './import/postcodes';
+export { createPlacesSink } from './import/places';
+export { readMap } from './import/readMap';
+export type { OsmFeature } from './import/sink';

@@ -2,7 +2,8 @@ import { type LonLat, rulerAt } from '@wide-berth/core';
 import { sql } from 'kysely';
 
 import { type Category, CATEGORY_NAMES, nameKeyOf, type PlaceRow } from './gazetteer';
-import { slipsOf } from './names/spelling';
+import { ONE_SLIP } from './names/slips';
+import { Vocabulary } from './names/vocabulary';
 import { MAX_RESULTS, placeColumns, type PlaceIndex } from './placeIndex';
 
 export interface KindQuery {
@@ -19,13 +20,18 @@ const LINK = /^(near|nr|in|at|around|by|close|to)$/;
 const HERE = /^(me|here|nearby|nearest|closest)$/;
 const RADII_M = [3_000, 15_000, 60_000];
 
-const CATEGORY_BY_KEY = new Map<string, Category>();
-for (const [category, names] of Object.entries(CATEGORY_NAMES)) {
-  for (const key of names.map(nameKeyOf)) {
-    const slips = key.length >= SHORTEST_CORRECTED ? slipsOf(key) : [];
-    for (const spelling of [key, `${key}s`, ...slips])
-      CATEGORY_BY_KEY.set(spelling, category as Category);
-  }
+const CATEGORY_BY_KEY = new Map(
+  Object.entries(CATEGORY_NAMES).flatMap(([category, names]) =>
+    names
+      .flatMap((name) => [name, `${name}s`])
+      .map((name) => [nameKeyOf(name), category as Category]),
+  ),
+);
+const KEYS = new Vocabulary([...CATEGORY_BY_KEY.keys()].sort());
+
+function categoryOf(key: string): Category | undefined {
+  const [corrected] = key.length >= SHORTEST_CORRECTED ? KEYS.near(key, ONE_SLIP) : [];
+  return CATEGORY_BY_KEY.get(key) ?? CATEGORY_BY_KEY.get(corrected?.word);
 }
 
 /** Reads "campsite near oakham", "oakham campsites" or "nearest petrol". */
@@ -36,7 +42,7 @@ export function readKindQuery(typed: string[]): KindQuery | null {
       [words.slice(0, size), words.slice(size)],
       [words.slice(-size), words.slice(0, -size)],
     ]) {
-      const category = CATEGORY_BY_KEY.get(phrase.join(''));
+      const category = categoryOf(phrase.join(''));
       if (!category) continue;
       const start = rest.findIndex((word) => !LINK.test(word));
       return { category, where: start < 0 ? [] : rest.slice(start), isPlain: start !== 0 };

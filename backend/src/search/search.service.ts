@@ -8,9 +8,21 @@ import { searchPlaces } from './searchPlaces';
 
 @Injectable()
 export class SearchService {
+  private readonly indexes = new WeakMap<MapVersion, Promise<PlaceIndex>>();
+
   constructor(private readonly database: DatabaseService) {}
 
-  search(map: MapVersion, query: string, near?: LonLat): Promise<SearchResult[]> {
-    return searchPlaces(new PlaceIndex(this.database, map), query, near);
+  async search(map: MapVersion, query: string, near?: LonLat): Promise<SearchResult[]> {
+    return searchPlaces(await this.indexOf(map), query, near);
+  }
+
+  private indexOf(map: MapVersion): Promise<PlaceIndex> {
+    let opening = this.indexes.get(map);
+    if (!opening) {
+      opening = PlaceIndex.open(this.database, map);
+      this.indexes.set(map, opening);
+      opening.catch(() => this.indexes.delete(map));
+    }
+    return opening;
   }
 }

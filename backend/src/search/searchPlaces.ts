@@ -15,10 +15,14 @@ import { addresserAround } from './settlements';
 /** How far from a postcode's point, or a district's, a place given with it may lie. */
 const POSTCODE_REACH_M = 2_500;
 const DISTRICT_REACH_M = 20_000;
+/** Less than separates a street in a town from one near it, whose house must not stand in. */
+const AS_LIKELY = 0.25;
 
 const resultsOf = (found: Found[]): SearchResult[] => found.map(({ place }) => toResult(place));
 
 const isConvincing = ({ complete, cost }: Found): boolean => complete && cost <= COST.slip;
+
+const isStreet = ({ place }: Found): boolean => place.kind === 'street';
 
 const inDegrees = ([lon, lat]: LonLat, places: number): string =>
   `${lat.toFixed(places)}, ${lon.toFixed(places)}`;
@@ -50,23 +54,21 @@ async function byWords(
   const ofKind = kind ? await byKind(index, kind, near) : [];
   if (kind?.isPlain && kind.where.length > 0 && ofKind.length > 0) return ofKind;
 
-  const named = await findByName(index, words, near);
-  // "Wing Hall campsite" and "Pier 64" are names first, and a kind or a house number second.
-  const first = named.filter((found) => isConvincing(found) && !kind?.isPlain);
   const house = extractHouseNumber(words);
-  if (!house) return [...resultsOf(kind ? first : []), ...ofKind, ...resultsOf(named)];
+  const streets = house ? (await findByName(index, house.rest, near)).filter(isStreet) : [];
+  const unnumbered = resultsOf(streets).map((street) => ({
+    ...street,
+    approximate: true as const,
+  }));
+  const likeliest = streets.filter(({ cost }) => cost < streets[0].cost + AS_LIKELY);
+  const houses = house ? await findHouses(index, house.number, likeliest, postcode) : [];
+  if (houses.length > 0 && streets.slice(0, 1).every(isConvincing))
+    return [...houses, ...unnumbered];
 
-  const streets = (await findByName(index, house.rest, near)).filter(
-    ({ place }) => place.kind === 'street',
-  );
-  const likeliest = streets.filter(({ cost }) => cost < streets[0].cost + COST.completion);
-  return [
-    ...resultsOf(first.filter(({ cost }) => cost < COST.completion)),
-    ...(await findHouses(index, house.number, likeliest, postcode)),
-    ...resultsOf(first),
-    ...resultsOf(streets).map((street) => ({ ...street, approximate: true as const })),
-    ...resultsOf(named),
-  ];
+  // "Wing Hall campsite" and "Pier 64" are names first, and a kind or a house number second.
+  const named = await findByName(index, words, near);
+  const first = (kind ? !kind.isPlain : house) ? named.filter(isConvincing) : [];
+  return [...resultsOf(first), ...ofKind, ...houses, ...unnumbered, ...resultsOf(named)];
 }
 
 /** The rest of a query, sought only around the postcode or district that came with it. */

@@ -10,7 +10,7 @@ import {
   nationNameAt,
   type Settlement,
 } from './gazetteer';
-import { PlaceIndex } from './placeIndex';
+import type { PlaceIndex } from './placeIndex';
 
 const within = ([west, south, east, north]: Bbox): RawBuilder<boolean> =>
   sql`point(lon, lat) <@ box(point(${west}, ${south}), point(${east}, ${north}))`;
@@ -20,11 +20,10 @@ export async function largestSettlementIn(
   map: MapVersion,
   box: Bbox,
 ): Promise<string | null> {
-  const index = new PlaceIndex(database, map);
-  const [largest] = await index.rows(sql<{ name: string }>`
-    SELECT name FROM ${index.table('settlement')} WHERE ${within(box)}
-    ORDER BY importance DESC, name LIMIT 1`);
-  return largest?.name ?? null;
+  const { rows } = await sql<{ name: string }>`
+    SELECT name FROM ${sql.id(map.schema, 'settlement')} WHERE ${within(box)}
+    ORDER BY importance DESC, name LIMIT 1`.execute(database.db);
+  return rows[0]?.name ?? null;
 }
 
 /** Gives a function that makes an address for any point close to this one. */

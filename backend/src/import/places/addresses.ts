@@ -52,9 +52,10 @@ function address(
   { settlements, counties }: Geography,
   hasNamesake: boolean,
 ): AddressedPlace {
-  const { id, label, kind, category, postalPlaces = [] } = draft;
+  const { id, label, kind, category, postalPlaces = [], alsoAt = [] } = draft;
   const point = district.wayInto(draft);
   const { parts, claimants } = settlements.localityAt(point);
+  const passed = alsoAt.flatMap((other) => settlements.localityAt(other).claimants);
   const areas = counties.at(point);
   const isSettlement = kind === 'settlement';
   // A settlement is placed only by what is larger than itself.
@@ -88,7 +89,11 @@ function address(
     names: [...names].slice(0, MAX_NAMES).join('|'),
     context: contextOf(
       [draft.street ?? '', ...kindNames, ...homes.flatMap((home) => home.names)],
-      [roads, ...postalPlaces, ...[...claimants, ...areas].flatMap((area) => area.names)],
+      [
+        roads,
+        ...postalPlaces,
+        ...[...claimants, ...passed, ...areas].flatMap((area) => area.names),
+      ],
     ),
   };
 }

@@ -15,6 +15,8 @@ export interface Draft {
   point: LonLat;
   /** The edge of a site large enough to have a wrong side. */
   outline?: LonLat[];
+  /** Points along a street that is long enough to pass other settlements. */
+  alsoAt?: LonLat[];
   /** With any house number. */
   street?: string;
   postcode?: string;

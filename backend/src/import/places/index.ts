@@ -70,7 +70,7 @@ async function writePlaces(
     }
   }
   const places = await copy('place', ranked.rows(progressBetween(0.6, 0.8)));
-  await copy('place_word', ranked.vocabulary());
+  await copy('vocabulary', [ranked.vocabulary()]);
   await copy('mapped_postcode', postcodes.rows());
   await indexPlaceTables(context);
   return { places, 'house numbers': addresses };

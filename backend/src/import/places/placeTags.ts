@@ -90,7 +90,9 @@ function firstFitting<Result>(tags: Tags, rules: Rule<Result>[]): Result | undef
 
 function readCategory(tags: Tags): Category | undefined {
   if (tags.access === 'private' || tags.access === 'no') return undefined;
-  if (tags.permanent_camping === 'only' || tags.residential !== undefined) return undefined;
+  const isLivedOn =
+    tags.permanent_camping === 'only' || /permanent|residential/i.test(tags.name ?? '');
+  if (isLivedOn && tags.tourism === 'caravan_site') return undefined;
   if (tags.amenity === 'parking' && /yes|designated/.test(tags.hgv ?? '')) return 'lorry_park';
   if (tags.amenity === 'place_of_worship' && tags.religion === 'christian') return 'church';
   return firstFitting(tags, CATEGORY_RULES);

@@ -7,7 +7,6 @@ import {
   PLACE_COLUMNS,
   type PlaceRow,
   SHORTEST_PREFIX,
-  soundOf,
   term,
   TIER_RATIO,
   TOP_TIER,
@@ -45,11 +44,10 @@ export class RankedPlaces {
     }
   }
 
-  /** Rows of word, sound and its two counts. Call it after `rows`. */
-  *vocabulary(): Generator<CopyValue[]> {
-    for (const word of [...this.uses.keys()].sort()) {
-      yield [word, soundOf(word), ...this.usesOf(word)];
-    }
+  /** One row: the sorted words, and the two counts of each in turn. Call it after `rows`. */
+  vocabulary(): CopyValue[] {
+    const words = [...this.uses.keys()].sort();
+    return [words.join(' '), JSON.stringify(words.flatMap((word) => this.usesOf(word)))];
   }
 
   private usesOf(word: string): [number, number] {

@@ -5,7 +5,7 @@ import type { SinkContext } from '../sink';
 
 export const COLUMNS = {
   place: [...PLACE_COLUMNS, 'terms'],
-  place_word: ['word', 'sound', 'in_names', 'in_contexts'],
+  vocabulary: ['words', 'uses'],
   house: ['street_id', 'number', 'label', 'postcode', 'lon', 'lat'],
   settlement: ['name', 'rank', 'reach_m', 'importance', 'county', 'lon', 'lat'],
   mapped_postcode: ['code', 'lon', 'lat'],
@@ -25,12 +25,7 @@ export async function createPlaceTables({ database, schema }: SinkContext): Prom
       context text NOT NULL,
       terms tsvector NOT NULL
     );
-    CREATE TABLE ${sql.id(schema, 'place_word')} (
-      word text COLLATE "C" NOT NULL,
-      sound text COLLATE "C" NOT NULL,
-      in_names integer NOT NULL,
-      in_contexts integer NOT NULL
-    );
+    CREATE TABLE ${sql.id(schema, 'vocabulary')} (words text NOT NULL, uses json NOT NULL);
     CREATE TABLE ${sql.id(schema, 'house')} (
       lon float8 NOT NULL, lat float8 NOT NULL,
       street_id integer NOT NULL,
@@ -59,8 +54,6 @@ export async function indexPlaceTables({ database, schema }: SinkContext): Promi
     ALTER TABLE ${place} ADD PRIMARY KEY (id), ALTER terms SET STATISTICS 0;
     CREATE INDEX ON ${place} USING gin (terms);
     CREATE INDEX ON ${place} (category, lat, lon) WHERE category IS NOT NULL;
-    CREATE UNIQUE INDEX ON ${sql.id(schema, 'place_word')} (word);
-    CREATE INDEX ON ${sql.id(schema, 'place_word')} (sound, in_names);
     CREATE INDEX ON ${sql.id(schema, 'house')} (street_id, number);
     CREATE INDEX ON ${sql.id(schema, 'house')} (postcode) WHERE postcode IS NOT NULL;
     CREATE INDEX ON ${sql.id(schema, 'settlement')} USING gist (point(lon, lat));

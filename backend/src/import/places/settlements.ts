@@ -35,7 +35,7 @@ const SIZES: ReadonlyMap<string | undefined, Size> = new Map([
 ]);
 const IMPORTANCE_PER_TENFOLD = 6;
 const SAME_SETTLEMENT_M = 15_000;
-const NEIGHBOURS = 5;
+const NEIGHBOURS = 6;
 
 export const isSettlement = (tags: Tags): boolean =>
   SIZES.has(tags.place) && readName(tags) !== null;

@@ -29,11 +29,20 @@ const BUCKETS = 512;
 /** Wide enough to span a roundabout or an unnamed bridge, and not to reach the next village. */
 const STREET_GAP_M = 400;
 const HOUSE_FROM_STREET_M = 1000;
+const NEW_LOCALITY_M = 700;
 
 /** The part that lies nearest the middle of them all. */
 export function centralPart<Part extends { point: LonLat }>(parts: Part[]): Part {
   const centre = centreOf(boundsOf(parts.map(({ point }) => point)));
   return parts.reduce((a, b) => (distanceM(b.point, centre) < distanceM(a.point, centre) ? b : a));
+}
+
+function spreadOut(parts: StreetPart[]): LonLat[] {
+  const points: LonLat[] = [];
+  for (const { point } of parts) {
+    if (points.every((other) => distanceM(point, other) > NEW_LOCALITY_M)) points.push(point);
+  }
+  return points;
 }
 
 function streetOf(ways: StreetPart[], houses: StreetPart[]): Street {
@@ -45,6 +54,7 @@ function streetOf(ways: StreetPart[], houses: StreetPart[]): Street {
     kind: 'street',
     importance: parts.reduce((most, { importance }) => Math.max(most, importance), 0),
     point: central.point,
+    alsoAt: spreadOut([central, ...ways]).slice(1),
     postcode: parts.find(({ postcode }) => postcode)?.postcode?.split(' ')[0],
     postalPlaces: [...new Set(parts.flatMap(({ postalPlaces = [] }) => postalPlaces))],
   };

@@ -14,6 +14,7 @@ export const FURTHEST_TOWN_M = 25_000;
 export const FURTHEST_VILLAGE_M = 8_000;
 /** Boundaries are not mapped, so a place a little beyond a settlement's reach still belongs to it. */
 const OUTSKIRTS = 1.3;
+const NEIGHBOURING = 4;
 
 const NATION_NAMES = {
   england: 'England',
@@ -54,7 +55,8 @@ export function localityOf<Near extends Settlement>(point: LonLat, nearby: Near[
   if (town && (!local || within.includes(local))) {
     parts.push(`${inTown ? '' : 'near '}${town.settlement.name}`);
   }
-  const claimants = new Set([local, ...towns, ...within.slice(0, 3)]);
+  const neighbours = ranked.filter(({ reaches }) => reaches <= NEIGHBOURING).slice(0, 4);
+  const claimants = new Set([local, ...towns, ...neighbours]);
   return { parts, claimants: [...claimants].flatMap((claimant) => claimant?.settlement ?? []) };
 }
 

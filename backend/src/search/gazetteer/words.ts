@@ -19,16 +19,3 @@ export const wordsOf = (text: string): string[] => allWordsOf(text).slice(0, MAX
 
 /** Equal for "Sea View", "Seaview" and "sea-view". */
 export const nameKeyOf = (name: string): string => wordsOf(name).join('');
-
-/** Equal for most spellings by ear, such as "edinbrough" and "edinburgh". */
-export function soundOf(word: string): string {
-  const spoken = word
-    .replace(/(ough|urgh)$/, (ending) => (ending === 'urgh' ? 'r' : ''))
-    .replace(/ph|(?<=[oa]u)gh(?!t)/g, 'f')
-    .replace(/c(?=[eiy])|z/g, 's')
-    .replace(/c(?!h)|q/g, 'k');
-  return (spoken.slice(0, 1) + spoken.slice(1).replace(/[aeiouyw]|(?<![cst])h/g, '')).replace(
-    /(.)\1+/g,
-    '$1',
-  );
-}

@@ -39,6 +39,10 @@ async function lookUp(
       ${index.table('top_places')}(wanted, ${ROWS_PER_PROBE})`);
 }
 
+const distinct = (places: PlaceRow[]): PlaceRow[] => [
+  ...new Map(places.map((place) => [place.id, place])).values(),
+];
+
 /** The most important matches of each probe and, where it has more, those around `near`. */
 export async function findCandidates(
   index: PlaceIndex,
@@ -46,7 +50,7 @@ export async function findCandidates(
   near?: LonLat,
 ): Promise<PlaceRow[]> {
   const national = await lookUp(index, probes);
-  if (!near) return national;
+  if (!near) return distinct(national);
   const nearby = probes
     .filter(
       (probe, i) =>
@@ -58,5 +62,5 @@ export async function findCandidates(
         breadth: breadth * share,
       })),
     );
-  return [...national, ...(await lookUp(index, nearby))];
+  return distinct([...national, ...(await lookUp(index, nearby))]);
 }

@@ -3,9 +3,10 @@ import { distanceM, type LonLat, toLonLat } from '@wide-berth/core';
 import type { PlaceRow } from '../gazetteer';
 import type { PlaceIndex } from '../placeIndex';
 import { findCandidates } from './candidates';
-import { type Match, matcherFor } from './matching';
+import { type Match, matcherFor, RESPACED } from './matching';
 import { forgivingProbes, type Probe, strictProbes } from './probes';
-import { COST, type QueryWord, readWords, type Spelling } from './spelling';
+import { respacings } from './spacing';
+import { type QueryWord, readWords } from './spelling';
 
 export interface Found extends Match {
   place: PlaceRow;
@@ -16,7 +17,9 @@ export interface Found extends Match {
 const IMPORTANCE_WORTH = 3;
 const NEARNESS_WORTH = 1.4;
 const HALF_AS_NEAR_M = 20_000;
-const SPELLINGS_TRIED = 24;
+const SPELLINGS_TRIED = 20;
+/** A match that costs no more than this ends the search. */
+const GOOD_ENOUGH = 2.2;
 /** Anything that scores this much below the best is noise. */
 const ALSO_RAN = 4;
 
@@ -27,11 +30,8 @@ function scoreOf(place: PlaceRow, { cost }: Match, near?: LonLat): number {
   return (IMPORTANCE_WORTH * place.importance) / 100 + NEARNESS_WORTH * nearness - cost;
 }
 
-const keeping = (words: QueryWord[], fits: (spelling: Spelling) => boolean): QueryWord[] =>
-  words.map((word) => ({
-    ...word,
-    spellings: word.spellings.filter(fits).slice(0, SPELLINGS_TRIED),
-  }));
+const likeliest = (words: QueryWord[]): QueryWord[] =>
+  words.map((word) => ({ ...word, spellings: word.spellings.slice(0, SPELLINGS_TRIED) }));
 
 /** Places by name and whereabouts, the best first. Each attempt is looser than the one before. */
 export async function findByName(
@@ -39,25 +39,33 @@ export async function findByName(
   typed: string[],
   near?: LonLat,
 ): Promise<Found[]> {
-  const words = await readWords(index, typed);
-  const matchOf = matcherFor(words);
+  const { vocabulary } = index;
   const found = new Map<number, Found>();
   let lowestCost = Infinity;
 
-  async function attempt(probes: Probe[]): Promise<void> {
-    for (const place of await findCandidates(index, probes, near)) {
-      if (found.has(place.id)) continue;
+  async function attempt(
+    words: QueryWord[],
+    probesOf: (words: QueryWord[]) => Probe[],
+    extraCost = 0,
+  ): Promise<void> {
+    const matchOf = matcherFor(words);
+    for (const place of await findCandidates(index, probesOf(likeliest(words)), near)) {
       const match = matchOf(place);
+      match.cost += extraCost;
+      if (match.cost >= (found.get(place.id)?.cost ?? Infinity)) continue;
       found.set(place.id, { ...match, place, score: scoreOf(place, match, near) });
       if (match.complete) lowestCost = Math.min(lowestCost, match.cost);
     }
   }
 
-  const likely = keeping(words, (spelling) => spelling.likely);
-  await attempt(strictProbes(likely));
-  const hasOthers = words.some(({ spellings }) => spellings.some((spelling) => !spelling.likely));
-  if (lowestCost > COST.slip && hasOthers) await attempt(strictProbes(keeping(words, () => true)));
-  if (lowestCost === Infinity && words.length > 1) await attempt(forgivingProbes(likely));
+  const quick = readWords(vocabulary, typed, 'quick');
+  await attempt(quick, strictProbes);
+  if (lowestCost > GOOD_ENOUGH) {
+    for (const words of respacings(vocabulary, quick)) await attempt(words, strictProbes, RESPACED);
+  }
+  if (lowestCost > GOOD_ENOUGH)
+    await attempt(readWords(vocabulary, typed, 'thorough'), strictProbes);
+  if (lowestCost === Infinity && typed.length > 1) await attempt(quick, forgivingProbes);
 
   const ranked = [...found.values()].sort((a, b) => b.score - a.score || a.place.id - b.place.id);
   return ranked.filter(({ score }) => score > ranked[0].score - ALSO_RAN);

@@ -18,14 +18,14 @@ interface Reader {
 type Context = string[][];
 
 const IN_CONTEXT = [0.4, 0.9];
-const UNMATCHED = 4;
+const UNMATCHED = 5;
 const UNMATCHED_FILLER = 0.3;
 /** For a name of which nothing was typed, and in proportion for the rest. */
 const NAME_LEFT_OUT = 3;
 const FILLER_WEIGHT = 0.1;
 const OUT_OF_ORDER = 0.5;
 const STARTS_MID_NAME = 0.3;
-const RESPACED = 0.3;
+export const RESPACED = 0.3;
 const OTHER_NAME = 0.15;
 
 function readerOf({ typed, isOpen, spellings }: QueryWord): Reader {
@@ -59,7 +59,9 @@ function matchByWord(readers: Reader[], name: string[], context: Context): Match
     .flatMap((reader) =>
       name.map((word, position) => ({ reader, position, cost: reader.costOf(word) })),
     )
-    .filter(({ reader, cost }) => cost < COST.slip || cost < matchContext([reader], context).cost)
+    .filter(
+      ({ reader, cost }) => cost <= COST.plural || cost < matchContext([reader], context).cost,
+    )
     .sort((a, b) => a.cost - b.cost);
   const positions = new Map<Reader, number>();
   const taken = new Set<number>();

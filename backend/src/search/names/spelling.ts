@@ -1,21 +1,11 @@
-import { sql } from 'kysely';
-
-import { SHORTEST_PREFIX, soundOf } from '../gazetteer';
-import type { PlaceIndex } from '../placeIndex';
+import { SHORTEST_PREFIX } from '../gazetteer';
 import { otherFormsOf } from './abbreviations';
-
-/** A word in the index, and how many places have it in a name or in their context. */
-interface KnownWord {
-  word: string;
-  inNames: number;
-  inContexts: number;
-}
+import { ONE_SLIP } from './slips';
+import { type KnownWord, usesOf, type Vocabulary } from './vocabulary';
 
 export interface Spelling extends KnownWord {
   /** What it costs a match to have been meant by the typed word. */
   cost: number;
-  /** Worth looking up at the first attempt. */
-  likely: boolean;
 }
 
 export interface QueryWord {
@@ -26,85 +16,68 @@ export interface QueryWord {
   spellings: Spelling[];
 }
 
-export const COST = { otherForm: 0.1, plural: 0.7, completion: 0.6, slip: 2, byEar: 2.8 };
+/** `quick` corrects one slip, and only in a word that the map hardly knows. */
+export type Effort = 'quick' | 'thorough';
 
-const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
-const CORRECTABLE = /^[a-z]{3,20}$/;
-const SHORTEST_BY_EAR = 5;
+export const COST = { otherForm: 0.1, completion: 0.6, plural: 0.7, slip: ONE_SLIP / 10 };
+
 const COMPLETIONS = 16;
-const SOUND_ALIKES = 6;
-/** A word this much rarer than a near neighbour may be a slip that a mapper made too. */
-const SUSPICIOUSLY_RARE = 50;
+/** By the typed word's length: none, then two light slips, rising to almost any two. */
+const SLIP_BUDGETS = [0, 0, 0, 31, 34, 38, 42];
+const SHORTEST_MISTYPED_STEM = 4;
+/** A word used less than this may be a slip that a mapper made too. */
+const FAMILIAR_USES = 20;
+const WORTH_OF_TENFOLD_USE = 0.35;
 
-/** Every word one dropped, added, changed or swapped letter away. */
-export function slipsOf(word: string): Set<string> {
-  const slips = new Set<string>();
-  if (!CORRECTABLE.test(word)) return slips;
-  for (let i = 0; i <= word.length; i++) {
-    const [head, tail] = [word.slice(0, i), word.slice(i)];
-    slips.add(head + tail.slice(1)).add(head + tail.slice(1, 2) + tail.slice(0, 1) + tail.slice(2));
-    for (const letter of LETTERS)
-      slips.add(head + letter + tail).add(head + letter + tail.slice(1));
-  }
-  slips.delete(word);
-  return slips;
-}
+/** The cost, less a little for a common word. It orders guesses and never reaches a score. */
+export const unlikelihoodOf = (spelling: Spelling): number =>
+  spelling.cost - WORTH_OF_TENFOLD_USE * Math.log10(1 + usesOf(spelling));
 
-const usesOf = ({ inNames, inContexts }: KnownWord): number => inNames + inContexts;
-
-function costOf(word: string, typed: string, isOpen: boolean, slips: Set<string>): number {
-  if (word === typed) return 0;
-  if (otherFormsOf(typed).includes(word)) return COST.otherForm;
-  if (isOpen && word.startsWith(typed)) return COST.completion;
-  if (word === `${typed}s` || `${word}s` === typed) return COST.plural;
-  return slips.has(word) ? COST.slip : COST.byEar;
-}
-
-const wordColumns = sql`word, in_names AS "inNames", in_contexts AS "inContexts"`;
-
-/** For a half-typed word with a slip in it. */
-const completionsOfAny = (index: PlaceIndex, stems: string[]): Promise<KnownWord[]> =>
-  index.rows(sql<KnownWord>`
-    SELECT DISTINCT found.* FROM unnest(${stems}::text[]) AS stem, LATERAL (
-      SELECT ${wordColumns} FROM ${index.table('place_word')}
-      WHERE word > stem AND word < stem || '{' ORDER BY word LIMIT 3
-    ) AS found
-    ORDER BY "inContexts" DESC, "inNames" DESC, word LIMIT ${COMPLETIONS}`);
-
-async function readWord(index: PlaceIndex, typed: string, isOpen: boolean): Promise<QueryWord> {
-  const slips = slipsOf(typed);
-  const guesses = [typed, `${typed}s`, ...otherFormsOf(typed), ...slips];
-  const isLong = slips.size > 0 && typed.length >= SHORTEST_BY_EAR;
-  const stem = isOpen && typed.length >= SHORTEST_PREFIX ? typed : null;
-  const from = sql`SELECT ${wordColumns} FROM ${index.table('place_word')}`;
-  let known = await index.rows(sql<KnownWord>`
-    ${from} WHERE word = ANY((SELECT string_to_array(${guesses.join(' ')}, ' '))::text[])
-    UNION (${from} WHERE sound = ${isLong ? soundOf(typed) : null}
-      ORDER BY in_names + in_contexts DESC LIMIT ${SOUND_ALIKES})
-    UNION (${from} WHERE word > ${stem} AND word < ${stem} || '{'
-      ORDER BY in_names + in_contexts DESC LIMIT ${COMPLETIONS})`);
-  const isClose = ({ word }: KnownWord): boolean => costOf(word, typed, isOpen, slips) < COST.slip;
-  if (isOpen && isLong && !known.some(isClose)) {
-    const further = await completionsOfAny(index, [...slips]);
-    known = [...new Map([...known, ...further].map((found) => [found.word, found])).values()];
+/** Finds the indexed words that a typed word may stand for. */
+export function readWord(
+  vocabulary: Vocabulary,
+  typed: string,
+  isOpen: boolean,
+  effort: Effort,
+): QueryWord {
+  const cheapest = new Map<string, Spelling>();
+  const offer = (known: KnownWord | undefined, cost: number): void => {
+    if (known && cost < (cheapest.get(known.word)?.cost ?? Infinity)) {
+      cheapest.set(known.word, {
+        word: known.word,
+        inNames: known.inNames,
+        inContexts: known.inContexts,
+        cost,
+      });
+    }
+  };
+  offer(vocabulary.find(typed), 0);
+  for (const form of otherFormsOf(typed)) offer(vocabulary.find(form), COST.otherForm);
+  for (const form of [`${typed}s`, typed.replace(/s$/, '')])
+    offer(vocabulary.find(form), COST.plural);
+  if (isOpen && typed.length >= SHORTEST_PREFIX) {
+    for (const known of vocabulary.completions(typed, COMPLETIONS)) offer(known, COST.completion);
   }
 
-  const closeUses = Math.max(0, ...known.filter(isClose).map(usesOf));
-  const spellings = known
-    .map((found) => ({
-      ...found,
-      cost: costOf(found.word, typed, isOpen, slips),
-      likely: isClose(found) || usesOf(found) > closeUses * SUSPICIOUSLY_RARE,
+  const isFamiliar = [...cheapest.values()].some((known) => usesOf(known) >= FAMILIAR_USES);
+  const quickBudget = isFamiliar ? 0 : ONE_SLIP;
+  const budget = Math.min(
+    SLIP_BUDGETS[Math.min(typed.length, SLIP_BUDGETS.length - 1)],
+    effort === 'quick' ? quickBudget : Infinity,
+  );
+  if (budget > 0 && !/\d/.test(typed)) {
+    const stemBudget = isOpen && typed.length >= SHORTEST_MISTYPED_STEM ? ONE_SLIP : 0;
+    for (const near of vocabulary.near(typed, budget, stemBudget)) offer(near, near.slips / 10);
+  }
+  const spellings = [...cheapest.values()]
+    .map((spelling) => ({
+      spelling,
+      order: spelling.cost === 0 ? -Infinity : unlikelihoodOf(spelling),
     }))
-    .sort((a, b) => a.cost - b.cost || usesOf(b) - usesOf(a) || (a.word < b.word ? -1 : 1));
+    .sort((a, b) => a.order - b.order)
+    .map(({ spelling }) => spelling);
   return { typed, isOpen, spellings };
 }
 
-/** Finds the indexed words that each typed word may stand for. */
-export async function readWords(index: PlaceIndex, typed: string[]): Promise<QueryWord[]> {
-  const words: QueryWord[] = [];
-  for (const [i, word] of typed.entries()) {
-    words.push(await readWord(index, word, i === typed.length - 1));
-  }
-  return words;
-}
+export const readWords = (vocabulary: Vocabulary, typed: string[], effort: Effort): QueryWord[] =>
+  typed.map((word, i) => readWord(vocabulary, word, i === typed.length - 1, effort));
