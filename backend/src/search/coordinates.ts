@@ -13,6 +13,7 @@ const IN_LINKS = [
   String.raw`lat=(${DECIMAL})&m?lon=(${DECIMAL})`,
   String.raw`[@=:/](${DECIMAL})(?:[,/]|%2c)(${DECIMAL})`,
 ].map((pattern) => new RegExp(pattern));
+const DECIMAL_COMMAS = /^(\s*-?\d+),(\d+[,; ]+-?\d+),/;
 const ANGLE = String.raw`(\d{1,3}(?:\.\d+)?(?:[° ]+\d{1,2}(?:\.\d+)?(?:[' ]+\d{1,2}(?:\.\d+)?)?)?)[°'" ]*`;
 const HEMISPHERE_LAST = new RegExp(`^${ANGLE}([ns])[, ]*${ANGLE}([ew])$`);
 const HEMISPHERE_FIRST = new RegExp(`^([ns]) ?${ANGLE},? ?([ew]) ?${ANGLE}$`);
@@ -67,6 +68,7 @@ export function readCoordinates(query: string): LonLat | null {
     .replace(/[′’]/g, "'")
     .replace(/[″”]/g, '"')
     .replaceAll('º', '°')
+    .replace(DECIMAL_COMMAS, '$1.$2.')
     .replace(/\s+/g, ' ')
     .trim();
   return readDecimals(text) ?? readWithHemispheres(text) ?? readGridReference(text);

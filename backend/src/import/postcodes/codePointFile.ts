@@ -18,8 +18,9 @@ type Columns = [postcode: number, easting: number, northing: number];
 const PUBLISHED_COLUMNS: Columns = [0, 2, 3];
 const HEADINGS = [/^(pc|post ?code)$/i, /^(ea|eastings?)$/i, /^(no|northings?)$/i];
 const WHOLE_METRES = /^(\d+|\d{1,3}(?:[,.\s']\d{3})+)(?:[.,]\d{1,2})?$/;
-/** Nowhere on land has both figures this small, so they are degrees or the wrong columns. */
+/** No postcode has a figure this small, so it is in degrees or from the wrong column. */
 const LEAST_GRID_M = 5_000;
+const MOST_TITLE_ROWS = 10;
 
 function columnsNamedIn(cells: string[]): Columns | null {
   const columns = HEADINGS.map((heading) => cells.findIndex((cell) => heading.test(cell.trim())));
@@ -58,6 +59,7 @@ export async function* readCodePointFile(path: string): AsyncGenerator<GridPostc
   pipeline(createReadStream(path), parser, () => undefined);
   let columns = PUBLISHED_COLUMNS;
   let row = 0;
+  let titles = 0;
   let width: number | undefined;
   const refuse = (fault: string): never => {
     throw new ImportError(`${path}, row ${row}: ${fault}.`);
@@ -69,16 +71,20 @@ export async function* readCodePointFile(path: string): AsyncGenerator<GridPostc
       const [typed = '', ...figures] = columns.map((column) => cells.at(column));
       const code = toNormalised(typed.replace(/\s/g, ''));
       if (code) {
-        // More cells than before means a separator inside a figure, which would shift the rest.
-        if (cells.length > (width ??= cells.length))
-          refuse('it has more columns than the rows above');
+        // An extra separator shifts the figures, and a download cut short may end inside one.
+        width ??= cells.length;
+        if (cells.length > width || cells.length < Math.min(width, Math.max(...columns) + 2)) {
+          refuse(`it has ${cells.length} columns, and the rows above have ${width}`);
+        }
         yield { code, position: readPosition(figures, refuse) };
         continue;
       }
+      if (cells.every((cell) => cell.trim() === '')) continue;
       const named = columnsNamedIn(cells);
+      const isData =
+        width || ++titles > MOST_TITLE_ROWS || figures.every((cell) => readMetres(cell) > 0);
       if (named) columns = named;
-      else if (width && cells.some((cell) => cell.trim()))
-        refuse(`${JSON.stringify(typed)} is not a postcode`);
+      else if (isData) refuse(`${JSON.stringify(typed)} is not a postcode`);
     }
   } catch (error) {
     throw error instanceof CsvError

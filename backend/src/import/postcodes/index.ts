@@ -70,7 +70,12 @@ async function replacePostcodes(database: Database, folder: string): Promise<Pos
     DROP TABLE postcode, postcode_read;
     ALTER TABLE postcode_next RENAME TO postcode;
     ALTER INDEX postcode_next_pkey RENAME TO postcode_pkey`.execute(database.db);
-  return summary;
+  // Overlapping files repeat postcodes, and districts are rows too.
+  const { rows } = await sql<{ imported: number }>`
+    SELECT count(*)::integer AS imported FROM postcode WHERE code LIKE '% ___'`.execute(
+    database.db,
+  );
+  return { ...summary, ...rows[0] };
 }
 
 /** Replaces the published postcodes with those in an unpacked Code-Point Open folder. */

@@ -5,6 +5,7 @@ export const CATEGORY_NAMES = {
   campsite: [
     'Campsite',
     'camp site',
+    'campsight',
     'camping',
     'camping site',
     'campground',

@@ -15,7 +15,7 @@ export interface Found extends Match {
 
 /** In the units of a match's cost: what the greatest city, and being next door, are worth. */
 const IMPORTANCE_WORTH = 3;
-const NEARNESS_WORTH = 1.4;
+const NEARNESS_WORTH = 2.2;
 const HALF_AS_NEAR_M = 20_000;
 const SPELLINGS_TRIED = 20;
 /** A match that costs no more than this ends the search. */

@@ -17,7 +17,7 @@ interface Reader {
 /** The words for where a place is, and for what it is near. */
 type Context = string[][];
 
-const IN_CONTEXT = [0.4, 0.9];
+const IN_CONTEXT = [0.4, 1.1];
 const UNMATCHED = 5;
 const UNMATCHED_FILLER = 0.3;
 /** For a name of which nothing was typed, and in proportion for the rest. */
