@@ -20,7 +20,7 @@ const AS_LIKELY = 0.25;
 
 const resultsOf = (found: Found[]): SearchResult[] => found.map(({ place }) => toResult(place));
 
-const isConvincing = ({ complete, cost }: Found): boolean => complete && cost <= COST.slip;
+const isConvincing = ({ complete, cost }: Found): boolean => complete && cost <= 1.5 * COST.slip;
 
 const isStreet = ({ place }: Found): boolean => place.kind === 'street';
 

@@ -3,7 +3,7 @@ import { distanceM, type LonLat, toLonLat } from '@wide-berth/core';
 import type { PlaceRow } from '../gazetteer';
 import type { PlaceIndex } from '../placeIndex';
 import { findCandidates } from './candidates';
-import { type Match, matcherFor, RESPACED } from './matching';
+import { type Match, matcherFor, RESPACED, UNMATCHED } from './matching';
 import { forgivingProbes, type Probe, strictProbes } from './probes';
 import { respacings } from './spacing';
 import { type QueryWord, readWords } from './spelling';
@@ -65,7 +65,7 @@ export async function findByName(
   }
   if (lowestCost > GOOD_ENOUGH)
     await attempt(readWords(vocabulary, typed, 'thorough'), strictProbes);
-  if (lowestCost === Infinity && typed.length > 1) await attempt(quick, forgivingProbes);
+  if (lowestCost > UNMATCHED && typed.length > 1) await attempt(quick, forgivingProbes);
 
   const ranked = [...found.values()].sort((a, b) => b.score - a.score || a.place.id - b.place.id);
   return ranked.filter(({ score }) => score > ranked[0].score - ALSO_RAN);

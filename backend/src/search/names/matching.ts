@@ -18,7 +18,7 @@ interface Reader {
 type Context = string[][];
 
 const IN_CONTEXT = [0.4, 1.1];
-const UNMATCHED = 5;
+export const UNMATCHED = 5;
 const UNMATCHED_FILLER = 0.3;
 /** For a name of which nothing was typed, and in proportion for the rest. */
 const NAME_LEFT_OUT = 3;
