@@ -23,7 +23,7 @@ function databaseUrl(): string {
 function explain(error: NodeJS.ErrnoException): string | Error {
   if (error instanceof ImportError) return error.message;
   if (error instanceof DatabaseError) return `PostgreSQL refused: ${error.message}.`;
-  if (error.code === 'ENOSPC')
+  if (error.message.startsWith('ENOSPC'))
     return 'The temporary folder is full. Point TMPDIR at a larger disk.';
   const isUnreachable =
     /^(ECONN|ENOTFOUND|EAI_|ETIMEDOUT|EHOST|ENET|EPIPE|ERR_INVALID_URL)/.test(error.code ?? '') ||

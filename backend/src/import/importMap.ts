@@ -16,6 +16,7 @@ import { openOsmFile, type OsmSource } from './osm';
 import type { OnProgress } from './progress';
 import { createScratchDir, removeScratchDir } from './scratchDir';
 import type { ImportSummary } from './summary';
+import { SinkThreads } from './threads/sinkThreads';
 
 export interface ImportOptions {
   databaseUrl: string;
@@ -34,13 +35,11 @@ async function replaceMap(
   await dropUnusedMaps(database);
   const { version, schema } = nameNewMap();
   const scratchDir = await createScratchDir(databaseUrl);
+  const context = { database, schema, scratchDir };
+  const sinks = new SinkThreads(databaseUrl, context);
   try {
     await createMapSchema(database, schema);
-    const { bbox, ...built } = await buildMap(
-      sources,
-      { database, schema, scratchDir },
-      onProgress,
-    );
+    const { bbox, ...built } = await buildMap(sources, context, sinks, onProgress);
     await analyseMap(database, schema);
 
     const oldest = Math.min(...sources.map(({ date }) => date.getTime()));
@@ -49,6 +48,8 @@ async function replaceMap(
     await publishMap(database, map);
     return { map, ...built };
   } catch (error) {
+    // The sinks may still hold locks on what is about to be dropped.
+    await sinks.stop();
     // If the database is what failed, the next import tidies up instead.
     await lock
       .confirm()
@@ -56,6 +57,7 @@ async function replaceMap(
       .catch(() => undefined);
     throw error;
   } finally {
+    await sinks.stop();
     await removeScratchDir(scratchDir);
   }
 }

@@ -9,15 +9,17 @@ import { RoadReader, type RoadSink } from './roads/roadReader';
 import { FeatureFeed } from './shapes/featureFeed';
 import { IdTable } from './shapes/idTable';
 import { NodeStore, type WayPiece } from './shapes/nodeStore';
-import type { FeatureSink } from './sink';
+import type { FeatureIntake } from './sink';
 import type { MapFlaws } from './summary';
 import { isRoad } from './tags';
 
 export interface MapOutputs {
   roadSink: RoadSink;
-  featureSinks?: readonly FeatureSink[];
+  featureIntake?: FeatureIntake;
   onProgress?: OnProgress;
 }
+
+const NO_FEATURES: FeatureIntake = { wants: () => false, add() {} };
 
 /**
  * Reads the sources three times over, holding little but the nodes' positions. Where they overlap,
@@ -25,7 +27,7 @@ export interface MapOutputs {
  */
 export async function readMap(
   sources: readonly OsmSource[],
-  { roadSink, featureSinks = [], onProgress }: MapOutputs,
+  { roadSink, featureIntake = NO_FEATURES, onProgress }: MapOutputs,
 ): Promise<{ bbox: Bbox; flaws: MapFlaws }> {
   const flaws: MapFlaws = {
     unreadableLimits: 0,
@@ -37,13 +39,16 @@ export async function readMap(
   const nodes = new NodeStore();
   const underpasses = new Underpasses();
   const roads = new RoadReader(nodes, underpasses, roadSink, flaws);
-  const features = new FeatureFeed(nodes, featureSinks, flaws);
+  const features = new FeatureFeed(nodes, featureIntake, flaws);
   const seen = { taggedNodes: new IdTable(), ways: new IdTable(), relations: new IdTable() };
 
   async function pass(stage: Stage, visitorFor: (fetchedAt: string) => OsmVisitor): Promise<void> {
     const totalBytes = sources.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
     let done = 0;
-    const progress = (bytes: number): void => onProgress?.(stage, (done += bytes) / totalBytes);
+    async function progress(bytes: number): Promise<void> {
+      onProgress?.(stage, (done += bytes) / totalBytes);
+      await featureIntake.catchUp?.();
+    }
     onProgress?.(stage, 0);
     for (const source of sources.toSorted((a, b) => b.date.getTime() - a.date.getTime())) {
       await source.read({ ...visitorFor(source.date.toISOString()), progress });

@@ -45,3 +45,9 @@ export interface FeatureSink {
   /** Writes the sink's tables, and gives counts for the summary, such as `{ tiles: 120 }`. */
   finish(details: SinkFinish): Promise<Record<string, number>>;
 }
+
+/** Where the reader hands its features. */
+export interface FeatureIntake extends Pick<FeatureSink, 'wants' | 'add'> {
+  /** Awaited between blocks of a file, so that features cannot pile up unhandled. */
+  catchUp?(): Promise<void>;
+}

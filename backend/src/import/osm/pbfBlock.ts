@@ -22,7 +22,10 @@ export class PbfBlock {
   private granularity = 100;
   private latOffset = 0;
   private lonOffset = 0;
+  private msPerTick = 1000;
   readonly types = new Set<ElementType>();
+  /** When the newest of the ways and relations visited was edited, if the block says. */
+  lastEditMs = 0;
 
   constructor(bytes: Uint8Array) {
     const reader = (this.reader = new BoundedReader(bytes));
@@ -30,6 +33,7 @@ export class PbfBlock {
       if (field === 1) this.stringTable = this.skipMessage();
       else if (field === 2) this.groups.push(this.skipMessage());
       else if (field === 17) this.granularity = reader.readVarint();
+      else if (field === 18) this.msPerTick = reader.readVarint();
       else if (field === 19) this.latOffset = reader.readVarint(true);
       else if (field === 20) this.lonOffset = reader.readVarint(true);
     }
@@ -121,9 +125,18 @@ export class PbfBlock {
     for (let field, end = reader.readPackedEnd(); (field = reader.nextField(end));) {
       if (field === 2) reader.readPackedVarint(keys);
       else if (field === 3) reader.readPackedVarint(values);
+      else if (field === 4) this.readEditTime();
       else readField(field);
     }
     return this.tagsOf(keys, values);
+  }
+
+  private readEditTime(): void {
+    const { reader } = this;
+    for (let field, end = reader.readPackedEnd(); (field = reader.nextField(end));) {
+      if (field === 2)
+        this.lastEditMs = Math.max(this.lastEditMs, reader.readVarint() * this.msPerTick);
+    }
   }
 
   private readNode(): OsmNode {

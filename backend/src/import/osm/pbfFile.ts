@@ -75,6 +75,14 @@ function readHeader(bytes: Uint8Array): Date | null {
   return date;
 }
 
+/** The last block holds the highest ids, and so edits from the days before the file was made. */
+async function lastEdit(file: FileHandle, blob: BlobEntry | undefined): Promise<Date | null> {
+  if (!blob) return null;
+  const block = new PbfBlock(await unpack(file, blob));
+  block.visit({ way() {}, relation() {} });
+  return block.lastEditMs > 0 ? new Date(block.lastEditMs) : null;
+}
+
 async function withFile<Result>(
   path: string,
   work: (file: FileHandle) => Promise<Result>,
@@ -100,7 +108,7 @@ async function visitBlobs(
       blob.types = block.types;
       if (isWanted(blob)) block.visit(visitor);
     }
-    visitor.progress?.(blob.size);
+    await visitor.progress?.(blob.size);
   }
 }
 
@@ -109,7 +117,7 @@ export function openPbf(path: string, sizeBytes: number): Promise<FormatReader> 
     const blobs = await listBlobs(file, sizeBytes);
     const data = blobs.filter(({ kind }) => kind === 'OSMData');
     return {
-      date: readHeader(await unpack(file, blobs[0])),
+      date: readHeader(await unpack(file, blobs[0])) ?? (await lastEdit(file, data.at(-1))),
       read: (visitor) => withFile(path, (again) => visitBlobs(again, data, visitor)),
     };
   });

@@ -8,8 +8,8 @@ export interface OsmVisitor {
   node?(node: OsmNode): void;
   way?(way: OsmWay): void;
   relation?(relation: OsmRelation): void;
-  /** Called with each further number of bytes passed. */
-  progress?(bytes: number): void;
+  /** Called with each further number of bytes passed. Reading waits for it. */
+  progress?(bytes: number): Promise<void>;
 }
 
 /** Map data that can be read several times over. Its elements may come in any order. */

@@ -113,7 +113,7 @@ export function openXml(path: string, opening: Buffer): FormatReader {
       const parser = new OsmXmlParser(visitor);
       for await (const text of createReadStream(path, 'utf8') as AsyncIterable<string>) {
         parser.write(text);
-        visitor.progress?.(text.length);
+        await visitor.progress?.(text.length);
       }
       parser.end();
     },

@@ -8,16 +8,16 @@ import { type LevelledWay, type Underpass, WayIndex } from './wayIndex';
 /** The tracks or carriageways of one bridge, and a height mapped for it, lie within this. */
 const SAME_BRIDGE_M = 40;
 
-/** One for each bridge, at the middle of its tracks. */
+/** Keeps the first of each bridge's tracks or carriageways. */
 function merged(crossings: Underpass[]): Underpass[] {
-  const bridges: Underpass[][] = [];
-  for (const crossing of crossings.sort((a, b) => a.at.offsetM - b.at.offsetM)) {
-    const bridge = bridges.findLast(([{ under }]) => under === crossing.under);
-    const gapM = bridge ? crossing.at.offsetM - bridge[bridge.length - 1].at.offsetM : Infinity;
-    if (bridge && gapM <= SAME_BRIDGE_M) bridge.push(crossing);
-    else bridges.push([crossing]);
-  }
-  return bridges.map((bridge) => bridge[(bridge.length - 1) >> 1]);
+  const lastOffsetM = new Map<string, number>();
+  return crossings
+    .sort((a, b) => a.at.offsetM - b.at.offsetM)
+    .filter(({ under, at }) => {
+      const gapM = at.offsetM - (lastOffsetM.get(under) ?? -Infinity);
+      lastOffsetM.set(under, at.offsetM);
+      return gapM > SAME_BRIDGE_M;
+    });
 }
 
 const isMeasuredAt = ({ limits = [] }: RoadFacts, offsetM?: number): boolean =>

@@ -1,6 +1,7 @@
 import { isCovered } from '../coverage';
-import type { ElementType, OsmNode, OsmRelation, OsmWay, Tags } from '../osm/elements';
-import type { FeatureSink, OsmFeature } from '../sink';
+import type { OsmNode, OsmRelation, OsmWay, Tags } from '../osm/elements';
+import { NO_TAGS } from '../osm/source';
+import type { FeatureIntake, OsmFeature } from '../sink';
 import type { MapFlaws } from '../summary';
 import { assembleMultipolygon } from './multipolygon';
 import { isRing, type NodeStore, type WayPiece } from './nodeStore';
@@ -17,20 +18,18 @@ export class FeatureFeed {
 
   constructor(
     private readonly nodes: NodeStore,
-    private readonly sinks: readonly FeatureSink[],
+    private readonly intake: FeatureIntake,
     private readonly flaws: MapFlaws,
   ) {}
 
   addNode({ id, lon, lat, tags }: OsmNode): void {
-    const sinks = this.wanting(tags, 'node');
-    if (sinks.length === 0 || !isCovered([[lon, lat]])) return;
+    if (!this.intake.wants(tags, 'node') || !isCovered([[lon, lat]])) return;
     const geometry: OsmFeature['geometry'] = { type: 'Point', coordinates: [lon, lat] };
-    for (const sink of sinks) sink.add({ element: 'node', id, tags, geometry, closed: false });
+    this.intake.add({ element: 'node', id, tags, geometry, closed: false });
   }
 
   addRelation({ id, members, tags }: OsmRelation): void {
-    if (!AREA_TYPES.includes(tags.type ?? '') || this.wanting(tags, 'relation').length === 0)
-      return;
+    if (!AREA_TYPES.includes(tags.type ?? '') || !this.intake.wants(tags, 'relation')) return;
     const rings = { outer: new Set<number>(), inner: new Set<number>() };
     for (const { type, ref, role } of members) {
       if (type !== 'way' || !RING_ROLES.includes(role)) continue;
@@ -42,11 +41,10 @@ export class FeatureFeed {
 
   addWay({ id, nodeIds, tags }: OsmWay, pieces: () => WayPiece[]): void {
     if (this.memberWays.has(id)) this.memberWays.set(id, nodeIds.slice());
-    for (const sink of this.wanting(tags, 'way')) {
-      for (const piece of pieces()) {
-        const geometry = { type: 'LineString', coordinates: piece.geometry } as const;
-        sink.add({ element: 'way', id, tags, geometry, closed: isRing(piece.nodeIds) });
-      }
+    if (tags === NO_TAGS || !this.intake.wants(tags, 'way')) return;
+    for (const piece of pieces()) {
+      const geometry = { type: 'LineString', coordinates: piece.geometry } as const;
+      this.intake.add({ element: 'way', id, tags, geometry, closed: isRing(piece.nodeIds) });
     }
   }
 
@@ -61,13 +59,7 @@ export class FeatureFeed {
       if (!coordinates.some(([ring]) => isCovered(ring))) continue;
 
       const geometry = { type: 'MultiPolygon', coordinates } as const;
-      for (const sink of this.wanting(tags, 'relation')) {
-        sink.add({ element: 'relation', id, tags, geometry, closed: true });
-      }
+      this.intake.add({ element: 'relation', id, tags, geometry, closed: true });
     }
-  }
-
-  private wanting(tags: Tags, element: ElementType): FeatureSink[] {
-    return this.sinks.filter((sink) => sink.wants(tags, element));
   }
 }
