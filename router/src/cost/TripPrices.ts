@@ -13,7 +13,7 @@ import { findMove, type SequenceRule } from '../graph/turns';
 import type { VehicleView } from '../plan/path';
 import { paceOf } from './bounds';
 import { LAST_RESORT } from './lastResorts';
-import { type Price, priceRoad, raiseToFloor, type Terms, Zone } from './price';
+import { floorPrice, type Price, priceRoad, type Terms, Zone } from './price';
 import { hasPointFacts, profileOf, type RoadProfile } from './profile';
 import type { ProfileTable } from './ProfileTable';
 import { Tariff } from './Tariff';
@@ -50,10 +50,7 @@ export class TripPrices implements VehicleView {
     ({ vehicle: this.vehicle, window: this.window } = terms);
     const uturnPenalty = isLarge(terms.vehicle) ? LAST_RESORT.uturn : 0;
     this.tariff = new Tariff(graph, paceOf(terms.vehicle), uturnPenalty, (arc) =>
-      raiseToFloor(
-        this.quote(profiles.profileOf(arc), arc),
-        profiles.floorOf(arc, this.tariff.pace),
-      ),
+      this.quote(profiles.profileOf(arc), arc, profiles.floorOf(arc, this.tariff.pace)),
     );
   }
 
@@ -68,7 +65,8 @@ export class TripPrices implements VehicleView {
     if (whole || !hasPointFacts(this.profiles.profileOf(arc))) return this.tariff.priceOf(arc);
     const road = roadOf(graph, wayOf(graph, arc));
     const run = runOn(graph, arc, fromM, toM);
-    return this.quote(profileOf(road, run, this.profiles.profileOf(arc)), arc);
+    const part = profileOf(road, run, this.profiles.profileOf(arc));
+    return this.quote(part, arc, floorPrice(part, directionOf(arc), this.tariff.pace));
   }
 
   /** What a move of the turn automaton adds. Infinite if it completes a banned sequence. */
@@ -100,16 +98,19 @@ export class TripPrices implements VehicleView {
 
   private ruleCost(rule: SequenceRule): number {
     if (rule === 'uturn') return this.tariff.uturnPenalty;
-    if (rule.hours) this.metHours.push(rule.hours);
+    this.noteHours(rule);
     return restrictionBinds(rule, this.terms) ? Infinity : 0;
   }
 
-  private quote(profile: RoadProfile, arc: number): Price {
-    const price = priceRoad(profile, directionOf(arc), this.terms);
+  private quote(profile: RoadProfile, arc: number, floor: Price): Price {
+    const price = priceRoad(profile, directionOf(arc), this.terms, floor);
     this.metBarredRoad ||= barsThroughTraffic(price);
-    for (const signs of [profile.limits, profile.bans]) {
-      for (const { hours } of signs ?? []) if (hours) this.metHours.push(hours);
-    }
+    profile.limits?.forEach(this.noteHours, this);
+    profile.bans?.forEach(this.noteHours, this);
     return price;
+  }
+
+  private noteHours({ hours }: { hours?: WeeklyInterval[] }): void {
+    if (hours) this.metHours.push(hours);
   }
 }

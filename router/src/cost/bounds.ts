@@ -13,8 +13,15 @@ export const MODEL_VEHICLES = {
   van: { kind: 'motorhome', widthM: 2.1, heightM: 2, weightT: 3.5, towing: false },
   towing: { kind: 'car_caravan', widthM: 2.1, heightM: 2, weightT: 3, towing: true },
   lorry: { kind: 'hgv', widthM: 2.5, heightM: 3.5, weightT: 18, towing: false },
+  artic: { kind: 'hgv', widthM: 2.5, heightM: 4, weightT: 26, towing: false },
 } as const satisfies Record<string, Vehicle>;
 export type Pace = keyof typeof MODEL_VEHICLES;
+
+/** The least of the lorries at each of their paces. What bars it bars them all, so bounds count it. */
+export const LEAST_VEHICLES: Record<'lorry' | 'artic', Vehicle> = {
+  lorry: { ...MODEL_VEHICLES.lorry, widthM: 0, heightM: 0, weightT: 7.501 },
+  artic: { ...MODEL_VEHICLES.artic, widthM: 0 },
+};
 
 export const PACES = Object.keys(MODEL_VEHICLES) as Pace[];
 export const PREFERENCES = Object.keys(CAUTION) as Preference[];
@@ -36,7 +43,10 @@ export const UNREACHABLE = 2 ** 30 - 1;
 export function paceOf(vehicle: Vehicle): Pace {
   const speedClass = speedClassOf(vehicle);
   if (speedClass === 'car' || speedClass === 'towing') return speedClass;
-  if (speedClass !== 'lightGoods') return 'lorry';
+  if (!inGroup(vehicle, 'hgv')) return 'van';
+  const isAtLeast = ({ heightM, weightT }: Vehicle): boolean =>
+    vehicle.heightM >= heightM && vehicle.weightT >= weightT;
+  if (isAtLeast(LEAST_VEHICLES.artic)) return 'artic';
   // A light lorry's limiter holds it to the speeds of a caravan.
-  return inGroup(vehicle, 'hgv') ? 'towing' : 'van';
+  return isAtLeast(LEAST_VEHICLES.lorry) ? 'lorry' : 'towing';
 }

@@ -2,6 +2,7 @@ import {
   type Avoidable,
   bindingSigns,
   type BindingSigns,
+  type Hazard,
   isFerry,
   isNarrowerThan,
   judgeWidth,
@@ -9,17 +10,18 @@ import {
   type RoadFacts,
   roadHazards,
   type RoadStatus,
+  type SignScope,
   spareUnder,
   type TravelDirection,
   type TripWindow,
   type Vehicle,
 } from '@wide-berth/core';
 
-import { MODEL_VEHICLES, type Pace } from './bounds';
+import { LEAST_VEHICLES, MODEL_VEHICLES, type Pace } from './bounds';
 import { exposurePerM } from './exposure';
 import { HAZARD_SPACING_M, hazardCostS, isAtOnePlace } from './hazardCosts';
 import { LAST_RESORT } from './lastResorts';
-import type { RoadProfile } from './profile';
+import { hasSigns, type RoadProfile } from './profile';
 import { cruisingSpeedMps } from './speeds';
 
 /** Why a road is open to this vehicle for access only. */
@@ -55,7 +57,7 @@ export const IS_AVOIDABLE: Record<Avoidable, (road: RoadFacts) => boolean> = {
 };
 
 /** Keeps a route inside an access zone no longer than it needs to be. */
-const ZONE_PENALTY_PER_M = 0.1;
+const ZONE_PENALTY_PER_M = 0.3;
 
 function breachCost({ breached, bans }: BindingSigns, vehicle: Vehicle): number {
   const [gravest] = breached;
@@ -66,53 +68,82 @@ function breachCost({ breached, bans }: BindingSigns, vehicle: Vehicle): number 
   return base + (base / 100) * Math.min(percentOver, 100);
 }
 
-export function priceRoad(
-  road: RoadProfile,
-  direction: TravelDirection,
-  { vehicle, window, avoid }: Omit<Terms, 'window'> & Partial<Terms>,
-): Price {
-  const run = { direction, forAccess: true };
-  const signs = bindingSigns(road, vehicle, run, window);
-  const hazards = roadHazards(road, vehicle, run, window);
-  const zones =
-    (road.access || road.gated ? Zone.private : 0) | (signs.waived.length > 0 ? Zone.signed : 0);
+const widthStatusOf = (road: RoadFacts, vehicle: Vehicle): RoadStatus | null =>
+  isFerry(road) ? null : judgeWidth(road, vehicle).status;
 
-  const breach = breachCost(signs, vehicle);
-  let penalty = breach + (isNarrowerThan(road, vehicle) ? LAST_RESORT.tooWide : 0);
+/** A price that so far holds only the road's zones and hazards. */
+function priceObstacles(
+  road: RoadProfile,
+  vehicle: Vehicle,
+  { breached, bans, waived }: BindingSigns,
+  hazards: readonly Hazard[],
+): Price {
+  const zones =
+    (road.access || road.gated ? Zone.private : 0) | (waived.length > 0 ? Zone.signed : 0);
+  let penalty = 0;
   let penaltyPerM = zones ? ZONE_PENALTY_PER_M : 0;
   for (const hazard of hazards) {
     if (isAtOnePlace(hazard)) penalty += hazardCostS(hazard, vehicle);
     else penaltyPerM += hazardCostS(hazard, vehicle) / HAZARD_SPACING_M;
   }
-  if (avoid.some((kind) => IS_AVOIDABLE[kind](road))) {
-    penalty += LAST_RESORT.unwanted;
-    penaltyPerM += LAST_RESORT.unwantedPerM;
-  }
   return {
-    secondsPerM: 1 / cruisingSpeedMps(road, vehicle, direction),
-    exposurePerM: exposurePerM(road, vehicle),
+    secondsPerM: NaN,
+    exposurePerM: NaN,
     penaltyPerM,
     penalty,
     zones,
-    breaks: breach > 0,
-    widthStatus: isFerry(road) ? null : judgeWidth(road, vehicle).status,
+    breaks: breached.length + bans.length > 0,
+    widthStatus: null,
     hazardous: hazards.length > 0,
   };
 }
 
-/** The least that any vehicle of this pace pays: its model's price, with no sign to obey. */
-export function floorPrice(road: RoadProfile, direction: TravelDirection, pace: Pace): Price {
-  const vehicle = MODEL_VEHICLES[pace];
-  // A slimmer vehicle may fit where the model does not.
-  const widthM = road.widthM === null ? null : Math.max(road.widthM, vehicle.widthM);
-  const unsigned = { ...road, widthM, limits: [], bans: undefined };
-  return priceRoad(unsigned, direction, { vehicle, avoid: [] });
+/** What a road costs a vehicle, and never less than the floor for its pace. */
+export function priceRoad(
+  road: RoadProfile,
+  direction: TravelDirection,
+  { vehicle, window, avoid }: Terms,
+  floor: Price,
+): Price {
+  const measured = road.widthM !== null || road.estWidthM !== undefined;
+  const unwanted = avoid.some((kind) => IS_AVOIDABLE[kind](road));
+  const signed = hasSigns(road) || road.hgvSpeedLimitMph;
+  // Most roads have nothing that tells one vehicle of a pace from another.
+  if (!measured && !unwanted && !signed && !road.features) return floor;
+
+  const run = { direction, forAccess: true };
+  const signs = bindingSigns(road, vehicle, run, window);
+  const price = priceObstacles(road, vehicle, signs, roadHazards(road, vehicle, run, window));
+  if (isNarrowerThan(road, vehicle)) price.penalty += LAST_RESORT.tooWide;
+  if (unwanted) {
+    price.penalty += LAST_RESORT.unwanted;
+    price.penaltyPerM += LAST_RESORT.unwantedPerM;
+  }
+  const ownSecondsPerM = road.hgvSpeedLimitMph ? 1 / cruisingSpeedMps(road, vehicle, direction) : 0;
+  price.secondsPerM = Math.max(floor.secondsPerM, ownSecondsPerM);
+  price.exposurePerM = Math.max(floor.exposurePerM, measured ? exposurePerM(road, vehicle) : 0);
+  price.penaltyPerM = Math.max(floor.penaltyPerM, price.penaltyPerM);
+  price.penalty = Math.max(floor.penalty, price.penalty + breachCost(signs, vehicle));
+  price.widthStatus = measured ? widthStatusOf(road, vehicle) : floor.widthStatus;
+  return price;
 }
 
-export function raiseToFloor(price: Price, floor: Price): Price {
-  price.secondsPerM = Math.max(price.secondsPerM, floor.secondsPerM);
-  price.exposurePerM = Math.max(price.exposurePerM, floor.exposurePerM);
-  price.penaltyPerM = Math.max(price.penaltyPerM, floor.penaltyPerM);
-  price.penalty = Math.max(price.penalty, floor.penalty);
+const always = <Sign extends SignScope>(signs: readonly Sign[] = []): Sign[] =>
+  signs.filter(({ hours }) => !hours);
+
+/** The least that any vehicle of a pace pays: its model's price, with only the signs that bind all. */
+export function floorPrice(road: RoadProfile, direction: TravelDirection, pace: Pace): Price {
+  const model = MODEL_VEHICLES[pace];
+  const unsigned = { ...road, widthM: null, limits: [], bans: [] };
+  const untimed = { ...road, limits: always(road.limits), bans: always(road.bans) };
+  const signs =
+    pace === 'lorry' || pace === 'artic'
+      ? bindingSigns(untimed, LEAST_VEHICLES[pace], { direction, forAccess: true })
+      : bindingSigns(unsigned, model);
+  const price = priceObstacles(road, model, signs, roadHazards(unsigned, model));
+  if (price.breaks) price.penalty += LAST_RESORT.rule;
+  price.secondsPerM = 1 / cruisingSpeedMps(road, model, direction);
+  price.exposurePerM = exposurePerM(road, model);
+  price.widthStatus = widthStatusOf(road, model);
   return price;
 }

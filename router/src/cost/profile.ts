@@ -24,6 +24,8 @@ function metOn<Thing extends { at?: RoadPoint }>(
   return met.length > 0 ? met : undefined;
 }
 
+export const hasSigns = ({ limits, bans }: RoadProfile): boolean => (limits ?? bans) !== undefined;
+
 export const hasPointFacts = (road: RoadFacts): boolean =>
   [road.limits, road.bans, road.features].some((things) => things?.some(({ at }) => at));
 

@@ -46,7 +46,8 @@ export const TURN_TABLES: Record<Pace, TurnTable> = {
   car: turnTable(1, 20),
   van: turnTable(1.2, 150),
   towing: turnTable(1.5, 300),
-  lorry: turnTable(1.7, 300),
+  lorry: turnTable(1.5, 300),
+  artic: turnTable(1.8, 400),
 };
 
 /** What turning round at the end of an arc costs beyond its time: least where there is most room. */

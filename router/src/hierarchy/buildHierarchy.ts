@@ -8,12 +8,11 @@ import {
   UNREACHABLE,
 } from '../cost/bounds';
 import { ProfileTable } from '../cost/ProfileTable';
-import { Tariff } from '../cost/Tariff';
 import { sharedArray } from '../graph/arrays';
-import { ArcFlag, type Hierarchy, type RoadNetwork } from '../graph/layout';
-import { onwardArc } from '../graph/turns';
+import type { Hierarchy, RoadNetwork } from '../graph/layout';
 import { contract, customise, type Shortcuts } from './contract';
 import { dissect } from './dissect';
+import { priceLinks } from './linkCosts';
 import { type HubGraph, linkHubs } from './links';
 
 /** Where each link's cost goes in a bound, or -1 for a link that returns to its own hub. */
@@ -28,19 +27,6 @@ function slotLinks(hubs: HubGraph, rankOf: Uint32Array, shortcuts: Shortcuts): I
   });
 }
 
-function chainCost(tariff: Tariff, firstArc: number, caution: number): number {
-  const { graph } = tariff;
-  let cost = 0;
-  for (let arc = firstArc; graph.arcFlags[arc] & ArcFlag.open;) {
-    cost += tariff.arcCost(arc, tariff.priceOf(arc), caution);
-    if (graph.arcFlags[arc] & ArcFlag.endsAtHub) return cost;
-    const next = onwardArc(graph, arc);
-    cost += tariff.turnCost(arc, next);
-    arc = next;
-  }
-  return Infinity;
-}
-
 /** Builds the hierarchy of hubs, and prices it once for each pace and preference. */
 export function buildHierarchy(network: RoadNetwork): Hierarchy & Record<BoundName, Int32Array> {
   const hubs = linkHubs(network);
@@ -53,12 +39,12 @@ export function buildHierarchy(network: RoadNetwork): Hierarchy & Record<BoundNa
   const profiles = new ProfileTable(network);
   const bounds = {} as Record<BoundName, Int32Array>;
   for (const pace of PACES) {
-    const tariff = new Tariff(network, pace, 0, (arc) => profiles.floorOf(arc, pace));
+    const { base, exposure } = priceLinks(network, profiles, hubs.linkFirstArc, pace);
     for (const preference of PREFERENCES) {
       const costs = sharedArray(Int32Array, 2 * shortcuts.shortcutHead.length).fill(UNREACHABLE);
       slots.forEach((slot, link) => {
         if (slot < 0) return;
-        const cost = chainCost(tariff, hubs.linkFirstArc[link], CAUTION[preference]);
+        const cost = base[link] + CAUTION[preference] * exposure[link];
         costs[slot] = Math.min(costs[slot], Math.floor(cost * BOUND_UNITS_PER_S));
       });
       customise(shortcuts, costs);

@@ -8,7 +8,7 @@ import {
   toLatLon,
 } from '@wide-berth/core';
 
-import { MODEL_VEHICLES } from '../cost/bounds';
+import { LEAST_VEHICLES, MODEL_VEHICLES } from '../cost/bounds';
 import { LAST_RESORT } from '../cost/lastResorts';
 import { IS_AVOIDABLE } from '../cost/price';
 import { runOn } from '../cost/TripPrices';
@@ -70,7 +70,8 @@ function directRouteBarred(
   form: GeometryForm,
 ): Notice[] {
   const { graph, prices, search, excludedWays } = trip;
-  if (!prices.metBarredRoad) return [];
+  // A lorry's bounds steer its search clear of most signs, so it may never have met the obstacle.
+  if (!prices.metBarredRoad && !(prices.tariff.pace in LEAST_VEHICLES)) return [];
   const carPrices = prices.with({ vehicle: MODEL_VEHICLES.car });
   const direct = findCourse(
     search,

@@ -47,6 +47,7 @@ export class LegSearch {
   checkpoint?: () => void;
   private readonly frontier: Frontier;
   private readonly approach: Approach;
+  private stepsLeft = 0;
 
   constructor(
     private readonly graph: Graph,
@@ -73,31 +74,33 @@ export class LegSearch {
     frontier.start(weighting, localBranches, starts);
     approach.start(weighting, localBranches, fromGoals);
 
-    let best = { label: -1, goal: -1, state: -1, cost: under };
-    const arrive = (label: number, junction: number): void => {
-      const reached = { state: frontier.labels.state[label], cost: frontier.labels.cost[label] };
-      goals.forEach(({ arcs, cost }, goal) => {
-        if (goalJunctions[goal] !== junction) return;
-        const end = arcs.reduce((progress, arc) => weighting.turnOnto(progress, arc), reached);
-        if (end.cost + cost < best.cost) {
-          best = { label, goal, state: end.state, cost: end.cost + cost };
+    const best = { label: -1, goal: -1, state: -1, cost: under };
+    for (let stage = 0; stage === 0 || frontier.leastKey < best.cost; stage++) {
+      this.stepsLeft = this.beginStage(stage);
+      for (let label; (label = this.advanceTo(goalJunctions, best.cost)) >= 0;) {
+        const reached = { state: frontier.labels.state[label], cost: frontier.labels.cost[label] };
+        for (const [goal, { arcs, cost }] of goals.entries()) {
+          if (goalJunctions[goal] !== frontier.junctionOf(label)) continue;
+          const end = arcs.reduce((progress, arc) => weighting.turnOnto(progress, arc), reached);
+          end.cost += cost;
+          if (end.cost < best.cost) Object.assign(best, end, { label, goal });
         }
-      });
-    };
-
-    for (let index = 0; index === 0 || frontier.leastKey < best.cost; index++) {
-      let steps = this.beginStage(index);
-      while (steps-- > 0 && frontier.leastKey < best.cost) {
-        const label = frontier.advance();
-        if (label < 0) continue;
-        const junction = frontier.junctionOf(label);
-        if (goalJunctions.includes(junction)) arrive(label, junction);
       }
     }
     if (best.label < 0) return null;
     const { start, arcs } = frontier.trace(best.label);
     const { goal, state, cost } = best;
     return { state, cost, start, goal, arcs: arcs.concat(goals[goal].arcs) };
+  }
+
+  /** The next label at one of these junctions, or -1 when the stage or the search is over. */
+  private advanceTo(junctions: readonly number[], under: number): number {
+    const { frontier } = this;
+    while (this.stepsLeft-- > 0 && frontier.leastKey < under) {
+      const label = frontier.advance();
+      if (label >= 0 && junctions.includes(frontier.junctionOf(label))) return label;
+    }
+    return -1;
   }
 
   /** Gives the stage's forward steps. Past the last stage, both sides take equal turns. */
