@@ -4,7 +4,7 @@ import { delayOn, isClosed, type TrafficSnapshot } from '../traffic/snapshot';
 import { type BoundName, boundName, CAUTION, type Preference } from './bounds';
 import { LANE_EXPOSURE_PER_M } from './exposure';
 import { LAST_RESORT } from './lastResorts';
-import type { Price } from './price';
+import { type Price, Zone } from './price';
 import { type Tariff, zoneEntryCost } from './Tariff';
 import type { TripPrices } from './TripPrices';
 
@@ -12,7 +12,8 @@ import type { TripPrices } from './TripPrices';
 export interface Surcharges {
   traffic?: TrafficSnapshot | null;
   excludedWays?: ReadonlySet<number>;
-  forbiddenEdges?: ReadonlySet<number>;
+  /** Access-only edges that this trip would merely pass through. */
+  crossedZoneEdges?: ReadonlySet<number>;
   /** When given, every lane but these edges is a last resort. */
   toleratedEdges?: ReadonlySet<number>;
 }
@@ -36,12 +37,12 @@ export class Weighting {
     preference: Preference,
     surcharges: Surcharges = {},
   ) {
-    const { traffic, excludedWays, forbiddenEdges, toleratedEdges } = surcharges;
+    const { traffic, excludedWays, crossedZoneEdges, toleratedEdges } = surcharges;
     this.graph = prices.graph;
     this.tariff = prices.tariff;
     this.bound = boundName(prices.tariff.pace, preference);
     this.caution = CAUTION[preference];
-    const any = traffic || excludedWays?.size || forbiddenEdges?.size || toleratedEdges;
+    const any = traffic || excludedWays?.size || crossedZoneEdges?.size || toleratedEdges;
     this.surcharges = any ? surcharges : null;
   }
 
@@ -70,11 +71,13 @@ export class Weighting {
   }
 
   private surcharge(surcharges: Surcharges, arc: number, price: Price, share: number): number {
-    const { traffic, excludedWays, forbiddenEdges, toleratedEdges } = surcharges;
+    const { traffic, excludedWays, crossedZoneEdges, toleratedEdges } = surcharges;
     const edge = arc >> 1;
-    if (price.zones && forbiddenEdges?.has(edge)) return Infinity;
     const lengthM = share * this.graph.edgeLengthM[edge];
     let cost = 0;
+    if (price.zones && crossedZoneEdges?.has(edge)) {
+      cost += price.zones & Zone.private ? Infinity : LAST_RESORT.rule;
+    }
     if (excludedWays?.has(this.graph.edgeWay[edge])) {
       cost += LAST_RESORT.unwanted + lengthM * LAST_RESORT.unwantedPerM;
     }

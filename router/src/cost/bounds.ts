@@ -1,7 +1,7 @@
 import { inGroup, speedClassOf, type Vehicle } from '@wide-berth/core';
 
 /** How much of a road's exposure each search counts. */
-export const CAUTION = { fastest: 0, balanced: 0.15, widest: 1 } as const;
+export const CAUTION = { fastest: 0, balanced: 0.1, widest: 1 } as const;
 export type Preference = keyof typeof CAUTION;
 
 /**

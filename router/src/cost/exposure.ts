@@ -11,7 +11,7 @@ import {
 import type { RoadProfile } from './profile';
 
 // All in seconds a metre. Driving a metre of country road takes about 0.06 s.
-const TIGHT = 1.5;
+const TIGHT = 2;
 const SLOW_TO_PASS = 0.3;
 const MILD = 0.03;
 const UNMARKED = 0.06;
@@ -22,16 +22,16 @@ export const LANE_EXPOSURE_PER_M = 0.1;
 
 /** For roads of unknown width, by how often such a road turns out to be narrow. */
 const UNKNOWN: Partial<Record<RoadClass, { rural: number; town: number }>> = {
-  tertiary: { rural: 0.07, town: 0.015 },
-  unclassified: { rural: 0.45, town: 0.1 },
-  residential: { rural: 0.12, town: 0.12 },
-  living_street: { rural: 0.3, town: 0.3 },
-  service: { rural: 0.5, town: 0.3 },
+  tertiary: { rural: 0.07, town: 0.02 },
+  unclassified: { rural: 0.9, town: 0.2 },
+  residential: { rural: 0.3, town: 0.25 },
+  living_street: { rural: 0.5, town: 0.5 },
+  service: { rural: 1, town: 0.5 },
   track: { rural: TIGHT, town: TIGHT },
-  other: { rural: 0.6, town: 0.3 },
+  other: { rural: 1, town: 0.5 },
 };
 /** Two marked lanes do not give a width, but they make a narrow road much less likely. */
-const SHARE_WITH_TWO_LANES = 0.4;
+const SHARE_WITH_TWO_LANES = 0.5;
 
 function unknownExposure(road: RoadProfile): number {
   const rates = UNKNOWN[roadClassOf(road)];

@@ -13,10 +13,12 @@ export const LAST_RESORT = {
   closedRoad: 4e8,
   /** For entering roads that are open for access only. */
   accessZone: 4e9,
+  /** For each edge narrower than the vehicle, which is legal, and may be possible with the verges. */
+  squeeze: 3e10,
   /** For each edge on which a weight limit, a length limit or a ban is broken. */
-  rule: 4e10,
-  tooWide: 8e11,
-  tooTall: 8e12,
+  rule: 5e11,
+  tooWide: 5e12,
+  tooTall: 5e13,
 } as const;
 
 /** Rises with each U-turn, closure, zone or breach in a cost, and with nothing less. */

@@ -114,7 +114,7 @@ export function priceRoad(
   const run = { direction, forAccess: true };
   const signs = bindingSigns(road, vehicle, run, window);
   const price = priceObstacles(road, vehicle, signs, roadHazards(road, vehicle, run, window));
-  if (isNarrowerThan(road, vehicle)) price.penalty += LAST_RESORT.tooWide;
+  if (isNarrowerThan(road, vehicle)) price.penalty += LAST_RESORT.squeeze;
   if (unwanted) {
     price.penalty += LAST_RESORT.unwanted;
     price.penaltyPerM += LAST_RESORT.unwantedPerM;

@@ -1,6 +1,7 @@
 import {
   classSpeedLimitMph,
   isLink,
+  isMainRoad,
   isSingleTrack,
   MPS_PER_MPH,
   type RoadClass,
@@ -21,7 +22,7 @@ const CRUISING_MPH: Record<RoadClass, { rural: number; town: number; singleTrack
   primary: { rural: 50, town: 27, singleTrack: 32 },
   secondary: { rural: 44, town: 25, singleTrack: 28 },
   tertiary: { rural: 37, town: 23, singleTrack: 24 },
-  unclassified: { rural: 28, town: 19, singleTrack: 20 },
+  unclassified: { rural: 26, town: 19, singleTrack: 20 },
   residential: { rural: 17, town: 17, singleTrack: 13 },
   living_street: { rural: 8, town: 8, singleTrack: 8 },
   service: { rural: 11, town: 10, singleTrack: 10 },
@@ -36,7 +37,7 @@ const SLIP_ROAD_MPH = 42;
 const ROUNDABOUT_MPH = 20;
 const UNPAVED_MPH = 12;
 /** Anything bigger than a car slows for oncoming traffic on small roads. */
-const BULKY_SHARE_ON_SMALL_ROADS = 0.88;
+const BULKY_SHARE = { classified: 0.9, minor: 0.78 };
 const GOOD_ROADS = new Set<RoadClass>(['motorway', 'trunk', 'primary']);
 
 /** The vehicle's free-flow speed on a road, before its bends and junctions. */
@@ -56,7 +57,10 @@ export function cruisingSpeedMps(
   let mph = inTown ? speeds.town : speeds.rural;
   if (good && road.dualCarriageway && !inTown) mph = CRUISING_MPH.motorway.rural;
   if (singleTrack) mph = Math.min(mph, speeds.singleTrack);
-  if (!good && paceOf(vehicle) !== 'car') mph *= BULKY_SHARE_ON_SMALL_ROADS;
+  if (!good && paceOf(vehicle) !== 'car') {
+    mph *=
+      isMainRoad(road) || roadClass === 'tertiary' ? BULKY_SHARE.classified : BULKY_SHARE.minor;
+  }
   if (isLink(road)) mph = Math.min(mph, SLIP_ROAD_MPH);
   if (road.roundabout) mph = Math.min(mph, ROUNDABOUT_MPH);
   if (road.features?.some(({ kind }) => kind === 'unpaved')) mph = Math.min(mph, UNPAVED_MPH);

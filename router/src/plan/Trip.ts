@@ -11,29 +11,27 @@ import { isClosed, type TrafficSnapshot } from '../traffic/snapshot';
 import { type CostedCourse, findCourse, type Itinerary } from './course';
 import { isOpenMainRoad, type Route, timeCourse } from './route';
 
-/** How many private short cuts are struck out, one search after another, before giving up. */
-const MAX_TRESPASSES = 4;
+/** How many zones are struck out, one search after another, before giving up. */
+const MAX_CROSSED_ZONES = 4;
 
-/** Private roads used from one main road to another. Those that lead to a ferry are its terminal. */
-function trespassedEdges(graph: RoadGraph, { arcs, prices, cost }: Route): number[] {
+/** Access-only roads used from one main road to another. Those that lead to a ferry are its port. */
+function crossedEdges(graph: RoadGraph, { arcs, prices, cost }: Route, zone: number): number[] {
   if (cost < LAST_RESORT.accessZone) return [];
-  const trespassed: number[] = [];
+  const crossed: number[] = [];
   let sinceMainRoad: number[] | null = null;
   arcs.forEach((arc, at) => {
     if (graph.arcFlags[arc] & ArcFlag.ferry) sinceMainRoad = null;
-    else if (prices[at].zones & Zone.private) sinceMainRoad?.push(edgeOf(arc));
+    else if (prices[at].zones & zone) sinceMainRoad?.push(edgeOf(arc));
     else if (isOpenMainRoad(graph, arc, prices[at])) {
-      trespassed.push(...(sinceMainRoad ?? []));
+      crossed.push(...(sinceMainRoad ?? []));
       sinceMainRoad = [];
     }
   });
-  return trespassed;
+  return crossed;
 }
 
 /** One request's view of the map, and the searches made in it. */
 export class Trip {
-  private readonly forbiddenEdges = new Set<number>();
-
   constructor(
     readonly graph: Graph,
     readonly search: LegSearch,
@@ -43,13 +41,8 @@ export class Trip {
   ) {}
 
   weighting(preference: Preference, changes?: Surcharges): Weighting {
-    const { traffic, excludedWays, forbiddenEdges } = this;
-    return new Weighting(this.prices, preference, {
-      traffic,
-      excludedWays,
-      forbiddenEdges,
-      ...changes,
-    });
+    const { traffic, excludedWays } = this;
+    return new Weighting(this.prices, preference, { traffic, excludedWays, ...changes });
   }
 
   time(course: CostedCourse): Route {
@@ -57,15 +50,18 @@ export class Trip {
   }
 
   route(preference: Preference, itinerary: Itinerary, changes?: Surcharges): Route | null {
-    for (let attempt = 0; attempt <= MAX_TRESPASSES; attempt++) {
-      const course = findCourse(this.search, this.weighting(preference, changes), itinerary);
-      if (!course) break;
+    const crossedZoneEdges = new Set<number>();
+    for (let attempt = 0; ; attempt++) {
+      const weighting = this.weighting(preference, { crossedZoneEdges, ...changes });
+      const course = findCourse(this.search, weighting, itinerary);
+      if (!course) return null;
       const route = this.time(course);
-      const trespassed = trespassedEdges(this.graph, route);
-      if (trespassed.length === 0) return route;
-      for (const edge of trespassed) this.forbiddenEdges.add(edge);
+      const trespassed = crossedEdges(this.graph, route, Zone.private);
+      const crossed = [...trespassed, ...crossedEdges(this.graph, route, Zone.signed)];
+      if (crossed.every((edge) => crossedZoneEdges.has(edge))) return route;
+      if (attempt === MAX_CROSSED_ZONES) return trespassed.length > 0 ? null : route;
+      for (const edge of crossed) crossedZoneEdges.add(edge);
     }
-    return null;
   }
 
   /** Goes round jams and closures, but by no lane that it would not use on empty roads. */

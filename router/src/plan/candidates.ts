@@ -35,6 +35,8 @@ function sharedShare(graph: RoadGraph, route: Route, other: Route): number {
 const returnsOf = (graph: RoadGraph, { arcs }: Route): number =>
   arcs.length - new Set(arcs.map((arc) => graph.arcHead[arc])).size;
 
+const isBlocked = ({ restrictedCount }: Route): boolean => restrictedCount > 0;
+
 const hubsOf = (graph: Graph, arcs: readonly number[]): number[] =>
   arcs.map((arc) => graph.junctionHub[graph.arcHead[arc]]).filter((hub) => hub >= 0);
 
@@ -78,6 +80,8 @@ export function chooseCandidates(trip: Trip, plateaus: Plateaus, outline: Outlin
   const { graph } = trip;
   const { itinerary, fastest } = outline;
   const widest = trip.widestRoute(itinerary) ?? fastest;
+  // Possible only when one search gave up looking for a way round access zones.
+  if (isBlocked(widest) !== isBlocked(fastest)) return [isBlocked(widest) ? fastest : widest];
   const likeness = sharedShare(graph, fastest, widest);
   const savedS = travelTimeS(widest) - travelTimeS(fastest);
   const isOneRoute = likeness >= SAME_ROUTE.share && savedS < SAME_ROUTE.seconds;
@@ -87,6 +91,7 @@ export function chooseCandidates(trip: Trip, plateaus: Plateaus, outline: Outlin
   const offer = (route: Route | null): void => {
     const isSensible =
       route &&
+      isBlocked(route) === isBlocked(fastest) &&
       travelTimeS(route) <= longestS &&
       compareCandidates(route, widest, true) >= 0 &&
       chosen.every((other) => sharedShare(graph, route, other) <= MAX_SHARED) &&

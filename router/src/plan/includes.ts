@@ -71,7 +71,7 @@ export function includeRoads(
     return [];
   };
   const isUsable = (arc: number): boolean =>
-    isOpen(graph, arc) && prices.tariff.priceOf(arc).penalty < LAST_RESORT.rule;
+    isOpen(graph, arc) && prices.tariff.priceOf(arc).penalty < LAST_RESORT.squeeze;
 
   const includes = [...new Set(osmWayIds)].flatMap((osmWayId): Include | [] => {
     const pieces = waysWithId(graph, Number(osmWayId));
