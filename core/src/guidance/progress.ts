@@ -81,9 +81,10 @@ function trustIn(
   fromM: number,
   surpriseM: number,
 ): number {
-  if (fix.speedMps === null || Math.abs(surpriseM) > SEARCH_M) return 1;
+  if (fix.speedMps === null) return 1;
   // One stray fix must not carry a vehicle that has yet to set off past its first turn.
-  if (sinceS > MAX_COUNTED_GAP_S) return fromM === 0 && !isMoving(motion) ? 0 : 1;
+  if (sinceS === Infinity && fromM === 0 && !isMoving(motion)) return 0;
+  if (sinceS > MAX_COUNTED_GAP_S || Math.abs(surpriseM) > SEARCH_M) return 1;
   const driftM = isMoving(motion) ? 4 + 3 * sinceS : 2;
   return driftM ** 2 / (driftM ** 2 + accuracyOf(fix) ** 2);
 }

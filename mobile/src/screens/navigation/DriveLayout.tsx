@@ -2,8 +2,8 @@ import { memo, type ReactElement, type ReactNode, useEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import TextScaleProbe from '../../components/TextScaleProbe';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useLargeText } from '../../hooks/useTextScale';
 import type { MapInsets } from '../../services/map';
 import { corner, lift, space, themedStyles } from '../../theme';
 import { TextBoostContext } from './text/DriveText';
@@ -36,7 +36,8 @@ const DriveLayout = ({
   const [stage, onStageLayout] = useLayoutSize(useWindowDimensions());
   const [above, onAboveLayout] = useLayoutSize(UNMEASURED);
   const [below, onBelowLayout] = useLayoutSize(UNMEASURED);
-  const { boost, enlarged, onScale, onContentLayout } = useFittedText(stage, banners.length);
+  const enlarged = useLargeText();
+  const { boost, onContentLayout } = useFittedText(stage, banners.length);
 
   const split = stage.width > stage.height;
   // Large text needs both columns, and the map gives way.
@@ -61,7 +62,6 @@ const DriveLayout = ({
   const frame = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
   return (
     <View style={styles.stage} onLayout={onStageLayout}>
-      <TextScaleProbe onScale={onScale} />
       {map}
       <TextBoostContext value={boost}>
         <View

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
 import type { Size } from '../../../hooks/useLayoutSize';
+import { useTextScale } from '../../../hooks/useTextScale';
 
 const SMALLEST_POINTS = 14;
 const LEAST_BOOST = -3;
@@ -10,9 +11,6 @@ const HEIGHT_PER_POINT = 30;
 
 interface FittedText {
   boost: number;
-  /** The driver has asked the system for much larger text. */
-  enlarged: boolean;
-  onScale(scale: number): void;
   onContentLayout(event: LayoutChangeEvent): void;
 }
 
@@ -21,7 +19,7 @@ interface FittedText {
  * What fits is remembered for each number of banners, so sizes stay steady from turn to turn.
  */
 export function useFittedText(stage: Size, bannerCount: number): FittedText {
-  const [scale, onScale] = useState(1);
+  const scale = useTextScale();
   const [ceilings, setCeilings] = useState<Record<string, number>>({});
   const keyFor = (banners: number): string => `${stage.width} ${stage.height} ${banners}`;
 
@@ -37,5 +35,5 @@ export function useFittedText(stage: Size, bannerCount: number): FittedText {
     setCeilings((known) => ({ ...known, [keyFor(bannerCount)]: smaller }));
   };
 
-  return { boost, enlarged: scale > 1.3, onScale, onContentLayout };
+  return { boost, onContentLayout };
 }

@@ -1,0 +1,95 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { drawnRoute, withCameras } from '../../../core/test/drawnRoute';
+import { through } from '../../../core/test/drives';
+import { driveRoute, exactFix } from '../../../dev/support/driving';
+import { press } from '../launchApp';
+import { launchHere } from '../planning';
+
+const lanes = [
+  { turns: ['left', 'straight'], use: false },
+  { turns: ['right'], use: true },
+];
+const route = withCameras(
+  drawnRoute([
+    { to: [0, 1000], name: 'High Street', speedLimitMph: 60 },
+    { to: [100, 1000], ref: 'A606', step: { maneuverType: 'roundabout', exit: 3, lanes } },
+    { to: [100, 1500] },
+  ]),
+  { a: 1200 },
+);
+
+async function setOff(settings = {}) {
+  const services = await launchHere({ settings }, { routes: { candidates: [route], notices: [] } });
+  await press('Home');
+  await press('Start');
+  let timeMs = Date.now();
+  const drive = (poses) =>
+    act(async () => {
+      for (const pose of poses) services.location.moveTo(exactFix(pose, (timeMs += 1000)));
+    });
+  return { ...services, drive };
+}
+
+describe('on a trip', () => {
+  afterEach(() => press('End trip'));
+
+  test('a junction shows its exit, lanes and what follows, beside this vehicle’s limit', async () => {
+    const { drive } = await setOff({ units: 'metric' });
+    await drive(driveRoute(route, 0, 850));
+    expect(screen.getByLabelText('Next turn')).toHaveTextContent(
+      /1\d0 mAt the roundabout, take the third exitA606/,
+    );
+    for (const label of [
+      /^Use lane 2 of 2/,
+      'Then: Turn left',
+      'Speed limit 50 mph',
+      'Speed camera',
+    ]) {
+      expect(screen.getByLabelText(label)).toBeOnTheScreen();
+    }
+    expect(screen.getByLabelText('Current road')).toHaveTextContent('High Street');
+
+    await drive(driveRoute(route, 850));
+    expect(screen.getByText('You have arrived')).toBeOnTheScreen();
+  });
+
+  test('with camera alerts off there is no banner', async () => {
+    const { drive } = await setOff({ camerasOn: false });
+    await drive(driveRoute(route, 0, 850));
+    expect(screen.queryByLabelText('Speed camera')).toBeNull();
+  });
+
+  test('a re-plan that fails for another reason gives it on a second line', async () => {
+    const { drive, backend } = await setOff();
+    backend.fail('routes', 'no_road_nearby');
+    await drive(
+      through([
+        [0, 0],
+        [250, 0],
+      ]),
+    );
+    expect(screen.getByText("Can't recalculate – no connection")).toBeOnTheScreen();
+    expect(screen.getByText('The map has no road here.')).toBeOnTheScreen();
+  });
+
+  test('a blocked re-plan names the obstacle, and is taken only once confirmed', async () => {
+    const { drive, backend } = await setOff();
+    backend.records.routes.candidates = [
+      drawnRoute([{ to: [900, 0], name: 'Arch Lane', maxHeightM: 2.5 }], [150, 0]),
+    ];
+    await drive(
+      through([
+        [0, 0],
+        [250, 0],
+      ]),
+    );
+    expect(screen.getByText('Stop when it is safe')).toBeOnTheScreen();
+    expect(screen.getByText(/^Height limit 2.5 m.* on Arch Lane/)).toBeOnTheScreen();
+
+    await press('Use it anyway');
+    expect(screen.getByText(/0 conflicts/, { includeHiddenElements: true })).toBeTruthy();
+    await press('Start anyway');
+    expect(screen.getByLabelText('Route warnings')).toHaveTextContent(/1 conflict/);
+  });
+});
