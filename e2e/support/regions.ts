@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import type { App } from './App';
 
@@ -35,3 +35,16 @@ export const regionFiles = (app: App) =>
       size: (await handle.getFile()).size,
     }));
   });
+
+/** From 0, the smallest region, to 1, the largest. */
+export async function slideSizeTo({ page }: App, share: number) {
+  const { x, y, width, height } = await page.getByRole('slider').boundingBox();
+  await dragAcross(page, [x + width * 0.3, y + height / 2], [x + width * share, y + height / 2]);
+}
+
+export async function dragAcross(page: Page, [fromX, fromY]: number[], [toX, toY]: number[]) {
+  await page.mouse.move(fromX, fromY);
+  await page.mouse.down();
+  await page.mouse.move(toX, toY, { steps: 3 });
+  await page.mouse.up();
+}

@@ -53,6 +53,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   // Every test also proves that the console stays clean and that nothing leaves for another host.
   async app({ page, signal }, provide) {
     const host = await hostApp(signal.url);
+    const ownOrigins = [host.url, signal.url];
     const complaints: string[] = [];
     page.on('pageerror', (error) => complaints.push(error.stack ?? error.message));
     page.on('console', (message) => {
@@ -61,7 +62,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     });
     page.context().on('request', (request) => {
       const { origin, protocol } = new URL(request.url());
-      if (protocol.startsWith('http') && ![host.url, signal.url].includes(origin))
+      if (protocol.startsWith('http') && !ownOrigins.includes(origin))
         complaints.push(`Requested ${origin}`);
     });
     await provide(new App(page, host.url));
