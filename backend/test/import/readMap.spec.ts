@@ -29,6 +29,15 @@ describe('missing members', () => {
   });
 });
 
+it('leaves out a restriction whose members would pair up by the million', async () => {
+  const tags = { type: 'restriction', restriction: 'no_entry' };
+  const { flaws, restrictions } = await readDrawing('A-B-C', {
+    ways: { AB: ROAD, BC: ROAD },
+    relations: [{ tags, from: Array(5000).fill('AB'), via: 'B', to: Array(5000).fill('BC') }],
+  });
+  expect([restrictions.length, flaws.unusableRestrictions]).toEqual([0, 1]);
+});
+
 describe('several files', () => {
   const elements = (maxheight: string) =>
     new Drawing('A-B-C', {

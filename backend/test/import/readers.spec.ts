@@ -79,7 +79,7 @@ describe('good files', () => {
 });
 
 describe('bad files', () => {
-  const longWay = { id: 1, nodeIds: Array(100_001).fill(1), tags: {} };
+  const longWay = { id: 1, nodeIds: Array(20_001).fill(1), tags: {} };
   const bomb = { id: 1, nodeIds: [], tags: { note: 'a'.repeat(33 * 1024 * 1024) } };
   it.each([
     ['is empty', ''],
@@ -94,7 +94,7 @@ describe('bad files', () => {
     ['is not well-formed XML, at line 6', XML.replace('</way>', '</node>')],
     ['has no usable position for node 3', XML.replace('51.5900000', '51,59')],
     ['has an element with no usable id', XML.replace('id="3"', 'id=""')],
-    ['has more than 100,000 nodes in a way', pbfBytes({ nodes: [], ways: [longWay] })],
+    ['has more than 20,000 nodes in a way', pbfBytes({ nodes: [], ways: [longWay] })],
     ['has more than 16 levels of nesting', `<osm>${'<a>'.repeat(100)}`],
     ['has more than 1,048,576 characters', `<osm><node id="${'1'.repeat(2e6)}`],
   ])('names the file and says that it %s', async (message, content) => {

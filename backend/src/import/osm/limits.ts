@@ -9,7 +9,7 @@ export const DAMAGED = 'is damaged. Download it again.';
 export const LIMITS = {
   'bytes in a block header': 64 * 1024,
   'bytes in a block': 32 * 1024 * 1024,
-  'nodes in a way': 100_000,
+  'nodes in a way': 20_000,
   'members in a relation': 100_000,
   'tags on an element': 5_000,
   'levels of nesting': 16,

@@ -9,6 +9,7 @@ import type { MapFlaws } from '../summary';
 import {
   type Enforcement,
   isRoadNode,
+  isTurnRestriction,
   joinCameras,
   readCamera,
   readEnforcement,
@@ -24,6 +25,9 @@ export interface RoadSink {
 
 /** The only roads kept from outside the UK are those along the Irish border. */
 const BEYOND_THE_BORDER: Nation = 'northern_ireland';
+
+/** Members are paired with each other, so thousands would cost millions. Real ones have a few. */
+const MAX_PAIRED_MEMBERS = 100;
 
 /** Turns elements into roads, turn restrictions and cameras. Ways must come after all the rest. */
 export class RoadReader {
@@ -49,6 +53,10 @@ export class RoadReader {
   }
 
   addRelation(relation: OsmRelation, fetchedAt: string): void {
+    if (relation.members.filter(({ role }) => role !== 'section').length > MAX_PAIRED_MEMBERS) {
+      if (isTurnRestriction(relation.tags)) this.flaws.unusableRestrictions++;
+      return;
+    }
     const restrictions = readTurnRestriction(relation, fetchedAt);
     if (!restrictions) this.flaws.unusableRestrictions++;
     for (const restriction of restrictions ?? []) this.sink.addRestriction(restriction);
