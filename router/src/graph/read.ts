@@ -81,3 +81,6 @@ export const arcsAlong = ({ wayFirstEdge }: RoadGraph, way: number): number[] =>
 
 /** The same roads, driven the other way. */
 export const reversed = (arcs: readonly number[]): number[] => arcs.map(reverseOf).reverse();
+
+export const lengthOf = ({ edgeLengthM }: RoadGraph, arcs: readonly number[]): number =>
+  arcs.reduce((sum, arc) => sum + edgeLengthM[arc >> 1], 0);

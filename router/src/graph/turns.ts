@@ -34,6 +34,15 @@ export function onwardArc(graph: RoadGraph, arc: number): number {
   return armArc[arm];
 }
 
+/** The arcs of a through road, from one of them to the next hub. */
+export function chainFrom(graph: RoadGraph, first: number): number[] {
+  const chain = [first];
+  for (let arc = first; !(graph.arcFlags[arc] & ArcFlag.endsAtHub); chain.push(arc)) {
+    arc = onwardArc(graph, arc);
+  }
+  return chain;
+}
+
 export const arcOfState = ({ arcHead, sequenceArc }: RoadNetwork, state: number): number =>
   state < arcHead.length ? state : sequenceArc[state - arcHead.length];
 

@@ -1,7 +1,7 @@
 import { BOUND_UNITS_PER_S, type BoundName } from '../cost/bounds';
 import type { Graph } from '../graph/graph';
 import { ArcFlag } from '../graph/layout';
-import { onwardArc } from '../graph/turns';
+import { chainFrom } from '../graph/turns';
 import { Potential } from '../hierarchy/Potential';
 
 /**
@@ -108,9 +108,8 @@ export class Plateaus {
     const junction = graph.hubJunction[hub];
     const links = [];
     for (let arm = junctionFirstArm[junction]; arm < junctionFirstArm[junction + 1]; arm++) {
-      let last = armArc[arm];
-      if (arcFlags[last] & ArcFlag.inward) continue;
-      while (!(arcFlags[last] & ArcFlag.endsAtHub)) last = onwardArc(graph, last);
+      if (arcFlags[armArc[arm]] & ArcFlag.inward) continue;
+      const last = chainFrom(graph, armArc[arm]).at(-1)!;
       links.push({ arc: armArc[arm], hub: graph.junctionHub[graph.arcHead[last]] });
     }
     return links;

@@ -1,16 +1,15 @@
 import { compareCandidates, travelTimeS } from '@wide-berth/core';
 
 import { LAST_RESORT } from '../cost/lastResorts';
-import type { Graph } from '../graph/graph';
 import type { RoadGraph } from '../graph/layout';
-import { costOf, type Itinerary } from './course';
+import { alternatives } from './alternatives';
+import { costOf } from './course';
 import type { Outline } from './ends';
 import type { Plateaus } from './Plateaus';
 import type { Route } from './route';
 import type { Trip } from './Trip';
 
 const MAX_CANDIDATES = 3;
-const MAX_ALTERNATIVE_SEARCHES = 3;
 /** A fastest route this like the widest, and no more than this much quicker, is the same route. */
 const SAME_ROUTE = { share: 0.97, seconds: 30 };
 /** Any other candidate may share no more than this with one already chosen. */
@@ -36,44 +35,6 @@ const returnsOf = (graph: RoadGraph, { arcs }: Route): number =>
   arcs.length - new Set(arcs.map((arc) => graph.arcHead[arc])).size;
 
 const isBlocked = ({ restrictedCount }: Route): boolean => restrictedCount > 0;
-
-const hubsOf = (graph: Graph, arcs: readonly number[]): number[] =>
-  arcs.map((arc) => graph.junctionHub[graph.arcHead[arc]]).filter((hub) => hub >= 0);
-
-/** The longest run of a route between its waypoints, and how many waypoints come before it. */
-function longestLeg({ arcs }: Route, { waypoints }: Itinerary): { leg: number; arcs: number[] } {
-  let from = 0;
-  const legs = [...waypoints, []].map((waypoint, leg) => {
-    let to = from;
-    while (to < arcs.length && !waypoint.some(([first]) => first === arcs[to])) to++;
-    const found = { leg, arcs: arcs.slice(from, to) };
-    from = to + (waypoint[0]?.length ?? 0) - 1;
-    return found;
-  });
-  return legs.reduce((a, b) => (b.arcs.length > a.arcs.length ? b : a));
-}
-
-/** Routes by way of each promising plateau that no chosen route already takes. */
-function* alternatives(
-  trip: Trip,
-  plateaus: Plateaus,
-  { itinerary, fastest }: Outline,
-  chosen: readonly Route[],
-): Generator<Route | null> {
-  const { graph } = trip;
-  const { leg, arcs } = longestLeg(fastest, itinerary);
-  let searches = 0;
-  for (const plateau of plateaus.beside(
-    hubsOf(graph, arcs.slice(0, -1)),
-    trip.weighting('balanced').bound,
-  )) {
-    const arc = plateaus.firstArcOf(plateau);
-    if (arc === undefined || chosen.some((route) => route.arcs.includes(arc))) continue;
-    const waypoints = itinerary.waypoints.toSpliced(leg, 0, [[arc]]);
-    yield trip.route('balanced', { ...itinerary, waypoints });
-    if (++searches === MAX_ALTERNATIVE_SEARCHES) return;
-  }
-}
 
 /** The widest and the fastest route, and then whichever others are distinct and sensible. */
 export function chooseCandidates(trip: Trip, plateaus: Plateaus, outline: Outline): Route[] {

@@ -2,7 +2,7 @@ import type { LonLat, PlanNotice } from '@wide-berth/core';
 
 import { gravityOf, LAST_RESORT } from '../cost/lastResorts';
 import { ArcFlag, type RoadGraph } from '../graph/layout';
-import { arcsAlong, isOpen, reversed, wayOf, waysWithId } from '../graph/read';
+import { arcsAlong, isOpen, lengthOf, reversed, wayOf, waysWithId } from '../graph/read';
 import type { Waypoint } from './course';
 import type { Outline } from './ends';
 import { likelyOrders, middleOf } from './includeOrder';
@@ -15,9 +15,6 @@ interface Include {
   waypoint: Waypoint;
   position: LonLat;
 }
-
-const lengthOf = (graph: RoadGraph, arcs: readonly number[]): number =>
-  arcs.reduce((sum, arc) => sum + graph.edgeLengthM[arc >> 1], 0);
 
 /**
  * The middle half of a road, out to the nearest junctions. Driving that is driving along the road,
