@@ -20,8 +20,8 @@ export class HealthController {
   @ApiOkResponse({ description: 'The server can plan.', type: HealthDto })
   async report(): Promise<HealthDto> {
     if (!(await this.maps.check())) throw unavailable('The map database is not answering.');
-    const { map, isLoading } = this.maps;
-    if (!map) throw unavailable(isLoading ? 'The map is loading.' : 'No map has been imported.');
+    const { map, whyNoMap } = this.maps;
+    if (!map) throw unavailable(whyNoMap);
     const { version, fetchedAt, bbox } = map;
     return { status: 'ok', map: { version, fetchedAt, bbox }, traffic: this.traffic.health(map) };
   }

@@ -1,5 +1,6 @@
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 
+import { openWithTimeLimit } from '../common/database.service';
 import { Log } from '../common/log';
 import { reclaimSharedMemory, sizeOfBuffers } from '../common/workers';
 import { Settings } from '../config/settings';
@@ -12,7 +13,11 @@ import {
   type StoredGraph,
 } from '../database';
 
-const PROBE_TIMEOUT_MS = 3_000;
+const PROBE_LIMIT_MS = 2_000;
+const FIRST_RETRY_MS = 1_000;
+const LONGEST_RETRY_MS = 300_000;
+// Loading has no time limit, so TCP is left to notice a server that has vanished.
+const KEEP_ALIVE_AFTER_MS = 10_000;
 
 export interface LoadedMap extends MapVersion {
   graph: StoredGraph;
@@ -35,25 +40,23 @@ export class LiveMapService implements OnApplicationShutdown {
   private isStopped = false;
   private checking?: Promise<boolean>;
   private loading?: Promise<void>;
+  private failed?: { version: string; gapMs: number; retryAt: number };
   private timer?: NodeJS.Timeout;
 
   constructor(
     private readonly settings: Settings,
     private readonly log: Log,
   ) {
-    this.probe = openDatabase(settings.DATABASE_URL, {
-      max: 1,
-      connectionTimeoutMillis: PROBE_TIMEOUT_MS,
-      query_timeout: PROBE_TIMEOUT_MS,
-    });
+    this.probe = openWithTimeLimit(settings.DATABASE_URL, 1, PROBE_LIMIT_MS);
   }
 
   get map(): LoadedMap | null {
     return this.live;
   }
 
-  get isLoading(): boolean {
-    return this.loading !== undefined;
+  get whyNoMap(): string {
+    if (this.failed) return "The map could not be loaded. The server's log says why.";
+    return this.loading ? 'The map is loading.' : 'No map has been imported.';
   }
 
   register(dependant: MapDependant): void {
@@ -85,7 +88,7 @@ export class LiveMapService implements OnApplicationShutdown {
       const latest = await currentMap(this.probe);
       if (!this.wasReachable) this.log.info('The database is answering again');
       this.wasReachable = true;
-      if (latest && latest.version !== this.live?.version && !this.isStopped) {
+      if (latest && this.shouldLoad(latest)) {
         this.loading ??= this.switchTo(latest)
           .then(reclaimSharedMemory)
           .finally(() => (this.loading = undefined));
@@ -98,9 +101,23 @@ export class LiveMapService implements OnApplicationShutdown {
     return this.wasReachable;
   }
 
+  private shouldLoad({ version }: MapVersion): boolean {
+    const isWaiting = version === this.failed?.version && performance.now() < this.failed.retryAt;
+    return version !== this.live?.version && !isWaiting && !this.isStopped;
+  }
+
+  private noteFailure({ version }: MapVersion, { message }: Error): void {
+    const lastGapMs = version === this.failed?.version ? this.failed.gapMs : 0;
+    const gapMs = Math.min(2 * lastGapMs || FIRST_RETRY_MS, LONGEST_RETRY_MS);
+    this.failed = { version, gapMs, retryAt: performance.now() + gapMs };
+    this.log.warn(`The map could not be loaded: ${message}`, { version });
+  }
+
   /** Resolves to the size of whichever graph is left over: the old one, or a new one that failed. */
   private async switchTo(version: MapVersion): Promise<number> {
-    const database = openDatabase(this.settings.DATABASE_URL);
+    const database = openDatabase(this.settings.DATABASE_URL, {
+      keepAliveInitialDelayMillis: KEEP_ALIVE_AFTER_MS,
+    });
     let unused: LoadedMap | null = null;
     try {
       const map = { ...version, graph: await loadGraph(database, version) };
@@ -109,7 +126,7 @@ export class LiveMapService implements OnApplicationShutdown {
       [unused, this.live] = [this.live, map];
       this.log.info('A map is live', { version: map.version });
     } catch (error) {
-      this.log.warn(`The map could not be loaded: ${(error as Error).message}`);
+      this.noteFailure(version, error as Error);
     }
     await Promise.all([this.release(unused), database.close()]);
     return sizeOfBuffers(unused?.graph ?? {});

@@ -18,14 +18,15 @@ import { RegionsService } from './regions.service';
 
 const ARCHIVE_TYPE = 'application/vnd.pmtiles';
 const MAX_ESTIMATES = 32;
-const MAX_DOWNLOADS = 64;
+const MAX_DOWNLOADS = 128;
+const MAX_DOWNLOADS_EACH = 16;
 const STALLED_CLIENT_MS = 30_000;
 
 @Controller('regions')
 @UseGuards(DatabaseLoadGuard)
 export class RegionsController {
   private readonly estimates = new Slots(MAX_ESTIMATES);
-  private readonly downloads = new Slots(MAX_DOWNLOADS);
+  private readonly downloads = new Slots(MAX_DOWNLOADS, MAX_DOWNLOADS_EACH);
 
   constructor(private readonly regions: RegionsService) {}
 
@@ -34,7 +35,7 @@ export class RegionsController {
   @ApiOkResponse({ description: 'The size of the download.', type: RegionEstimateDto })
   estimate(@Query() { bbox }: BboxQueryDto, @RequestMap() map: LoadedMap): Promise<RegionEstimate> {
     refuseUnservedBox(bbox, MAX_REGION_SIDE_KM);
-    return this.estimates.run(1, () => this.regions.estimate(map, bbox));
+    return this.estimates.run({}, () => this.regions.estimate(map, bbox));
   }
 
   @Get('download')
@@ -47,7 +48,7 @@ export class RegionsController {
     @Res() response: Response,
   ): Promise<void> {
     refuseUnservedBox(bbox, MAX_REGION_SIDE_KM);
-    return this.downloads.run(1, async () => {
+    return this.downloads.run({ client: response.req.ip }, async () => {
       const layout = await this.regions.layOut(map, bbox);
       // The head holds every cell's checksum, so it stands for the whole file.
       const etag = `"${createHash('sha256').update(layout.head).digest('base64url')}"`;

@@ -45,7 +45,7 @@ export class RoadsService {
     if (bytes > MAX_MERGED_BYTES) {
       throw refused('area_too_large', 'That area holds too many roads. Ask for a smaller one.');
     }
-    return this.mergingBytes.run(bytes, async () => {
+    return this.mergingBytes.run({ needed: bytes }, async () => {
       const roads = new Map<string, RoadSegment>();
       for (const gzipped of await this.cells.readMany(map, 'roads', cells)) {
         for (const road of JSON.parse(String(await gunzip(gzipped))) as RoadSegment[]) {

@@ -32,6 +32,8 @@ export async function startDatabaseProxy(databaseUrl: string) {
       isCut = true;
       sockets.forEach((socket) => socket.destroy());
     },
+    /** The open connections stay open and carry nothing, as when a server's address moves. */
+    silence: () => sockets.forEach((socket) => socket.unpipe().unref()),
     restore: () => void (isCut = false),
   };
 }

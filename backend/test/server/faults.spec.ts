@@ -45,6 +45,16 @@ describe('a lost database', () => {
     for (const path of paths) await http.get(path).expect(200);
   });
 
+  it('is noticed when its connections just fall silent', async () => {
+    const proxy = await startDatabaseProxy(site.databaseUrl);
+    const { http } = await site.serve({ DATABASE_URL: proxy.url });
+    await http.get(CAMERA_TILE).expect(200);
+    proxy.silence();
+    await Promise.all([http.get(CAMERA_TILE).expect(503), http.get('/health').expect(503)]);
+    await http.get(CAMERA_TILE).expect(200);
+    await eventually(() => http.get('/health').expect(200));
+  });
+
   it('does not stop the server from starting', async () => {
     const proxy = await startDatabaseProxy(site.databaseUrl);
     proxy.cut();

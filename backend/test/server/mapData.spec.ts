@@ -115,7 +115,10 @@ it('/health names the map', async () => {
   });
 });
 
-it('answers an unknown path in the one error shape', async () => {
+it('answers an unknown path and an oversized URL in the one error shape', async () => {
+  expect((await get(`/search?q=${'a'.repeat(20_000)}`)).body).toEqual(
+    errorOf(400, 'malformed', /16 kB/),
+  );
   expect((await get('/api/roads')).body).toEqual(errorOf(404, 'not_found'));
 });
 

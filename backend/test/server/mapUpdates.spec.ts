@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 
 import { importMap } from '../../src';
+import { createMapSchema, currentMap, nameNewMap, publishMap } from '../../src/database';
 import { createScratchDatabase } from '../support/scratchDatabase';
 import { BUILT, CAMERA_TILE, errorOf, eventually, type TestServer, useSmallMap } from './harness';
 import { WHOLE_MAP } from './smallMap';
@@ -78,6 +79,18 @@ it('keeps the old map when an import is killed, or a second is started meanwhile
   for (const answer of [await server.plan(), await restarted.plan()]) {
     expect([versionOf(answer), answer.text]).toEqual([versionOf(before), before.text]);
   }
+});
+
+it('keeps the old map when the new one cannot be loaded', async () => {
+  const before = await server.plan();
+  const graphless = { ...(await currentMap(site.database)), ...nameNewMap() };
+  await createMapSchema(site.database, graphless.schema);
+  await publishMap(site.database, graphless);
+
+  await eventually(() => expect(server.logLines.join('')).toContain('Import the map again'));
+  expect(versionOf(await server.plan().expect(200))).toBe(versionOf(before));
+  const { body } = await (await site.serve()).http.get('/health');
+  expect(body).toEqual(errorOf(503, 'unavailable', /could not be loaded/));
 });
 
 it('starts on an empty database, and is healthy once a map is imported', async () => {
