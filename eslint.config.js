@@ -34,6 +34,13 @@ module.exports = defineConfig(
     extends: [expo],
     rules: {
       ...Object.assign({}, ...typescript.configs.recommended.map((config) => config.rules)),
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ImportSpecifier[imported.name="useEffectEvent"]',
+          message: 'React 19.2 never refreshes it inside memo(). Use use-latest-callback.',
+        },
+      ],
       // The type checker already covers these, and they are slow.
       'import/namespace': 'off',
       'import/no-unresolved': 'off',

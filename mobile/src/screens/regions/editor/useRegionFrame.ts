@@ -9,8 +9,9 @@ import {
   type Bbox,
   type LonLat,
 } from '@wide-berth/core';
-import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 
 import type { Size } from '../../../hooks/useLayoutSize';
 import type { MapHandle, ScreenPoint } from '../../../services/map';
@@ -75,8 +76,8 @@ export function useRegionFrame(map: RefObject<MapHandle | null>, stage: Size): R
   };
 
   // Turning the phone keeps the chosen area.
-  const refit = useEffectEvent(() => place(bbox));
-  useEffect(() => refit(), [stage]);
+  const refit = useLatestCallback(() => place(bbox));
+  useEffect(() => refit(), [refit, stage]);
 
   const { widthKm, heightKm } = boxSize(bbox);
   const sideKm = Math.max(widthKm, heightKm);
@@ -104,6 +105,7 @@ export function useRegionFrame(map: RefObject<MapHandle | null>, stage: Size): R
     },
     onViewportChange() {
       if (movedByHand.current) void readUnder(frame);
+      movedByHand.current = false;
     },
   };
 }
