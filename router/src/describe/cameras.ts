@@ -93,8 +93,8 @@ const sitesByArc = perGraph((cameraSites: Uint8Array) => {
 });
 
 /** Each camera that checks this drive, once, where it is first met. */
-export function camerasAlong(drive: Drive, cameraSites: Uint8Array): RouteCamera[] {
-  const byArc = sitesByArc(cameraSites);
+export function camerasAlong(drive: Drive): RouteCamera[] {
+  const byArc = sitesByArc(drive.graph.cameraSites);
   const met = new Map<string, RouteCamera>();
   drive.arcs.forEach((arc, at) =>
     byArc.get(arc)?.forEach(({ alongM, camera }) => {

@@ -1,14 +1,14 @@
-import type { RoadGraph } from '../graph/layout';
 import type { Course } from '../plan/path';
+import type { DescribedGraph } from './roadside';
 
 /** A course with its distances. A *position* is an index into `arcs`, and the junction before it. */
 export interface Drive extends Course {
-  graph: RoadGraph;
+  graph: DescribedGraph;
   /** Metres from the start to each position, and then to the end. */
   atM: number[];
 }
 
-export function measureDrive(graph: RoadGraph, { arcs, startM, endM }: Course): Drive {
+export function measureDrive(graph: DescribedGraph, { arcs, startM, endM }: Course): Drive {
   const atM = [0];
   let totalM = -startM;
   for (let i = 0; i < arcs.length - 1; i++) atM.push((totalM += graph.edgeLengthM[arcs[i] >> 1]));

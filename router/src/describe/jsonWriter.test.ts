@@ -32,7 +32,7 @@ test('a line is encoded as the polyline library would', () => {
   fc.assert(
     fc.property(fc.array(point, { minLength: 2, maxLength: 50 }), (points) => {
       const out = new JsonWriter();
-      writeLine(out, { coordinates: Int32Array.from(points.flat()), indexAt: [] }, 'polyline6');
+      writeLine(out, Int32Array.from(points.flat()), 'polyline6');
       expect(parsed(out)).toBe(encodeLine(points.map(([lon, lat]) => [lon / 1e6, lat / 1e6])));
     }),
     SEEDED,

@@ -3,14 +3,33 @@ const MINUS = 45;
 const POINT = 46;
 const COMMA = 44;
 const MAX_NUMBER_BYTES = 24;
+const WORD_BYTES = 8;
+const BILLION = 1e9;
+
+const viewOf = (bytes: Uint8Array): DataView =>
+  new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+
+/** ASCII that is written thousands of times a plan, packed eight characters to a number. */
+export interface Token {
+  words: Float64Array;
+  length: number;
+}
+
+export function token(text: string): Token {
+  const words = new Float64Array(Math.ceil(text.length / WORD_BYTES));
+  return { words, length: Buffer.from(words.buffer).write(text) };
+}
 
 /**
  * Writes JSON straight to bytes. Most of a plan is text that the graph already holds as JSON, and
  * copying that is several times quicker than parsing it for `JSON.stringify`.
+ *
+ * Text moves eight bytes at a time as doubles. That is safe because no UTF-8 spells a NaN.
  */
 export class JsonWriter {
   bytes = Buffer.allocUnsafeSlow(1 << 16);
   length = 0;
+  private view = viewOf(this.bytes);
 
   restart(): this {
     this.length = 0;
@@ -19,11 +38,7 @@ export class JsonWriter {
 
   /** Makes room for `count` more bytes, and gives the buffer to write them to. */
   reserve(count: number): Buffer {
-    if (this.length + count > this.bytes.length) {
-      const longer = Buffer.allocUnsafeSlow(2 * (this.length + count));
-      this.bytes.copy(longer, 0, 0, this.length);
-      this.bytes = longer;
-    }
+    if (this.length + count > this.bytes.length) this.grow(2 * (this.length + count));
     return this.bytes;
   }
 
@@ -36,9 +51,24 @@ export class JsonWriter {
     return this;
   }
 
-  copy(json: Uint8Array): this {
-    this.reserve(json.length).set(json, this.length);
-    this.length += json.length;
+  token({ words, length }: Token): this {
+    this.reserve(length + WORD_BYTES);
+    const { view, length: start } = this;
+    for (let i = 0; i < words.length; i++) view.setFloat64(start + WORD_BYTES * i, words[i], true);
+    this.length += length;
+    return this;
+  }
+
+  copy(json: DataView, start: number, end: number): this {
+    const bytes = this.reserve(end - start);
+    const { view } = this;
+    let from = start;
+    let to = this.length;
+    for (; from + WORD_BYTES <= end; from += WORD_BYTES, to += WORD_BYTES) {
+      view.setFloat64(to, json.getFloat64(from, true), true);
+    }
+    while (from < end) bytes[to++] = json.getUint8(from++);
+    this.length = to;
     return this;
   }
 
@@ -58,17 +88,11 @@ export class JsonWriter {
   decimal(scaled: number, places: number): this {
     const bytes = this.reserve(MAX_NUMBER_BYTES);
     if (scaled < 0) bytes[this.length++] = MINUS;
-    let rest = Math.abs(scaled);
-    let digits = 1;
-    for (let limit = 10; limit <= rest || digits <= places; limit *= 10) digits++;
-    let at = (this.length += places > 0 ? digits + 1 : digits);
-    for (let written = 1; written <= digits; written++) {
-      const tens = Math.floor(rest / 10);
-      bytes[--at] = ZERO + (rest - 10 * tens);
-      rest = tens;
-      if (written === places) bytes[--at] = POINT;
-    }
-    return this;
+    const size = Math.abs(scaled);
+    if (size < BILLION) return this.digits(size | 0, places + 1, places);
+    // In two halves, since 32-bit division is far quicker.
+    const billions = (size / BILLION) | 0;
+    return this.digits(billions, 1, 0).digits((size - billions * BILLION) | 0, 9, places);
   }
 
   /** Ends a list whose every item was followed by a comma. */
@@ -80,5 +104,27 @@ export class JsonWriter {
   /** What has been written, in a buffer of its own that can move to another thread. */
   finished(): Uint8Array {
     return new Uint8Array(this.bytes.subarray(0, this.length));
+  }
+
+  private digits(value: number, atLeast: number, places: number): this {
+    const { bytes } = this;
+    let count = 1;
+    for (let limit = 10; limit <= value; limit *= 10) count++;
+    count = Math.max(count, atLeast);
+    let at = (this.length += places > 0 ? count + 1 : count);
+    for (let rest = value, written = 1; written <= count; written++) {
+      const tens = (rest / 10) | 0;
+      bytes[--at] = ZERO + rest - 10 * tens;
+      rest = tens;
+      if (written === places) bytes[--at] = POINT;
+    }
+    return this;
+  }
+
+  private grow(size: number): void {
+    const longer = Buffer.allocUnsafeSlow(size);
+    this.bytes.copy(longer, 0, 0, this.length);
+    this.bytes = longer;
+    this.view = viewOf(longer);
   }
 }

@@ -3,11 +3,17 @@ import type { Course, GeometryForm } from '../plan/path';
 import { pointOffsetsM, positionAlong, toMillionths } from './arcShape';
 import type { JsonWriter } from './jsonWriter';
 
+/** The first of the characters that end a polyline value, and of those that do not. */
+const FINAL = 63;
+const CONTINUED = 95;
 const BACKSLASH = 92;
 /** A 32-bit value takes seven characters, any of which may need escaping. */
 const MAX_BYTES_PER_VALUE = 14;
 /** A map point this close to either end of the trip would only repeat it. */
 const SAME_POINT_M = 0.2;
+/** In millionths of a degree: three or four metres. */
+const SLIGHT_BEND = 40;
+const MAX_DROPPED_IN_A_ROW = 7;
 
 export interface Line {
   /** Longitude and latitude in turn, in millionths of a degree. Valid until the next trace. */
@@ -53,24 +59,55 @@ export function traceLine(graph: RoadGraph, { arcs, startM, endM }: Course): Lin
   return { coordinates: coordinates.subarray(0, length + 2), indexAt };
 }
 
+/** Drops, in place, the points that barely bend a line. */
+export function thinned(coordinates: Int32Array): Int32Array {
+  let kept = 0;
+  for (let at = 2, dropped = 0; at < coordinates.length; at += 2) {
+    if (at + 2 < coordinates.length && dropped++ < MAX_DROPPED_IN_A_ROW) {
+      const x = coordinates[kept];
+      const y = coordinates[kept + 1];
+      const chordX = coordinates[at + 2] - x;
+      const chordY = coordinates[at + 3] - y;
+      const cross = (coordinates[at] - x) * chordY - (coordinates[at + 1] - y) * chordX;
+      if (cross * cross < SLIGHT_BEND ** 2 * (chordX * chordX + chordY * chordY)) continue;
+    }
+    kept += 2;
+    dropped = 0;
+    coordinates[kept] = coordinates[at];
+    coordinates[kept + 1] = coordinates[at + 1];
+  }
+  return coordinates.subarray(0, kept + 2);
+}
+
+function writeDelta(bytes: Uint8Array, start: number, delta: number): number {
+  let at = start;
+  let rest = (delta << 1) ^ (delta >> 31);
+  for (; rest >= 1 << 15; rest >>= 5) bytes[at++] = CONTINUED + (rest & 31);
+  // The last three characters are counted without branching, as their number is unpredictable.
+  const continued = ((31 - rest) >>> 31) + ((1023 - rest) >>> 31);
+  bytes[at] = CONTINUED + (rest & 31);
+  bytes[at + 1] = CONTINUED + ((rest >> 5) & 31);
+  at += continued;
+  const last = FINAL + (rest >> (5 * continued));
+  bytes[at] = bytes[at + 1] = last;
+  return at + (last === BACKSLASH ? 2 : 1);
+}
+
 /** The polyline library needs an array for each point, which alone would outlast the search. */
 function writePolyline(out: JsonWriter, coordinates: Int32Array): void {
   const bytes = out.syntax('"').reserve(MAX_BYTES_PER_VALUE * coordinates.length);
   let at = out.length;
-  for (let i = 0; i < coordinates.length; i++) {
-    // The format puts latitude first.
-    const index = i ^ 1;
-    const delta = coordinates[index] - (index < 2 ? 0 : coordinates[index - 2]);
-    let rest = (delta << 1) ^ (delta >> 31);
-    for (; rest >= 32; rest >>= 5) bytes[at++] = 95 + (rest & 31);
-    if (63 + rest === BACKSLASH) bytes[at++] = BACKSLASH;
-    bytes[at++] = 63 + rest;
+  for (let i = 0, lon = 0, lat = 0; i < coordinates.length; i += 2) {
+    at = writeDelta(bytes, at, coordinates[i + 1] - lat);
+    at = writeDelta(bytes, at, coordinates[i] - lon);
+    lon = coordinates[i];
+    lat = coordinates[i + 1];
   }
   out.length = at;
   out.syntax('"');
 }
 
-export function writeLine(out: JsonWriter, { coordinates }: Line, form: GeometryForm): void {
+export function writeLine(out: JsonWriter, coordinates: Int32Array, form: GeometryForm): void {
   if (form === 'polyline6') return writePolyline(out, coordinates);
   out.syntax('[');
   for (let i = 0; i < coordinates.length; i += 2) {

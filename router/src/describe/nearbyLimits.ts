@@ -7,6 +7,7 @@ import { type Course, type Path, PathFlag, type VehicleView } from '../plan/path
 import { placeAlong } from './arcShape';
 import { cachedText, factsOf, perGraph } from './graphTexts';
 import { REACH_M, REACH_UNIT_M, reachFor } from './limitReach';
+import type { DescribedGraph } from './roadside';
 
 /** Bounds the reply for a lorry among town weight limits. Height and width are never dropped. */
 const MAX_LESSER_LIMITS = 150;
@@ -74,13 +75,12 @@ function approachTo(graph: RoadGraph, { stray, limit, alongM }: Encounter): Limi
 
 /** Limits that the vehicle would break after a wrong turn, each with the shortest way to it. */
 export function limitsNear(
-  graph: RoadGraph,
-  limitReach: Uint8Array,
+  graph: DescribedGraph,
   { arcs, flags, startM, endM }: Path,
   view: VehicleView,
 ): LimitApproach[] {
   const { junctionFirstArm, armArc, arcHead, edgeLengthM } = graph;
-  const reach = reachFor(limitReach, view.vehicle);
+  const reach = reachFor(graph.limitReach, view.vehicle);
   const seen = seenEdgesOf(graph);
   const strayedArcs: number[] = [];
   const queue = new FlatQueue<Stray>();

@@ -10,13 +10,13 @@ export function writePassingPlaces(out: JsonWriter, drive: Drive): void {
   out.syntax('[');
   for (let at = 0; at < arcs.length; at++) {
     const arc = arcs[at];
+    if (!(graph.edgeMarks[arc >> 1] & passingPlace)) continue;
     const first = edgeFirstPoint[arc >> 1];
     const last = edgeLastPoint[arc >> 1];
-    let offsetsM: number[] | undefined;
+    const offsetsM = pointOffsetsM(graph, arc);
     for (let i = at === 0 ? 0 : 1; i <= last - first; i++) {
       const point = arc & 1 ? last - i : first + i;
       if (!(pointMarks[point] & passingPlace)) continue;
-      offsetsM ??= pointOffsetsM(graph, arc);
       const atM = reachedAtM(drive, at, offsetsM[i]);
       if (atM === null) continue;
       out.syntax('{"lat":').decimal(pointCoordinates[2 * point + 1], 6);

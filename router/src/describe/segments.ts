@@ -2,9 +2,19 @@ import type { RoadGraph } from '../graph/layout';
 import { type Path, PathFlag, type VehicleView } from '../plan/path';
 import { type Drive, tenths } from './drive';
 import { factsOf } from './graphTexts';
-import type { JsonWriter } from './jsonWriter';
+import { type JsonWriter, token } from './jsonWriter';
 import { lastChoiceFinder } from './lastChoice';
 import type { Line } from './line';
+
+const WAY_ID = token('{"osmWayId":"');
+const NAME = token('","name":');
+const COMMA = token(',');
+const FORWARD_FROM = token(',"direction":"forward","entryOffsetM":');
+const BACKWARD_FROM = token(',"direction":"backward","entryOffsetM":');
+const LENGTH = token(',"lengthM":');
+const DURATION = token(',"durationS":');
+const RANGE = token(',"range":[');
+const END = token(']},');
 
 /** Whether two consecutive arcs of a path belong to one segment. */
 export function continuesRun(graph: RoadGraph, before: number, arc: number): boolean {
@@ -26,6 +36,7 @@ export function writeSegments(
 ): { durationS: number; trafficDurationS: number | null } {
   const { graph, arcs, atM } = drive;
   const { textStart, textBytes, edgeOffsetM, edgeLengthM } = graph;
+  const texts = new DataView(textBytes.buffer);
   const lastChoiceUpTo = lastChoiceFinder(drive, view);
   let totalS = 0;
   let totalDelayS = 0;
@@ -51,21 +62,19 @@ export function writeSegments(
     const delay = tenths(totalDelayS) - delayBefore;
     const choice = runFlags & PathFlag.warning ? lastChoiceUpTo(from) : from;
 
-    out.syntax('{"osmWayId":"').decimal(graph.wayOsmId[way], 0);
-    out.syntax('","name":').copy(textBytes.subarray(textStart[name], textStart[name + 1]));
-    out.syntax(',').copy(textBytes.subarray(textStart[facts] + 1, textStart[facts + 1] - 1));
-    out.syntax(backward ? ',"direction":"backward"' : ',"direction":"forward"');
-    out.syntax(',"entryOffsetM":').decimal(tenths(entryOffsetM), 1);
-    out.syntax(',"lengthM":').decimal(tenths(atM[to]) - tenths(atM[from]), 1);
-    out.syntax(',"durationS":').decimal(tenths(totalS) - timeBefore, 1);
+    out.token(WAY_ID).decimal(graph.wayOsmId[way], 0);
+    out.token(NAME).copy(texts, textStart[name], textStart[name + 1]);
+    out.token(COMMA).copy(texts, textStart[facts] + 1, textStart[facts + 1] - 1);
+    out.token(backward ? BACKWARD_FROM : FORWARD_FROM).decimal(tenths(entryOffsetM), 1);
+    out.token(LENGTH).decimal(tenths(atM[to]) - tenths(atM[from]), 1);
+    out.token(DURATION).decimal(tenths(totalS) - timeBefore, 1);
     if (delay > 0) out.syntax(',"delayS":').decimal(delay, 1);
     if (runFlags & PathFlag.forAccess) out.syntax(',"forAccess":true');
     if (runFlags & PathFlag.excluded) out.syntax(',"excluded":true');
     if (choice < from) {
       out.syntax(',"lastChoiceM":').decimal(tenths(atM[from]) - tenths(atM[choice]), 1);
     }
-    out.syntax(',"range":[').decimal(indexAt[from], 0);
-    out.syntax(',').decimal(indexAt[to], 0).syntax(']},');
+    out.token(RANGE).decimal(indexAt[from], 0).token(COMMA).decimal(indexAt[to], 0).token(END);
   }
   out.endList();
   return {

@@ -1,19 +1,18 @@
 import type { LonLat, PlanNotice, RoutesRequest } from '@wide-berth/core';
 
-import type { RoadGraph } from '../graph/layout';
 import type { Course, GeometryForm, Path, VehicleView } from '../plan/path';
 import { camerasAlong } from './cameras';
 import { measureDrive, toOnePlace } from './drive';
 import { JsonWriter } from './jsonWriter';
-import { traceLine, writeLine } from './line';
+import { thinned, traceLine, writeLine } from './line';
 import { limitsNear } from './nearbyLimits';
 import { writePassingPlaces } from './passingPlaces';
-import type { Roadside } from './roadside';
+import type { DescribedGraph } from './roadside';
 import { writeSegments } from './segments';
 import { stepsOf } from './steps/stepsOf';
 
 export interface FoundPlan {
-  graph: RoadGraph & Roadside;
+  graph: DescribedGraph;
   request: RoutesRequest;
   view: VehicleView;
   paths: readonly Path[];
@@ -37,17 +36,21 @@ function writeCandidate(
     planId: plan.id,
     distanceM: toOnePlace(drive.atM[path.arcs.length]),
     steps: stepsOf(drive, view, [plan.destLon, plan.destLat]),
-    cameras: camerasAlong(drive, graph.cameraSites),
+    cameras: camerasAlong(drive),
   });
-  writeLine(out.syntax(',"geometry":'), line, geometry);
+  writeLine(out.syntax(',"geometry":'), line.coordinates, geometry);
   const times = writeSegments(out.syntax(',"segments":'), drive, path, line, view);
   out.syntax(',"durationS":').value(times.durationS);
   out.syntax(',"trafficDurationS":').value(times.trafficDurationS);
   writePassingPlaces(out.syntax(',"passingPlaces":'), drive);
 
   out.syntax(',"nearbyLimits":[');
-  for (const { obstacle, course } of limitsNear(graph, graph.limitReach, path, view)) {
-    writeLine(out.openObject(obstacle).syntax(',"geometry":'), traceLine(graph, course), geometry);
+  for (const { obstacle, course } of limitsNear(graph, path, view)) {
+    writeLine(
+      out.openObject(obstacle).syntax(',"geometry":'),
+      traceLine(graph, course).coordinates,
+      geometry,
+    );
     out.syntax('},');
   }
   out.endList().syntax('},');
@@ -60,11 +63,12 @@ export function writePlan(found: FoundPlan): Uint8Array {
   return out.endList().syntax(',"notices":').value(found.notices).syntax('}').finished();
 }
 
+/** A course that is only to be glanced at, within a few metres of the road. */
 export function pathLine(
-  graph: RoadGraph & Roadside,
+  graph: DescribedGraph,
   course: Course,
   form: GeometryForm,
 ): LonLat[] | string {
-  writeLine(out.restart(), traceLine(graph, course), form);
+  writeLine(out.restart(), thinned(traceLine(graph, course).coordinates), form);
   return JSON.parse(out.bytes.toString('latin1', 0, out.length));
 }

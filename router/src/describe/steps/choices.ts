@@ -3,7 +3,7 @@ import { reverseOf, wayOf } from '../../graph/read';
 import type { VehicleView } from '../../plan/path';
 import type { Drive } from '../drive';
 import { angleBetween } from './angles';
-import { kinship, labelOf, MOTORWAY, onFerry, onLink, onOneWay, rankOf, SERVICE } from './roads';
+import { kinship, MOTORWAY, onFerry, onLink, onOneWay, rankOf, SERVICE } from './roads';
 
 /** From here on a change of direction at a junction feels like a turn, whichever road has priority. */
 export const CORNER_DEG = 55;
@@ -25,26 +25,6 @@ export interface Choice {
   others: Arm[];
   /** Those of them that may. */
   rivals: Arm[];
-}
-
-/** Settles most junctions cheaply: the route runs straight on and all else is a plain side turning. */
-export function passesSideRoads({ graph, arcs }: Drive, at: number): boolean {
-  const { junctionFirstArm, armArc } = graph;
-  const from = arcs[at - 1];
-  const to = arcs[at];
-  const first = junctionFirstArm[graph.arcHead[from]];
-  const end = junctionFirstArm[graph.arcHead[from] + 1];
-  if (end - first === 2) return true;
-  if (Math.abs(angleBetween(graph, from, to)) > 25) return false;
-  if (wayOf(graph, from) !== wayOf(graph, to)) {
-    const sameKind =
-      rankOf(graph, from) === rankOf(graph, to) && onLink(graph, from) === onLink(graph, to);
-    if (!sameKind || labelOf(graph, from) !== labelOf(graph, to)) return false;
-  }
-  for (let i = first; i < end; i++) {
-    if (armArc[i] !== to && Math.abs(angleBetween(graph, from, armArc[i])) < 60) return false;
-  }
-  return true;
 }
 
 export function choiceAt({ graph, arcs }: Drive, at: number, view: VehicleView): Choice {

@@ -2,9 +2,9 @@ import { ArcFlag, Mark } from '../../graph/layout';
 import { headPointOf, reverseOf } from '../../graph/read';
 import type { VehicleView } from '../../plan/path';
 import type { Drive } from '../drive';
-import { passesSideRoads } from './choices';
 import { joinMoves } from './joinMoves';
 import type { Move } from './move';
+import { skipPlainJunctions } from './plainJunctions';
 import { onFerry, onRoundabout } from './roads';
 import { miniRoundaboutAt, ringAfter, roundaboutAt } from './roundabouts';
 import { turnAt } from './turns';
@@ -28,7 +28,6 @@ function moveAt(drive: Drive, at: number, view: VehicleView, last: Move): Move |
     return miniRoundaboutAt(drive, at, view);
   }
   if (to === reverseOf(from)) return { type: 'uturn', at, onto: at, turn: 'uturn' };
-  if (passesSideRoads(drive, at)) return null;
   // An entry and the first exit can share a point of the ring.
   if (ringAfter(graph, from) !== undefined) return roundaboutAt(drive, at);
   return turnAt(drive, at, view, last.type === 'depart' ? Infinity : atM[at] - atM[last.onto]);
@@ -38,7 +37,7 @@ function moveAt(drive: Drive, at: number, view: VehicleView, last: Move): Move |
 export function movesOf(drive: Drive, view: VehicleView): Move[] {
   const end = drive.arcs.length;
   const moves: Move[] = [{ type: 'depart', at: 0, onto: 0 }];
-  for (let at = 1; at < end; at++) {
+  for (let at = skipPlainJunctions(drive, 1); at < end; at = skipPlainJunctions(drive, at + 1)) {
     const last = moves[moves.length - 1];
     const move = moveAt(drive, at, view, last);
     if (!move) continue;
