@@ -68,7 +68,10 @@ const stop = (fill: string, path: string): Icon =>
 
 /** Diagonal stripes that repeat along a line, and let its colour show between them. */
 const hatch = (stripe: string): Icon =>
-  square(16, `<path d="M-12 20 12-4M4 20 28-4" stroke="${stripe}" stroke-width="5.6"/>`);
+  square(
+    16,
+    `<path d="M-12 20 12-4M4 20 28-4" stroke="${stripe}" stroke-width="5.6" stroke-opacity="0.7"/>`,
+  );
 
 export const ICONS: Record<string, Icon> = {
   'sign-height': roundel(inked('M17.5 8.5h9L22 14zM17.5 35.5h9L22 30z')),

@@ -31,6 +31,7 @@ export function createBasemapSink({ database, schema, scratchDir }: SinkContext)
     },
 
     async finish({ onProgress }) {
+      withRoads.closeGaps();
       store.fixCells();
       for (const lake of bundledLakes()) if (!withWater.touches(lake.outline[0])) store.add(lake);
       for (const city of bundledCities(cities)) store.add(city);

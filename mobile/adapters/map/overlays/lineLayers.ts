@@ -6,7 +6,7 @@ import type { Palette } from '../style/palette';
 import type { OverlayLayer, OverlaySourceId } from './sources';
 
 const ROAD: Stops<number> = [
-  [8, 2],
+  [8, 2.4],
   [12, 3.2],
   [14, 5],
   [16, 8],
@@ -14,13 +14,15 @@ const ROAD: Stops<number> = [
 ];
 const ROUTE: Stops<number> = [
   [5, 4.5],
-  [12, 6.5],
-  [16, 11],
-  [19, 22],
+  [12, 7],
+  [16, 14],
+  [19, 26],
 ];
+/** Narrower than the route, which shows on either side. */
+const FLAGGED: Stops<number> = ROUTE.map(([zoom, width]) => [zoom, 2 + width * 0.55]);
 const ARROW: Stops<number> = [
-  [13, 4.2],
-  [17, 7],
+  [13, 5.6],
+  [17, 9.8],
 ];
 
 const { clear, narrow, restricted } = STATUS_PATTERNS;
@@ -54,7 +56,7 @@ const stroke = (
 
 function statusLayers(source: 'roads' | 'flagged', palette: Palette): OverlayLayer[] {
   const colours = palette.theme.statuses;
-  const stops = source === 'roads' ? ROAD : ROUTE;
+  const stops = source === 'roads' ? ROAD : FLAGGED;
   const unknownShare = source === 'roads' ? UNKNOWN_ROAD_SHARE : 1;
   const band = (status: keyof typeof colours, times: number): OverlayLayer =>
     stroke(source, status, colours[status], lineWidth(stops, { times }), {

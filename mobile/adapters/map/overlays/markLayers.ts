@@ -32,7 +32,7 @@ const mark = (source: OverlaySourceId, { layout, ...extras }: Extras = {}): Over
 const growing = (fullSize: number): Expression =>
   byZoom(
     [
-      [9, fullSize * 0.72],
+      [9, fullSize * 0.8],
       [15, fullSize],
     ],
     1,
@@ -123,8 +123,8 @@ export const markLayers = (palette: Palette): OverlayLayer[] => [
       ...FLAT_AND_TURNED,
       'icon-offset': [0, -4],
       'icon-size': byZoom([
-        [13, 0.6],
-        [17, 1],
+        [13, 0.8],
+        [17, 1.4],
       ]),
     },
   }),

@@ -2,8 +2,10 @@ import type { ExpressionSpecification as Expression } from '@maplibre/maplibre-g
 
 export type { Expression };
 
-type Amount = number | Expression;
-export type Stops<Value = Amount> = readonly (readonly [zoom: number, value: Value])[];
+export type Stops<Value = number | string | Expression> = readonly (readonly [
+  zoom: number,
+  value: Value,
+])[];
 
 export const REGULAR = ['regular'];
 export const BOLD = ['bold'];

@@ -58,6 +58,7 @@ export const labelLayers = (palette: Palette): BasemapLayer[] => [
       'text-field': NAME,
       'text-font': REGULAR,
       'text-max-angle': 30,
+      'text-pitch-alignment': 'viewport',
       // Beside the road, so that a name never hides its status.
       'text-offset': [0, -1],
       'text-size': byZoom([
@@ -140,7 +141,6 @@ export const labelLayers = (palette: Palette): BasemapLayer[] => [
       'text-field': NAME,
       'text-font': BOLD,
       'text-max-width': 7,
-      'text-padding': 6,
       'text-size': byZoom(
         [
           [4, by('kind', { city: 11 }, 10)],

@@ -3,14 +3,25 @@ import type { Palette } from './palette';
 import type { BasemapLayer } from './tileLayer';
 
 /** Opaque, so that a tile hides whatever coarser or older tile lies beneath it. */
-export const groundLayers = ({ water, unmapped, mapped }: Palette): BasemapLayer[] =>
-  Object.entries({ sea: water, land: unmapped, mapped }).map(([kind, colour]) => ({
-    id: kind,
-    type: 'fill',
-    'source-layer': 'ground',
-    filter: is('kind', kind),
-    paint: { 'fill-color': colour, 'fill-antialias': false },
-  }));
+export function groundLayers(palette: Palette): BasemapLayer[] {
+  // From afar, green picks out the part of the country that has road data.
+  const mapped = byZoom(
+    [
+      [5.5, palette.mappedFromAfar],
+      [9, palette.mapped],
+    ],
+    1,
+  );
+  return Object.entries({ sea: palette.water, land: palette.unmapped, mapped }).map(
+    ([kind, colour]) => ({
+      id: kind,
+      type: 'fill',
+      'source-layer': 'ground',
+      filter: is('kind', kind),
+      paint: { 'fill-color': colour, 'fill-antialias': false },
+    }),
+  );
+}
 
 export const waterLayer = ({ water }: Palette): BasemapLayer => ({
   id: 'water',

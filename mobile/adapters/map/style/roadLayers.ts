@@ -8,15 +8,15 @@ const ZOOMS = [5, 9, 12, 14, 16, 19];
 
 /** Points, at each of `ZOOMS`. */
 const WIDTHS: Record<TileRoadKind, number[]> = {
-  motorway: [0.7, 1.8, 3.6, 7, 14, 56],
-  trunk: [0.3, 1.4, 3.2, 7, 14, 52],
-  primary: [0.2, 1, 3, 6.5, 13, 50],
-  secondary: [0, 0.6, 2.4, 6, 12, 46],
-  tertiary: [0, 0.4, 1.8, 5, 11, 42],
-  minor: [0, 0.2, 1, 3.6, 9, 36],
+  motorway: [0.7, 2.2, 4, 7, 14, 56],
+  trunk: [0.3, 1.8, 3.6, 7, 14, 52],
+  primary: [0.2, 1.3, 3.3, 6.5, 13, 50],
+  secondary: [0, 0.8, 3, 6, 12, 46],
+  tertiary: [0, 0.4, 2.4, 5, 11, 42],
+  minor: [0, 0, 1.3, 3.6, 9, 36],
   service: [0, 0, 0.3, 1.4, 4, 18],
 };
-const EDGES = [0, 0.4, 1.2, 1.6, 2, 3];
+const EDGES = [0.2, 0.9, 1.3, 1.5, 1.8, 3];
 const SLIP_ROAD_SHARE = 0.65;
 
 const roadWidth = (withEdges: boolean): Expression =>

@@ -45,7 +45,12 @@ const StatusSwatch = ({ status }: { status: RoadStatus }): ReactElement => {
         )}
         {status === 'unknown' && (
           <>
-            <Path d={HATCHING} stroke={colours.card} strokeWidth={THICKNESS * 0.35} />
+            <Path
+              d={HATCHING}
+              stroke={colours.card}
+              strokeOpacity={0.7}
+              strokeWidth={THICKNESS * 0.35}
+            />
             <Path
               d={`M0 0H${LENGTH}M0 ${THICKNESS}H${LENGTH}`}
               stroke={statuses.unknown}

@@ -37,6 +37,8 @@ const isWater = (tags: Tags): boolean =>
 /** The zoom is the soonest that such an area appears. A small one waits until it can be seen. */
 export function areaDrawing(tags: Tags): Drawing | undefined {
   if (tags.location === 'underground' || tags.parking === 'underground') return undefined;
+  // Mudflats lie beyond the shore, and are left as sea.
+  if (tags.wetland === 'tidalflat') return undefined;
   if (isSet(tags.building)) return ['building', MAX_TILE_ZOOM, {}];
   if (isWater(tags)) return ['water', 5, {}];
   return COVER_KEYS.map((key) => COVER_DRAWINGS.get(tags[key])).find(Boolean);

@@ -13,7 +13,7 @@ import { islandDrawing, settlementDrawing, stopDrawing } from './points';
 
 /** How many screen points across an area must be to be drawn, and to be named. */
 const VISIBLE_POINTS = 3;
-const NAMEABLE_POINTS = 28;
+const NAMEABLE_POINTS = 40;
 
 const FLOWING = new Set(['river', 'canal', 'stream', 'lock']);
 
@@ -46,7 +46,7 @@ function areaLabel(tags: Tags, fill: Drawing | undefined, polygons: Outline[]): 
   return [{ drawing, outline: [[[Math.round(x), Math.round(y)]]] }];
 }
 
-function areaShapes(tags: Tags, polygons: Outline[]): Shape[] {
+export function areaShapes(tags: Tags, polygons: Outline[]): Shape[] {
   const fill = areaDrawing(tags);
   const shapes = areaLabel(tags, fill, polygons);
   if (!fill) return shapes;

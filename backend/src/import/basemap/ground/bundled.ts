@@ -1,9 +1,10 @@
-import { boundsOf, decodeLine, type LonLat } from '@wide-berth/core';
+import { boundsOf, boxesOverlap, type Cell, decodeLine, type LonLat } from '@wide-berth/core';
 
-import { shapesOf } from '../drawings';
-import { type GridBox, type GridPoint, toGrid } from '../grid';
+import { areaShapes, shapesOf } from '../drawings';
+import { bufferedBox, type GridBox, type GridPoint, NATIONAL, toGrid } from '../grid';
 import type { Shape } from '../shape';
 import coast from './coast.json';
+import { smoothRing } from './smoothRing';
 
 /** Landmarks for a map of only part of the country. Populations are rough, and only rank labels. */
 const CITIES: [name: string, at: LonLat, thousands: number][] = [
@@ -43,25 +44,26 @@ export const bundledCities = (imported: ReadonlySet<string>): Shape[] =>
     }),
   );
 
+const ringOf = (encoded: string): GridPoint[] => decodeLine(encoded).map(toGrid);
+
 export const bundledLakes = (): Shape[] =>
-  coast.lakes.flatMap((ring) =>
-    shapesOf({
-      tags: { natural: 'water' },
-      geometry: { type: 'LineString', coordinates: decodeLine(ring) },
-      closed: true,
-    }),
-  );
+  coast.lakes.flatMap((lake) => areaShapes({ natural: 'water' }, [[smoothRing(ringOf(lake))]]));
 
 interface Landmass {
-  ring: GridPoint[];
   box: GridBox;
+  coarse: GridPoint[];
+  smooth?: GridPoint[];
 }
 
 let landmasses: Landmass[] | undefined;
 
 /** The British Isles to within a few hundred metres, and their neighbours more roughly. */
-export const bundledLand = (): Landmass[] =>
-  (landmasses ??= coast.land.map((encoded) => {
-    const ring = decodeLine(encoded).map(toGrid);
-    return { ring, box: boundsOf(ring) };
-  }));
+export function bundledLand(cell: Cell): GridPoint[][] {
+  landmasses ??= coast.land.map(ringOf).map((coarse) => ({ coarse, box: boundsOf(coarse) }));
+  const wanted = bufferedBox(cell);
+  return landmasses
+    .filter(({ box }) => boxesOverlap(box, wanted))
+    .map((land) =>
+      cell.z === NATIONAL.minZoom ? land.coarse : (land.smooth ??= smoothRing(land.coarse)),
+    );
+}

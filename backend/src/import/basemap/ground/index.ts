@@ -1,11 +1,4 @@
-import {
-  boundsOf,
-  boxesOverlap,
-  boxHolds,
-  type Cell,
-  centreOf,
-  type TileLayers,
-} from '@wide-berth/core';
+import { boxesOverlap, boxHolds, type Cell, centreOf, type TileLayers } from '@wide-berth/core';
 import { clipPolygon } from 'lineclip';
 
 import { bufferedBox, type GridBox, type GridPoint, LOCAL } from '../grid';
@@ -20,11 +13,8 @@ const ground = (kind: TileLayers['ground']['kind'], rings: Ring[]): ShapeGroup =
   outlines: rings.map((ring) => [ring]),
 });
 
-const clipped = (landmasses: { ring: Ring; box: GridBox }[], to: GridBox): Ring[] =>
-  landmasses
-    .filter(({ box }) => boxesOverlap(box, to))
-    .map(({ ring }) => clipPolygon(ring, to))
-    .filter((ring) => ring.length > 2);
+const clipped = (rings: Ring[], to: GridBox): Ring[] =>
+  rings.map((ring) => clipPolygon(ring, to)).filter((ring) => ring.length > 2);
 
 /** A cell's sea, its land, and the part of that land which has road data. */
 export function groundOf(cell: Cell, coastline: GridPoint[][], mapped: GridBox[]): ShapeGroup[] {
@@ -38,20 +28,12 @@ export function groundOf(cell: Cell, coastline: GridPoint[][], mapped: GridBox[]
       [left, bottom],
     ],
   ]);
-  const land = landWithin(box, coastline) ?? clipped(bundledLand(), box);
+  const land = landWithin(box, coastline) ?? clipped(bundledLand(cell), box);
 
   if (cell.z === LOCAL.minZoom) {
     const hasRoads = mapped.some((run) => boxHolds(run, centreOf(box)));
     return [sea, ground(hasRoads ? 'mapped' : 'land', land)];
   }
-  const landmasses = land.map((ring) => ({ ring, box: boundsOf(ring) }));
-  const runs = mapped.filter((run) => boxesOverlap(run, box));
-  return [
-    sea,
-    ground('land', land),
-    ground(
-      'mapped',
-      runs.flatMap((run) => clipped(landmasses, run)),
-    ),
-  ];
+  const withRoads = mapped.flatMap((run) => (boxesOverlap(run, box) ? clipped(land, run) : []));
+  return [sea, ground('land', land), ground('mapped', withRoads)];
 }
