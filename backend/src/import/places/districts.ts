@@ -47,7 +47,7 @@ function withoutRepeats(drafts: Draft[]): Draft[] {
           (!draft.category || draft.category === other.draft.category) &&
           distanceM(draft.point, other.draft.point) < SAME_PLACE_M + radiusM + other.radiusM,
       )?.draft;
-      if (!original) {
+      if (!original || draft.kind === 'settlement') {
         kept.push({ draft, radiusM });
         continue;
       }

@@ -14,17 +14,21 @@ const JUNCTION_IMPORTANCE = 40;
 /** About 24 km across, for where no town is mapped. */
 const STRETCH_ZOOM = 10;
 
+/** Exact, since the map stores ten-millionths of a degree and the UK spans less than 12°. */
+const positionKey = ([lon, lat]: LonLat): number =>
+  Math.round((lat - 55) * 1e7) * 12e7 + Math.round(lon * 1e7);
+
 export const isNumberedJunction = (tags: Tags): boolean =>
   tags.highway === 'motorway_junction' && tags.ref !== undefined;
 
 /** Gives a numbered road one entry for each town that it passes, and one for each junction. */
 export class NumberedRoads {
   private readonly pointsByNumber = new Map<string, { point: LonLat }[]>();
-  private readonly exitsByPosition = new Map<string, Tags>();
+  private readonly exitsByPosition = new Map<number, Tags>();
   private readonly junctions = new Map<string, Draft>();
 
   addJunctionNode(point: LonLat, tags: Tags): void {
-    this.exitsByPosition.set(point.join(), tags);
+    this.exitsByPosition.set(positionKey(point), tags);
   }
 
   addWay(number: string, line: LonLat[]): void {
@@ -32,7 +36,7 @@ export class NumberedRoads {
     this.pointsByNumber.set(number, points);
     points.push({ point: midpointOf(line) });
     for (const point of line) {
-      const exit = this.exitsByPosition.get(point.join());
+      const exit = this.exitsByPosition.get(positionKey(point));
       if (!exit) continue;
       const label = `${number} junction ${exit.ref}`;
       const names = [label, `${number} J${exit.ref}`, readName(exit) ?? ''].filter(Boolean);

@@ -7,16 +7,13 @@ import type { Draft } from './drafts';
 
 type Rule<Result> = [key: string, values: RegExp, result: Result];
 
-const OTHER_NAME_KEYS = [
+const OTHER_NAME_KEYS = new Set([
   ...['en', 'cy', 'gd', 'ga', 'kw', 'sco', 'left', 'right'].map((suffix) => `name:${suffix}`),
   ...['alt', 'official', 'short', 'loc', 'old'].map((prefix) => `${prefix}_name`),
   'brand',
   'iata',
-];
-const POSTAL_PLACE_KEYS = ['hamlet', 'village', 'suburb', 'town', 'city'].flatMap((size) => [
-  `addr:${size}`,
-  `is_in:${size}`,
 ]);
+const POSTAL_PLACE_KEY = /^(is_in|(addr|is_in):(hamlet|village|suburb|town|city))$/;
 
 const CATEGORY_RULES: Rule<Category>[] = [
   ['tourism', /^(camp|caravan)_site$/, 'campsite'],
@@ -100,8 +97,10 @@ function readCategory(tags: Tags): Category | undefined {
 
 /** Every name in the UK's languages. A bilingual "Caerdydd / Cardiff" counts as two. */
 export function readNames(tags: Tags): string[] {
-  const names = [readName(tags) ?? '', ...OTHER_NAME_KEYS.flatMap((key) => listOf(tags[key]))];
-  return [...new Set(names.flatMap((name) => [name, ...name.split(' / ')]))].filter(Boolean);
+  const names = [readName(tags) ?? ''];
+  for (const key in tags) if (OTHER_NAME_KEYS.has(key)) names.push(...listOf(tags[key]));
+  if (names[0].includes(' / ')) names.push(...names[0].split(' / '));
+  return names.filter(Boolean);
 }
 
 /** A whole postcode, or a district alone, in its standard spelling. */
@@ -111,10 +110,13 @@ export function readPostcode(tags: Tags): string | undefined {
   return toNormalised(text) ?? (validOutcode(text) ? text.toUpperCase() : undefined);
 }
 
-export const readPostalPlaces = (tags: Tags): string[] => [
-  ...POSTAL_PLACE_KEYS.flatMap((key) => tags[key] ?? []),
-  ...(tags.is_in?.split(/\s*[,;]\s*/, 1) ?? []),
-];
+export function readPostalPlaces(tags: Tags): string[] {
+  const places: string[] = [];
+  for (const key in tags) {
+    if (POSTAL_PLACE_KEY.test(key)) places.push(...(tags[key] ?? '').split(/\s*[,;]/, 1));
+  }
+  return places;
+}
 
 export const readAddressStreet = (tags: Tags): string | undefined =>
   tags['addr:street'] ?? tags['addr:place'];

@@ -7,8 +7,10 @@ import {
   PLACE_COLUMNS,
   type PlaceRow,
   SHORTEST_PREFIX,
+  squareScopes,
   term,
   TIER_RATIO,
+  tierScope,
   TOP_TIER,
 } from '../../search/gazetteer';
 import { Spool } from '../spool';
@@ -58,8 +60,10 @@ export class RankedPlaces {
 
   private termsOf({ names, context, lon, lat }: PlaceRow, rank: number): string {
     if (!names) return '';
-    const terms = names.split('|').map((name) => term.wholeName(name.replaceAll(' ', '')));
-    for (const word of new Set(names.split(/[ |]/))) {
+    const keys = names.replaceAll(' ', '').split('|');
+    const words = [...new Set(names.split(/[ |]/))];
+    const terms = keys.map(term.wholeName);
+    for (const word of words) {
       this.usesOf(word)[0]++;
       terms.push(term.nameWord(word));
       for (let size = SHORTEST_PREFIX; size <= Math.min(word.length, LONGEST_PREFIX); size++) {
@@ -70,11 +74,15 @@ export class RankedPlaces {
       this.usesOf(word)[1]++;
       terms.push(term.contextWord(word));
     }
+    const scopes = Object.values(NEARBY_ZOOMS).flatMap((zoom) =>
+      squareScopes(boxAt([lon, lat]), zoom),
+    );
     for (let tier = 1; tier <= TOP_TIER && rank < this.count / TIER_RATIO ** tier; tier++) {
-      terms.push(term.tier(tier));
+      scopes.push(tierScope(tier));
     }
-    for (const zoom of Object.values(NEARBY_ZOOMS))
-      terms.push(...term.cells(boxAt([lon, lat]), zoom));
+    for (const word of [...keys, ...words]) {
+      for (const scope of scopes) terms.push(term.inScope(scope, word));
+    }
     return terms.join(' ');
   }
 }

@@ -1,4 +1,4 @@
-import { type Bbox, cellsCovering } from '@wide-berth/core';
+import { type Bbox, cellKey, cellsCovering } from '@wide-berth/core';
 
 // Every way of finding a place is a term in one inverted index, told apart by its first character.
 
@@ -17,7 +17,14 @@ export const term = {
   prefix: (letters: string): string => `-${letters}`,
   /** A word of the address, or for the kind of place. */
   contextWord: (word: string): string => `@${word}`,
-  tier: (tier: number): string => `^${tier}`,
-  cells: (box: Bbox, zoom: number): string[] =>
-    cellsCovering(box, zoom).map(({ z, x, y }) => `#${z}/${x}/${y}`),
+  /**
+   * A tier or grid square. The index walks the shortest list that a look-up names, and a whole
+   * square's would be too long, so each is divided by how the words of its names start.
+   */
+  inScope: (scope: string, word: string): string => `${scope}-${word.slice(0, SHORTEST_PREFIX)}`,
 };
+
+export const tierScope = (tier: number): string => `^${tier}`;
+
+export const squareScopes = (box: Bbox, zoom: number): string[] =>
+  cellsCovering(box, zoom).map((cell) => `#${cellKey(cell)}`);

@@ -20,6 +20,9 @@ for (const group of GROUPS.split(',')) {
 
 export const otherFormsOf = (word: string): string[] => ALTERNATIVES.get(word) ?? [];
 
+/** A word common enough to be abbreviated does not say where a place is. */
+export const isGeneric = (word: string): boolean => word.length > 3 && ALTERNATIVES.has(word);
+
 const FILLERS = new Set(
   'the of and at in on upon near nr y yr uk england scotland wales'.split(' '),
 );

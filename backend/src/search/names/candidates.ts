@@ -1,13 +1,21 @@
 import { type LonLat, rulerAt } from '@wide-berth/core';
 import { sql } from 'kysely';
 
-import { NEARBY_ZOOMS, type PlaceRow, term, TIER_RATIO, TOP_TIER } from '../gazetteer';
+import {
+  NEARBY_ZOOMS,
+  type PlaceRow,
+  squareScopes,
+  term,
+  TIER_RATIO,
+  tierScope,
+  TOP_TIER,
+} from '../gazetteer';
 import { placeColumns, type PlaceIndex } from '../placeIndex';
 import type { Probe } from './probes';
 
 const ROWS_PER_PROBE = 40;
 /** Roughly how many index entries one look-up may walk before it is held to a higher tier. */
-const ENTRY_BUDGET = 20_000;
+const ENTRY_BUDGET = 12_000;
 /** `share` is the most of the UK's places that such a circle holds, which is around London. */
 const CIRCLES = [
   { zoom: NEARBY_ZOOMS.local, radiusM: 5_000, share: 1 / 30 },
@@ -22,9 +30,21 @@ const tierOf = ({ breadth }: Probe): number =>
     Math.max(0, Math.ceil(Math.log(breadth / ENTRY_BUDGET) / Math.log(TIER_RATIO))),
   );
 
+const within = (probe: Probe, scopes: string[]): Probe => ({
+  ...probe,
+  groups: [
+    ...probe.groups,
+    [
+      ...new Set(
+        scopes.flatMap((scope) => probe.starts.map((start) => term.inScope(scope, start))),
+      ),
+    ],
+  ],
+});
+
 function queryOf(probe: Probe): string {
   const tier = tierOf(probe);
-  return [...probe.groups, ...(tier > 0 ? [[term.tier(tier)]] : [])].map(anyTerm).join('&');
+  return (tier > 0 ? within(probe, [tierScope(tier)]) : probe).groups.map(anyTerm).join('&');
 }
 
 /** Each row says which probe found it. */
@@ -56,10 +76,10 @@ export async function findCandidates(
       (probe, i) =>
         tierOf(probe) > 0 || national.filter((row) => row.probe === i).length === ROWS_PER_PROBE,
     )
-    .flatMap(({ groups, breadth }) =>
+    .flatMap((probe) =>
       CIRCLES.map(({ zoom, radiusM, share }) => ({
-        groups: [...groups, term.cells(rulerAt(near[1]).bufferPoint(near, radiusM), zoom)],
-        breadth: breadth * share,
+        ...within(probe, squareScopes(rulerAt(near[1]).bufferPoint(near, radiusM), zoom)),
+        breadth: probe.breadth * share,
       })),
     );
   return distinct([...national, ...(await lookUp(index, nearby))]);

@@ -1,5 +1,5 @@
 import { LONGEST_PREFIX, SHORTEST_PREFIX, term } from '../gazetteer';
-import { isFiller } from './abbreviations';
+import { isFiller, isGeneric } from './abbreviations';
 import type { QueryWord, Spelling } from './spelling';
 
 /** One look-up in the index: places that have some term from every group. */
@@ -7,28 +7,44 @@ export interface Probe {
   groups: string[][];
   /** At most how many places its narrowest group matches. */
   breadth: number;
+  /** Every match has a name, or a word in one, that starts like one of these. */
+  starts: string[];
 }
 
-type Group = { terms: string[]; breadth: number };
+interface Group {
+  terms: string[];
+  breadth: number;
+  /** Present if the group matches only names. */
+  starts?: string[];
+}
 
 const WHOLE_NAMES_TRIED = 40;
+/** Such as "road". Where two other groups narrow a probe, checking these is left to the scoring. */
+const EVERYDAY_BREADTH = 100_000;
 
-function probeOf(groups: Group[]): Probe[] {
-  if (groups.length === 0 || groups.some(({ terms }) => terms.length === 0)) return [];
-  const breadth = Math.min(...groups.map((group) => group.breadth));
-  return [{ groups: groups.map(({ terms }) => terms), breadth }];
+function probeOf(all: Group[]): Probe[] {
+  if (all.length === 0 || all.some(({ terms }) => terms.length === 0)) return [];
+  const byBreadth = all.toSorted((a, b) => a.breadth - b.breadth);
+  const groups = byBreadth.filter(({ breadth }, i) => i < 2 || breadth < EVERYDAY_BREADTH);
+  const starts = byBreadth.find((group) => group.starts)?.starts ?? [];
+  return [{ groups: groups.map(({ terms }) => terms), breadth: groups[0].breadth, starts }];
 }
 
 const total = (spellings: Spelling[], field: 'inNames' | 'inContexts'): number =>
   spellings.reduce((sum, spelling) => sum + spelling[field], 0);
 
-function inName({ typed, isOpen, spellings }: QueryWord): Group {
+function inName({ typed, isOpen, spellings, stemUses }: QueryWord): Group {
   const byPrefix = isOpen && typed.length >= SHORTEST_PREFIX && typed.length <= LONGEST_PREFIX;
-  const terms = spellings
-    .filter(({ word, inNames }) => inNames > 0 && !(byPrefix && word.startsWith(typed)))
-    .map(({ word }) => term.nameWord(word));
-  if (byPrefix) terms.push(term.prefix(typed));
-  return { terms, breadth: total(spellings, 'inNames') };
+  const listed = spellings.filter(
+    ({ word, inNames }) => inNames > 0 && !(byPrefix && word.startsWith(typed)),
+  );
+  const words = listed.map(({ word }) => word);
+  const prefixes = byPrefix ? [typed] : [];
+  return {
+    terms: [...words.map(term.nameWord), ...prefixes.map(term.prefix)],
+    breadth: total(listed, 'inNames') + (byPrefix ? stemUses : 0),
+    starts: [...words, ...prefixes],
+  };
 }
 
 const inContext = ({ spellings }: QueryWord): Group => ({
@@ -59,7 +75,8 @@ function asWholeName(words: QueryWord[]): Group {
   }
   const keys = [words.map(({ typed }) => typed).join(''), ...names.map(({ key }) => key)];
   const withArticle = keys.slice(0, 3).map((key) => `the${key}`);
-  return { terms: [...new Set([...keys, ...withArticle])].map(term.wholeName), breadth: 0 };
+  const starts = [...new Set([...keys, ...withArticle])];
+  return { terms: starts.map(term.wholeName), breadth: 0, starts };
 }
 
 /** Fillers and single letters are left to the scoring, unless there is nothing else. */
@@ -85,14 +102,15 @@ function partOfName(words: QueryWord[]): Probe[] {
   const named = words.map(inName);
   if (words.length < 2) return probeOf(named);
   const anywhere = words.map((word, i) => anyOf([named[i], inContext(word)]));
-  return [...probeOf(named), ...probeOf([...anywhere, anyOf(named)])];
+  const someInName = { ...anyOf(named), starts: named.flatMap(({ starts = [] }) => starts) };
+  return [...probeOf(named), ...probeOf([...anywhere, someInName])];
 }
 
 /** Looks for places that account for every word. */
 export const strictProbes = (words: QueryWord[]): Probe[] => [
-  ...splitsOf(words).flatMap(([name, where]) =>
-    probeOf([asWholeName(name), ...telling(where).map(inContext)]),
-  ),
+  ...splitsOf(words)
+    .filter(([, where]) => where.length !== 1 || !isGeneric(where[0].typed))
+    .flatMap(([name, where]) => probeOf([asWholeName(name), ...telling(where).map(inContext)])),
   ...partOfName(telling(words)),
 ];
 

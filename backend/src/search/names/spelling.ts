@@ -14,6 +14,8 @@ export interface QueryWord {
   isOpen: boolean;
   /** The likeliest first. */
   spellings: Spelling[];
+  /** How many times names use any word that an open one could grow into. */
+  stemUses: number;
 }
 
 /** `quick` corrects one slip, and only in a word that the map hardly knows. */
@@ -55,18 +57,21 @@ export function readWord(
   for (const form of otherFormsOf(typed)) offer(vocabulary.find(form), COST.otherForm);
   for (const form of [`${typed}s`, typed.replace(/s$/, '')])
     offer(vocabulary.find(form), COST.plural);
-  if (isOpen && typed.length >= SHORTEST_PREFIX) {
-    for (const known of vocabulary.completions(typed, COMPLETIONS)) offer(known, COST.completion);
-  }
+  const isCommon = [...cheapest.values()].some((known) => usesOf(known) >= FAMILIAR_USES);
+  const isStem = isOpen && typed.length >= SHORTEST_PREFIX;
+  const completions = isStem ? vocabulary.completions(typed, COMPLETIONS) : [];
+  for (const known of completions) offer(known, COST.completion);
 
-  const isFamiliar = [...cheapest.values()].some((known) => usesOf(known) >= FAMILIAR_USES);
+  const isShort = typed.length < SHORTEST_MISTYPED_STEM;
+  const isFamiliar = isCommon || (isShort && completions.length > 0);
   const quickBudget = isFamiliar ? 0 : ONE_SLIP;
   const budget = Math.min(
     SLIP_BUDGETS[Math.min(typed.length, SLIP_BUDGETS.length - 1)],
     effort === 'quick' ? quickBudget : Infinity,
   );
   if (budget > 0 && !/\d/.test(typed)) {
-    const stemBudget = isOpen && typed.length >= SHORTEST_MISTYPED_STEM ? ONE_SLIP : 0;
+    const stemInDoubt = isOpen && !isShort && (effort === 'thorough' || completions.length === 0);
+    const stemBudget = stemInDoubt ? ONE_SLIP : 0;
     for (const near of vocabulary.near(typed, budget, stemBudget)) offer(near, near.slips / 10);
   }
   const spellings = [...cheapest.values()]
@@ -76,7 +81,7 @@ export function readWord(
     }))
     .sort((a, b) => a.order - b.order)
     .map(({ spelling }) => spelling);
-  return { typed, isOpen, spellings };
+  return { typed, isOpen, spellings, stemUses: isStem ? vocabulary.usesOfStem(typed) : 0 };
 }
 
 export const readWords = (vocabulary: Vocabulary, typed: string[], effort: Effort): QueryWord[] =>

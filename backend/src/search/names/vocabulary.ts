@@ -66,6 +66,15 @@ export class Vocabulary {
     return node ? this.mostUsedUnder(node, count) : [];
   }
 
+  /** How many times names use a word that starts with these letters. */
+  usesOfStem(stem: string): number {
+    const node = this.nodeOf(stem);
+    const end = node ? this.firstWords[this.ends[node]] : 0;
+    let total = 0;
+    for (let i = this.firstWords[node]; i < end; i++) total += this.uses[2 * i];
+    return total;
+  }
+
   /** Words within `budget` of slips, and the most used word under each stem within `stemBudget`. */
   near(typed: string, budget: number, stemBudget = 0): NearWord[] {
     const { letters, depths, ends } = this;
