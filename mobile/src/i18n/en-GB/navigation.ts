@@ -20,6 +20,7 @@ export const navigation = {
   noTraffic: 'no traffic data',
   signalLost: 'Searching for GPS',
   includeDropped: 'The new route cannot pass a road that you included',
+  wrongTurn: 'Wrong turn',
   join: 'Join the route',
   offRoute: {
     title: 'Off route',

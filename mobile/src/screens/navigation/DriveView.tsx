@@ -3,10 +3,12 @@ import { memo, type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import AppMap from '../../components/map/AppMap';
+import { useLargeText } from '../../hooks/useTextScale';
 import type { MapHandle } from '../../services/map';
 import type { Course, Session } from '../../store/trip/slice';
 import AlertBanner from './alerts/AlertBanner';
 import ArrivalBar from './ArrivalBar';
+import CurrentRoad from './CurrentRoad';
 import DriveLayout from './DriveLayout';
 import MapControls from './MapControls';
 import TripBar from './TripBar';
@@ -27,6 +29,7 @@ const DriveView = ({ course, session, view }: Props): ReactElement => {
   const map = useRef<MapHandle>(null);
   const [initialView] = useState({ centre: view.at, zoom: CLOSEST_ZOOM });
   const drive = useDrive(map, course, view);
+  const largeText = useLargeText();
   const { units, voiceOn } = drive.settings;
 
   return (
@@ -69,6 +72,7 @@ const DriveView = ({ course, session, view }: Props): ReactElement => {
         ) : (
           <>
             <WarningStrip route={course.route} />
+            {largeText && <CurrentRoad road={view.road} />}
             <TripBar
               leftM={view.leftM}
               leftS={view.leftS}

@@ -1,14 +1,14 @@
 import { type GuidanceView, type Units } from '@wide-berth/core';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import RoundButton from '../../components/RoundButton';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { corner, lift, space, themedStyles } from '../../theme';
-import { dotted } from '../../wording/roadNames';
+import { useLargeText } from '../../hooks/useTextScale';
+import { space } from '../../theme';
+import CurrentRoad from './CurrentRoad';
 import Speedometer from './Speedometer';
-import DriveText from './text/DriveText';
 
 /** Any shorter, and the buttons lie in a row. */
 const TALL_ENOUGH = 230;
@@ -29,9 +29,8 @@ interface Props {
 /** Fills whatever room is left between the panels, and lets touches through to the map. */
 const MapControls = ({ view, units, voiceOn, following, ...on }: Props): ReactElement => {
   const { t } = useTranslation('navigation');
-  const styles = useStyles();
+  const largeText = useLargeText();
   const [{ height }, onLayout] = useLayoutSize({ width: 0, height: 0 });
-  const road = view.road && dotted(view.road.ref, view.road.name);
   if (view.phase === 'arrived') return <View style={styles.window} />;
   return (
     <View style={styles.window} onLayout={onLayout}>
@@ -62,18 +61,12 @@ const MapControls = ({ view, units, voiceOn, following, ...on }: Props): ReactEl
         )}
       </View>
       <Speedometer speedMps={view.speedMps} limitMph={view.speedLimitMph} units={units} />
-      <View
-        role="group"
-        aria-label={t('currentRoad')}
-        style={[styles.road, !road && styles.unnamed]}
-      >
-        <DriveText size="small">{road || ' '}</DriveText>
-      </View>
+      {!largeText && <CurrentRoad floating road={view.road} />}
     </View>
   );
 };
 
-const useStyles = themedStyles(({ colours }) => ({
+const styles = StyleSheet.create({
   window: {
     flexGrow: 1,
     alignItems: 'flex-start',
@@ -91,16 +84,6 @@ const useStyles = themedStyles(({ colours }) => ({
     pointerEvents: 'box-none',
   },
   inRow: { flexDirection: 'row', gap: 6 },
-  road: {
-    maxWidth: '100%',
-    paddingHorizontal: space.m,
-    paddingVertical: space.xs,
-    borderRadius: corner.l,
-    backgroundColor: colours.card,
-    ...lift.mid,
-  },
-  // It keeps its room, so that the speed does not hop about.
-  unnamed: { opacity: 0 },
-}));
+});
 
 export default memo(MapControls);

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import Copy from '../../components/Copy';
+import { useLargeText } from '../../hooks/useTextScale';
 import { corner, lift, themedStyles } from '../../theme';
 import { dotted } from '../../wording/roadNames';
 import SpeedRoundel from './SpeedRoundel';
 
-const SIZE = 54;
 const KMH_PER_MPS = 3.6;
 /** Satellite speed wavers by about this much. */
 const TOLERANCE_MPH = 2;
@@ -22,17 +22,18 @@ interface Props {
 const Speedometer = ({ speedMps, limitMph, units }: Props): ReactElement => {
   const { t } = useTranslation('navigation');
   const styles = useStyles();
+  const size = useLargeText() ? 44 : 54;
   const perMps = units === 'metric' ? KMH_PER_MPS : 1 / MPS_PER_MPH;
   const speed = speedMps === null ? '–' : Math.round(speedMps * perMps);
   const over = (speedMps ?? 0) / MPS_PER_MPH > (limitMph ?? Infinity) + TOLERANCE_MPH;
   return (
     <View style={styles.capsule}>
-      {limitMph !== null && <SpeedRoundel mph={limitMph} size={SIZE} />}
+      {limitMph !== null && <SpeedRoundel mph={limitMph} size={size} />}
       <View
         accessible
         role="img"
         aria-label={dotted(`${speed} ${t(`speed.${units}`)}`, over && t('speed.over'))}
-        style={[styles.dial, over && styles.over]}
+        style={[styles.dial, { width: size, height: size }, over && styles.over]}
       >
         <Copy fixedSize variant="title" ink={over ? 'onSolid' : 'plain'} style={styles.speed}>
           {speed}
@@ -55,8 +56,6 @@ const useStyles = themedStyles(({ colours, tones }) => ({
     ...lift.mid,
   },
   dial: {
-    width: SIZE,
-    height: SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: corner.full,

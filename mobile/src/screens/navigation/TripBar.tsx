@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useLargeText } from '../../hooks/useTextScale';
 import { space } from '../../theme';
 import { dotted } from '../../wording/roadNames';
 import DriveButton from './DriveButton';
@@ -31,6 +32,7 @@ const TripBar = ({
   onRoutes,
 }: Props): ReactElement => {
   const { t } = useTranslation('navigation');
+  const largeText = useLargeText();
   const time = CLOCK.format(useClock() + leftS * 1000);
   return (
     <View style={styles.bar}>
@@ -38,7 +40,7 @@ const TripBar = ({
         <DriveButton label={t('endTrip')} icon="close" tone="danger" onPress={onEnd} />
         <View style={styles.summary}>
           <DriveText size="large" centred>
-            {t('arriveAt', { time })}
+            {largeText ? time : t('arriveAt', { time })}
           </DriveText>
           <DriveText size="small" centred>
             {dotted(formatDuration(leftS), formatDistance(leftM, units))}
@@ -66,7 +68,7 @@ const TripBar = ({
 };
 
 const styles = StyleSheet.create({
-  bar: { gap: space.xs, padding: space.s },
+  bar: { gap: space.xs, padding: 6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   summary: { flex: 1 },
   note: { fontWeight: '400' },

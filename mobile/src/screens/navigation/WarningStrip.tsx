@@ -17,6 +17,10 @@ const TONES: Record<CandidateVerdict, Tone> = {
 const WarningStrip = ({ route }: { route: RouteCandidate }): ReactElement => {
   const { t } = useTranslation(['navigation', 'routes']);
   const tone = TONES[route.verdict];
+  // A count never wraps away from its word.
+  const counts = (['narrow', 'unknown', 'restricted'] as const).map((status) =>
+    t(`routes:card.${status}`, { count: route[`${status}Count`] }).replace(' ', '\u00a0'),
+  );
   return (
     <View
       role="region"
@@ -24,11 +28,7 @@ const WarningStrip = ({ route }: { route: RouteCandidate }): ReactElement => {
       style={[styles.strip, { backgroundColor: useTheme().tones[tone].tint }]}
     >
       <DriveText size="warning" ink={tone} centred style={styles.counts}>
-        {dotted(
-          t('routes:card.narrow', { count: route.narrowCount }),
-          t('routes:card.unknown', { count: route.unknownCount }),
-          t('routes:card.restricted', { count: route.restrictedCount }),
-        )}
+        {dotted(...counts)}
       </DriveText>
       <DriveText size="warning" ink={tone} centred style={styles.disclaimer}>
         {t('strip.disclaimer')}

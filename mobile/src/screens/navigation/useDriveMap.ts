@@ -15,6 +15,7 @@ import { signFace } from '../../components/signs/signMarks';
 import type { MapHandle, MapInsets } from '../../services/map';
 import { guideFor } from '../../store/trip/selectors';
 import type { Course, Proposal } from '../../store/trip/slice';
+import { TOUCH_TARGET } from '../../theme';
 
 export const CLOSEST_ZOOM = 16.8;
 const WIDEST_ZOOM = 14.8;
@@ -105,18 +106,18 @@ export function useDriveMap(
           headingDeg: headingOnLine(line, Math.min(soonM, line.lengthM)),
         }
       : view;
-    map.current?.setOverlays({
-      position: { at, headingDeg },
-      driven: partOfLine(line, view.atM - GREYED_BEHIND_M, view.atM),
-    });
-    if (camera.mode === 'follow') map.current?.follow({ at, headingDeg, zoom: zoomFor(view) });
+    map.current?.setOverlays({ position: { at, headingDeg } });
+    if (camera.mode !== 'follow') return;
+    map.current?.setOverlays({ driven: partOfLine(line, view.atM - GREYED_BEHIND_M, view.atM) });
+    map.current?.follow({ at, headingDeg, zoom: zoomFor(view) });
   }, [map, line, view, camera, focused]);
 
-  const showRest = useEffectEvent(() =>
+  const showRest = useEffectEvent(() => {
+    map.current?.setOverlays({ driven: partOfLine(line, 0, view.atM) });
     map.current?.fitBounds(boundsOf([view.at, ...partOfLine(line, view.atM, line.lengthM)]), {
-      insets,
-    }),
-  );
+      insets: { ...insets, right: (insets.right ?? 0) + TOUCH_TARGET },
+    });
+  });
   useEffect(() => {
     if (camera.mode === 'overview') showRest();
   }, [camera, line, insets]);

@@ -7,11 +7,11 @@ export const TextBoostContext = createContext(0);
 
 /** As in the system's own text sizes, small text grows most. Warnings grow ahead of the rest. */
 const SIZES = {
-  huge: { variant: 'display', points: 36, growth: 0.4 },
-  large: { variant: 'title', points: 22, growth: 0.5 },
-  medium: { variant: 'heading', points: 17, growth: 0.7 },
+  huge: { variant: 'display', points: 36, growth: 0.2 },
+  large: { variant: 'title', points: 22, growth: 0.35 },
+  medium: { variant: 'heading', points: 17, growth: 0.6 },
   warning: { variant: 'label', points: 14, growth: 1 },
-  small: { variant: 'label', points: 14, growth: 0.3 },
+  small: { variant: 'label', points: 14, growth: 0.2 },
 } as const;
 
 interface Props extends Omit<ComponentProps<typeof Copy>, 'variant' | 'fixedSize'> {

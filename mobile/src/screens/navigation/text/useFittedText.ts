@@ -6,8 +6,8 @@ import { useTextScale } from '../../../hooks/useTextScale';
 
 const SMALLEST_POINTS = 14;
 const LEAST_BOOST = -3;
-/** Roughly how much taller the screen's text is for each point that it grows. */
-const HEIGHT_PER_POINT = 30;
+/** The most that one point can add to the screen's height, by wrapping lines. */
+const HEIGHT_PER_POINT = 50;
 
 interface FittedText {
   boost: number;

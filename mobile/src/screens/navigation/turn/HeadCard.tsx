@@ -4,8 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { corner, lift, space, type Tone, useTheme } from '../../../theme';
 
-export const HEAD_ICON_SIZE = 72;
-
 interface Props {
   tone: Tone;
   picture: ReactNode;

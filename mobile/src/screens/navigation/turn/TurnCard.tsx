@@ -2,17 +2,18 @@ import {
   formatDistance,
   type GuidanceView,
   roadClassOf,
+  spokenInstruction,
   type Step,
   type Units,
-  writtenInstruction,
 } from '@wide-berth/core';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useLargeText } from '../../../hooks/useTextScale';
 import { space } from '../../../theme';
 import DriveText from '../text/DriveText';
-import HeadCard, { HEAD_ICON_SIZE } from './HeadCard';
+import HeadCard from './HeadCard';
 import LaneStrip from './LaneStrip';
 import ManeuverIcon from './ManeuverIcon';
 import RoadPlate from './RoadPlate';
@@ -25,11 +26,13 @@ interface Props {
   destinationLabel: string;
 }
 
+/** The picture already says "at the roundabout", and the road has a line of its own. */
 const actionOf = (step: Step): string =>
-  writtenInstruction({ ...step, roadName: null, roadRef: undefined, towards: undefined });
+  spokenInstruction(step, { brief: true, atJunction: !step.junctionRef });
 
 const TurnCard = ({ view, units, destinationLabel }: Props): ReactElement => {
   const { t } = useTranslation('navigation');
+  const iconSize = useLargeText() ? 52 : 72;
   const { step, stepRoad, toStepM, approaching } = view;
   const lanes = approaching ? step.lanes : undefined;
   const thenStep = approaching ? view.thenStep : null;
@@ -59,11 +62,7 @@ const TurnCard = ({ view, units, destinationLabel }: Props): ReactElement => {
   );
 
   return (
-    <HeadCard
-      tone="brand"
-      picture={<ManeuverIcon step={step} size={HEAD_ICON_SIZE} />}
-      footer={footer}
-    >
+    <HeadCard tone="brand" picture={<ManeuverIcon step={step} size={iconSize} />} footer={footer}>
       <DriveText size="huge" ink="onSolid" style={styles.figures}>
         {toStepM < NOW_M ? t('now') : formatDistance(toStepM, units)}
       </DriveText>

@@ -46,7 +46,14 @@ export function headMessage(
 ): HeadMessage | null {
   switch (view.phase) {
     case 'following':
-      return null;
+      return (
+        view.wrongTurn && {
+          tone: 'neutral',
+          icon: 'git-branch',
+          title: t('navigation:wrongTurn'),
+          lines: [],
+        }
+      );
     case 'offRoute':
       return offRouteMessage(replanning);
     case 'joining': {
