@@ -5,7 +5,7 @@ import type { Bbox, Cell } from '../geo';
 
 /*
  * A region archive is a PMTiles v3 file. Our additions follow the leaf directories and the tiles,
- * where no directory points, so map renderers never see them. docs/api.md gives the layout.
+ * where no directory points, so map renderers never see them. See docs/region-archive.md.
  */
 export const REGION_FORMAT_VERSION = 1;
 
