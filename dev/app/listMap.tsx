@@ -1,6 +1,7 @@
 import { centreOf, UK_BBOX, type Bbox, type LonLat } from '@wide-berth/core';
-import { useEffect, useEffectEvent, useImperativeHandle, useState, type ReactElement } from 'react';
+import { useEffect, useImperativeHandle, useState, type ReactElement } from 'react';
 import { FlatList, Pressable, StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import Copy from '../../mobile/src/components/Copy';
 import type {
@@ -55,8 +56,8 @@ const ListMapView = ({ ref, initialView, insets, ...props }: MapViewProps): Reac
     };
   }, [viewport]);
 
-  const report = useEffectEvent((settled: Viewport) => props.onViewportChange?.(settled));
-  useEffect(() => report(viewport), [viewport]);
+  const report = useLatestCallback((settled: Viewport) => props.onViewportChange?.(settled));
+  useEffect(() => report(viewport), [report, viewport]);
 
   return (
     <View aria-label={props.accessibilityLabel} style={[StyleSheet.absoluteFill, insets]}>

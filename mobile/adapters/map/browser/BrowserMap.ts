@@ -57,11 +57,12 @@ export class BrowserMap implements Renderer {
 
   restyle(style: MapStyle): void {
     // The two renderers each carry their own copy of the style's types. A test validates it for both.
-    this.map.setStyle(wholeStyle(style, this.overlays) as StyleSpecification, { validate: false });
+    const whole = wholeStyle(style, this.overlays) as StyleSpecification;
+    this.map.setStyle(whole, { validate: false, diff: this.styled });
   }
 
   retryTiles(): void {
-    for (const id of BACKEND_SOURCES) if (this.map.getSource(id)) this.map.refreshTiles(id);
+    if (this.styled) BACKEND_SOURCES.forEach((id) => this.map.refreshTiles(id));
   }
 
   move(pose: Pose, { easing, durationMs: duration }: Motion): void {
@@ -72,7 +73,7 @@ export class BrowserMap implements Renderer {
   }
 
   async featuresIn(box: ScreenBox, layers: string[]): Promise<Feature[]> {
-    return this.map.getLayer(layers[0]) ? this.map.queryRenderedFeatures(box, { layers }) : [];
+    return this.styled ? this.map.queryRenderedFeatures(box, { layers }) : [];
   }
 
   async coordinateAt({ x, y }: ScreenPoint): Promise<LonLat> {
@@ -83,6 +84,10 @@ export class BrowserMap implements Renderer {
     this.stopDrawing();
     this.events.attached(null);
     this.map.remove();
+  }
+
+  private get styled(): boolean {
+    return this.map.getSource('live') !== undefined;
   }
 
   private draw(id: OverlaySourceId): void {

@@ -1,6 +1,7 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 
-import { memo, useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import type { RendererProps } from '../renderer';
 import { BrowserMap } from './BrowserMap';
@@ -16,14 +17,14 @@ const BrowserRenderer = (props: RendererProps): ReactElement => {
     if (!offline) map.current?.retryTiles();
   }, [offline]);
 
-  const create = useEffectEvent((element: HTMLElement) => new BrowserMap(element, props));
+  const create = useLatestCallback((element: HTMLElement) => new BrowserMap(element, props));
   useEffect(() => {
     map.current = container.current && create(container.current);
     return () => {
       map.current?.remove();
       map.current = null;
     };
-  }, []);
+  }, [create]);
 
   return <div ref={container} style={{ flex: 1, pointerEvents: interactive ? 'auto' : 'none' }} />;
 };

@@ -135,7 +135,7 @@ export function lineLayers(palette: Palette): OverlayLayer[] {
     stroke('route', 'edge', palette.routeEdge, lineWidth(ROUTE, { plus: 3 })),
     stroke('route', 'line', route.line, lineWidth(ROUTE)),
     ...statusLayers('flagged', palette),
-    stroke('driven', 'line', palette.driven, lineWidth(ROUTE, { plus: 3.5 }), { layout: BUTT }),
+    stroke('driven', 'line', palette.driven, lineWidth(ROUTE, { plus: 3.5 })),
     stroke('gaps', 'line', colours.muted, 4, { paint: { 'line-dasharray': [0, 2] } }),
     stroke('turnArrow', 'edge', '#0F172A', lineWidth(ARROW, { plus: 3 }), { minzoom: 13 }),
     stroke('turnArrow', 'line', '#FFFFFF', lineWidth(ARROW), { minzoom: 13 }),

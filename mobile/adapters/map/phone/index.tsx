@@ -1,6 +1,6 @@
 import { LogManager } from '@maplibre/maplibre-react-native';
 import { Directory, Paths } from 'expo-file-system';
-import { Suspense, use, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import type { MapService } from '../../../src/services/map';
 import type { PhoneFileService } from '../../files/phoneFiles';
@@ -21,15 +21,11 @@ export function createPhoneMap({ backendUrl, files }: Options): MapService {
   const folder = new Directory(Paths.document, 'map');
   // On a full disk the map carries on with what an earlier launch left, rather than not at all.
   const installed = installAssets(folder).catch(console.error);
-  const OnceInstalled = (props: RendererProps): ReactElement => {
-    use(installed);
-    return <PhoneRenderer {...props} />;
+  const Renderer = (props: RendererProps): ReactElement | null => {
+    const [ready, setReady] = useState(false);
+    useEffect(() => void installed.then(() => setReady(true)), []);
+    return ready ? <PhoneRenderer {...props} /> : null;
   };
-  const Renderer = (props: RendererProps): ReactElement => (
-    <Suspense>
-      <OnceInstalled {...props} />
-    </Suspense>
-  );
 
   return createMapService(Renderer, {
     backendUrl,

@@ -43,10 +43,10 @@ export type Palette = typeof light;
 const dark: Palette = {
   scheme: 'dark',
   theme: darkTheme,
-  unmapped: '#1D212A',
+  unmapped: '#262C39',
   mapped: '#1C2535',
-  mappedFromAfar: '#28444A',
-  water: '#081324',
+  mappedFromAfar: '#264547',
+  water: '#09172C',
   town: '#222B3D',
   works: '#252B3E',
   heath: '#1D2935',

@@ -8,9 +8,9 @@ const ZOOMS = [5, 9, 12, 14, 16, 19];
 
 /** Points, at each of `ZOOMS`. */
 const WIDTHS: Record<TileRoadKind, number[]> = {
-  motorway: [0.7, 2.2, 4, 7, 14, 56],
-  trunk: [0.3, 1.8, 3.6, 7, 14, 52],
-  primary: [0.2, 1.3, 3.3, 6.5, 13, 50],
+  motorway: [1, 2.2, 4, 7, 14, 56],
+  trunk: [0.7, 1.8, 3.6, 7, 14, 52],
+  primary: [0.4, 1.3, 3.3, 6.5, 13, 50],
   secondary: [0, 0.8, 3, 6, 12, 46],
   tertiary: [0, 0.4, 2.4, 5, 11, 42],
   minor: [0, 0, 1.3, 3.6, 9, 36],

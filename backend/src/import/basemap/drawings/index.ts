@@ -15,6 +15,9 @@ import { islandDrawing, settlementDrawing, stopDrawing } from './points';
 const VISIBLE_POINTS = 3;
 const NAMEABLE_POINTS = 40;
 
+/** About 40 m. Anything smaller with a name is a fountain or a rock. */
+const SMALLEST_NAMED_SIDE = 110;
+
 const FLOWING = new Set(['river', 'canal', 'stream', 'lock']);
 
 export function isDrawn(tags: Tags, element: ElementType): boolean {
@@ -41,6 +44,7 @@ function areaLabel(tags: Tags, fill: Drawing | undefined, polygons: Outline[]): 
 
   const largest = polygons.reduce((a, b) => (sideOf(b) > sideOf(a) ? b : a));
   const side = sideOf(largest);
+  if (label === name && side < SMALLEST_NAMED_SIDE) return [];
   const [x, y] = polylabel(largest, Math.max(1, side / 50));
   const drawing = label === name ? onceAcross(NAMEABLE_POINTS, side, label) : label;
   return [{ drawing, outline: [[[Math.round(x), Math.round(y)]]] }];
