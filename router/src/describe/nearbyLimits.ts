@@ -42,6 +42,7 @@ const canBeHit = ({ dimension }: MeasuredLimit): boolean =>
 
 /** Two bits for each edge, one for each of its arcs. All clear between plans. */
 const seenEdgesOf = perGraph((graph: RoadGraph) => new Uint8Array(graph.edgeWay.length));
+const BOTH_ARCS = 3;
 
 function encounterOn(graph: RoadGraph, stray: Stray, view: VehicleView): Encounter | null {
   const { arc, startM, forAccess } = stray;
@@ -73,6 +74,17 @@ function approachTo(graph: RoadGraph, { stray, limit, alongM }: Encounter): Limi
   };
 }
 
+/** The positions, short of the last, of the arcs that end near enough to some limit. */
+function endingWithinReach(
+  arcs: readonly number[],
+  arcHead: Uint32Array,
+  reach: Uint8Array,
+): number[] {
+  const positions: number[] = [];
+  for (let at = 0; at < arcs.length - 1; at++) if (reach[arcHead[arcs[at]]] > 0) positions.push(at);
+  return positions;
+}
+
 /** Limits that the vehicle would break after a wrong turn, each with the shortest way to it. */
 export function limitsNear(
   graph: DescribedGraph,
@@ -82,7 +94,7 @@ export function limitsNear(
   const { junctionFirstArm, armArc, arcHead, edgeLengthM } = graph;
   const reach = reachFor(graph.limitReach, view.vehicle);
   const seen = seenEdgesOf(graph);
-  const strayedArcs: number[] = [];
+  const markedArcs: number[] = [];
   const queue = new FlatQueue<Stray>();
   const encounters: Encounter[] = [];
 
@@ -109,7 +121,7 @@ export function limitsNear(
       const bit = 1 << (arc & 1);
       if (seen[arc >> 1] & bit || arc === reverseOf(from) || !isOpen(graph, arc)) continue;
       seen[arc >> 1] |= bit;
-      strayedArcs.push(arc);
+      markedArcs.push(arc);
       follow({ arc, before, startM: 0, strayedM, forAccess, warned });
     }
   };
@@ -119,11 +131,11 @@ export function limitsNear(
     follow({ arc, before: null, startM: fromM, strayedM: 0, forAccess, warned: false });
 
   const last = arcs.length - 1;
-  for (const arc of arcs) seen[arc >> 1] = 3;
-  for (let at = 0; at < last; at++) {
-    if (reach[arcHead[arcs[at]]] > 0)
-      branchFrom(arcs[at], null, hasAccess(at) || hasAccess(at + 1));
-  }
+  const turnings = endingWithinReach(arcs, arcHead, reach);
+  markedArcs.push(arcs[0], arcs[last]);
+  for (const at of turnings) markedArcs.push(arcs[at], arcs[at + 1]);
+  for (const arc of markedArcs) seen[arc >> 1] = BOTH_ARCS;
+  for (const at of turnings) branchFrom(arcs[at], null, hasAccess(at) || hasAccess(at + 1));
   // Setting off the wrong way, and overshooting the destination.
   carryOn(arcs[last], endM, hasAccess(last));
   if (isOpen(graph, reverseOf(arcs[0]))) {
@@ -132,8 +144,7 @@ export function limitsNear(
   for (let stray = queue.pop(); stray; stray = queue.pop()) {
     branchFrom(stray.arc, stray, stray.forAccess);
   }
-  for (const arc of arcs) seen[arc >> 1] = 0;
-  for (const arc of strayedArcs) seen[arc >> 1] = 0;
+  for (const arc of markedArcs) seen[arc >> 1] = 0;
 
   let lesser = 0;
   return encounters
