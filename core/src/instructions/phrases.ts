@@ -55,7 +55,10 @@ export function actionPhrase(step: Maneuver): string {
   const side = sideOf(step.turn);
   const turn = TURNS[step.turn ?? 'straight'];
   const towards = step.towards?.length
-    ? ` towards ${step.towards.slice(0, MAX_DESTINATIONS).join(' and ')}`
+    ? ` towards ${step.towards
+        .slice(0, MAX_DESTINATIONS)
+        .join(' and ')
+        .replace(/\bThe /g, 'the ')}`
     : '';
   const target = (preposition: string): string => (road ? ` ${preposition} ${road}` : '') + towards;
   const ahead = step.turn === 'straight' && step.maneuverType !== 'roundabout';

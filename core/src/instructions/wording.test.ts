@@ -19,8 +19,8 @@ test.each([
     step('fork', { turn: 'slight_left', roadRef: 'M48', towards: ['Chepstow'] }),
   ],
   [
-    'Take the slip road on the left onto the M4',
-    step('slip_on', { turn: 'slight_left', roadRef: 'M4' }),
+    'Take the slip road on the left onto the M4 towards the West',
+    step('slip_on', { turn: 'slight_left', roadRef: 'M4', towards: ['The West'] }),
   ],
   [
     'At junction 25A, take the exit on the left for the A4042 towards Newport and Cwmbran',

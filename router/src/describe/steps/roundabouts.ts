@@ -76,8 +76,10 @@ export function roundaboutAt(drive: Drive, at: number): Move | null {
   const angleDeg = fullCircle ? 180 : Math.round(apparentDeg);
   const turn = fullCircle ? 'uturn' : turnOf(angleDeg);
   const move: Move = { type: 'roundabout', at, onto, turn, angleDeg };
-  if (farSide === null) move.exit = exit;
-  else move.throughMiddle = true;
+  if (farSide !== null) {
+    return { ...move, throughMiddle: true, turn: Math.abs(angleDeg) < 45 ? 'straight' : turn };
+  }
+  move.exit = exit;
   return move;
 }
 

@@ -3,7 +3,7 @@ import { turnAngleDeg } from '@wide-berth/core';
 import type { Drive } from '../drive';
 import { factsOf } from '../graphTexts';
 import { wayOf } from '../../graph/read';
-import { angleBetween, bearingNear, turnOf } from './angles';
+import { angleBetween, bearingNear } from './angles';
 import { CORNER_DEG, FORK_DEG } from './choices';
 import type { Move } from './move';
 import { MOTORWAY, onLink, onOneWay, onRoundabout, PRIMARY, rankOf } from './roads';
@@ -46,5 +46,5 @@ export function slipRoadAt(drive: Drive, move: Move): Move | null {
   const angleDeg = turnAngleDeg(bearingNear(drive, at, -25, 0), bearingNear(drive, end, 0, 25));
   const sameSide = angleDeg * (move.angleDeg ?? 0) > 0;
   if (!sameSide || Math.abs(angleDeg) < FORK_DEG || Math.abs(angleDeg) > 150) return null;
-  return { type: 'turn', at, onto: end, turn: turnOf(angleDeg), angleDeg };
+  return { type: 'turn', at, onto: end, turn: angleDeg < 0 ? 'left' : 'right', angleDeg };
 }

@@ -1,3 +1,4 @@
+import { isUturn } from '../../graph/turns';
 import type { VehicleView } from '../../plan/path';
 import type { Drive } from '../drive';
 import { slightly, turnOf } from './angles';
@@ -6,8 +7,6 @@ import { joiningAt } from './joining';
 import type { Move } from './move';
 import { onLink, onOneWay, rankOf } from './roads';
 import { slipRoadAt } from './slipRoads';
-
-const UTURN_DEG = 150;
 
 const straightest = (arms: Arm[]): Arm | undefined =>
   arms.toSorted((a, b) => Math.abs(a.angleDeg) - Math.abs(b.angleDeg))[0];
@@ -44,8 +43,7 @@ export function turnAt(
   const { from, taken, rivals } = choice;
   const size = Math.abs(taken.angleDeg);
 
-  const betweenOneWays = onOneWay(graph, from) && onOneWay(graph, taken.arc);
-  if (betweenOneWays && size >= (taken.kinship > 0 ? UTURN_DEG - 15 : UTURN_DEG + 10)) {
+  if (isUturn(graph, from, taken.arc)) {
     return { type: 'uturn', at, onto: at, turn: 'uturn', angleDeg: taken.angleDeg };
   }
 
