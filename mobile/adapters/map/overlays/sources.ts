@@ -15,6 +15,7 @@ import type {
   StatusLine,
 } from '../../../src/services/map';
 import { metresPerPoint } from '../camera';
+import { oncePer } from '../oncePer';
 import { middleOf, mostDistinctPoint } from './labelPoints';
 
 type Properties = Record<string, string | number | boolean | undefined>;
@@ -37,8 +38,9 @@ const line = (coordinates: LonLat[] | null | undefined, properties: Properties =
     ? [{ type: 'Feature', properties, geometry: { type: 'LineString', coordinates } }]
     : [];
 
-const statusLine = ({ geometry, osmWayId, status }: StatusLine): Feature[] =>
-  line(geometry, { osmWayId, status });
+const statusLine = oncePer(({ geometry, osmWayId, status }: StatusLine) =>
+  line(geometry, { osmWayId, status }),
+);
 
 const sign = ({ at, osmWayId, kind, text, breached }: LimitSign): Feature =>
   point(at, { osmWayId, icon: `sign-${kind}`, text: labelText(text), breached });

@@ -4,6 +4,7 @@ import { memo, useSyncExternalStore, type ReactElement } from 'react';
 import type { OverlayStore } from '../overlays/OverlayStore';
 import type { OverlayLayer, OverlaySourceId } from '../overlays/sources';
 import { slotOf } from '../style';
+import { geoJsonText } from './geoJsonText';
 
 interface Props {
   id: OverlaySourceId;
@@ -17,7 +18,7 @@ const SteadyLayer = memo(Layer);
 const OverlaySource = ({ id, overlays, layers }: Props): ReactElement => {
   const data = useSyncExternalStore(overlays.subscribe, () => overlays.dataOf(id));
   return (
-    <GeoJSONSource id={id} data={data}>
+    <GeoJSONSource id={id} data={geoJsonText(data)}>
       {layers
         .filter(({ source }) => source === id)
         .map((layer) => (

@@ -124,7 +124,7 @@ it('reports its first viewport, a tapped road, and only real gestures', async ()
       ],
     }),
   );
-  mockMap.queryRenderedFeatures.mockResolvedValue(source('roads').data.features);
+  mockMap.queryRenderedFeatures.mockResolvedValue(JSON.parse(source('roads').data).features);
   await native('Map').onPress({ nativeEvent: { point: [100, 200], lngLat: [-1, 52.5] } });
   expect(props.onRoadTap).toHaveBeenCalledWith('7', [-1, 52.5]);
 
