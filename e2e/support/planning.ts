@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import type { LatLon, RoutesResponse } from '@wide-berth/core';
 
 import type { App } from './App';
+import { DrawnMap } from './map';
 
 /** The candidates' cards, in ranked order. */
 export const routeCards = (app: App) =>
@@ -16,14 +17,9 @@ export async function searchFor(app: App, text: string) {
 }
 
 /** From Map Explore to Route Options, for the first result whose name starts this way. */
-export async function planTo(app: App, name: string) {
+export async function planTo(app: App, name: string, result = new RegExp(`^${name}`)) {
   await searchFor(app, name);
-  const { candidates } = await plannedBy(app, () =>
-    app
-      .button(new RegExp(`^${name}`))
-      .first()
-      .click(),
-  );
+  const { candidates } = await plannedBy(app, () => app.button(result).first().click());
   return candidates;
 }
 
@@ -40,27 +36,17 @@ export async function plannedBy(app: App, action: () => Promise<void>) {
   return reply;
 }
 
-/** The middle of the map between Map Explore's controls, where the camera centres. */
-export async function exploreCentre(app: App) {
-  const above = (await app.button('Saved').boundingBox())!;
-  const below = (await legend(app).locator('../..').boundingBox())!;
-  return { x: below.x + below.width / 2, y: (above.y + above.height + below.y) / 2 };
-}
-
-export async function exploreAt(app: App, { lat, lon }: LatLon) {
-  await searchFor(app, `${lat.toFixed(6)}, ${lon.toFixed(6)}`);
-  await app.button(/^Options for \d/).click();
-  await app.page.getByText('Explore the roads here').click();
+/** Takes Map Explore to a point on a road, and waits for that road to be coloured. */
+export async function exploreAt(app: App, point: LatLon) {
+  const map = new DrawnMap(app.page);
   await expect(legend(app)).toHaveText(/^Clear/);
+  await map.goTo(point, 15);
+  await expect.poll(() => map.overlay('roads', point)).not.toEqual([]);
+  return map;
 }
 
 /** Opens Road Detail by tapping the drawn road at a point. */
 export async function tapRoadAt(app: App, point: LatLon) {
-  await exploreAt(app, point);
-  const { x, y } = await exploreCentre(app);
-  // The road can be tapped only once the map's worker has drawn it.
-  await expect(async () => {
-    await app.page.touchscreen.tap(x, y);
-    await expect(app.button('Close road details')).toBeAttached({ timeout: 1500 });
-  }).toPass();
+  await (await exploreAt(app, point)).tap(point);
+  await expect(app.button('Close road details')).toBeInViewport();
 }

@@ -100,19 +100,21 @@ describe('the last mile', () => {
     expect(lastMile).toMatchObject({
       atM: 5500,
       lengthM: 1870,
-      builtUp: false,
+      roads: 'lanes',
       passingPlaceCount: 3,
       mileage: { singleTrack: 650, unknown: 1220 },
       hazards: [{ kind: 'ford', atM: 7350 }],
     });
   });
 
-  test('is absent on a main road, and is the whole trip when there is none', () => {
-    expect(brief([[500, LANE], [500]]).lastMile).toBeNull();
+  test('looks back along a main road that the trip ends on, and is the whole trip with none', () => {
+    expect(
+      brief([[9000], [1500, { singleTrack: 'passing_places' }], [200]]).lastMile,
+    ).toMatchObject({ roads: 'mainRoad', lengthM: 1700, mileage: { singleTrack: 1500 } });
     expect(brief([[500, { ...LANE, builtUp: true }]]).lastMile).toMatchObject({
       atM: 0,
       lengthM: 500,
-      builtUp: true,
+      roads: 'streets',
     });
   });
 });

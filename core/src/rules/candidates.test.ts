@@ -74,7 +74,7 @@ describe('the trade between candidates', () => {
     const oneLongLane = routeAlong([[9000, SINGLE_TRACK]], 20);
     expect(standings(oneLongLane, lanes)).toMatchObject([
       { trade: { kind: 'adds', burden: { metres: 4000 } }, fewestNarrowMiles: false },
-      { trade: { kind: 'best', burden: { metres: 5000 } }, fewestNarrowMiles: true },
+      { trade: { kind: 'best', burdens: [{ metres: 5000 }] }, fewestNarrowMiles: true },
     ]);
   });
 
@@ -86,7 +86,7 @@ describe('the trade between candidates', () => {
     });
     expect(standings(mainRoad, routeAlong([[9000]], 12)).map(({ trade }) => trade)).toEqual([
       { kind: 'slower', minutes: 7 },
-      { kind: 'best', burden: null },
+      { kind: 'best', burdens: [] },
     ]);
   });
 
@@ -98,10 +98,27 @@ describe('the trade between candidates', () => {
     });
   });
 
+  test('owns up when the way round is a longer lane of unknown width', () => {
+    expect(standings(routeAlong([[8000, LANE]], 15), lanes)[0].trade).toMatchObject({
+      kind: 'avoids',
+      but: { road: 'unknown', metres: 8000 },
+    });
+  });
+
   test('names even a few metres of narrow road on a lone route', () => {
-    expect(standings(routeAlong([[900], [6, { widthM: 5 }]]))[0].trade).toEqual({
-      kind: 'only',
-      burden: { road: 'narrow', metres: 6 },
+    expect(
+      standings(
+        routeAlong([
+          [900, LANE],
+          [6, { widthM: 5 }],
+        ]),
+      )[0].trade,
+    ).toEqual({
+      kind: 'best',
+      burdens: [
+        { road: 'narrow', metres: 6 },
+        { road: 'unknown', metres: 900 },
+      ],
     });
   });
 });

@@ -11,12 +11,12 @@ export interface Burden {
 /** What choosing a candidate buys or costs. Minutes are those between the times on the cards. */
 export type Trade =
   /** Against the quickest: it takes longer, and has less of the burden or more of it. */
-  | { kind: 'avoids' | 'adds'; minutes: number; burden: Burden }
+  | { kind: 'avoids' | 'adds'; minutes: number; burden: Burden; but?: Burden }
   | { kind: 'slower'; minutes: number }
   /** The quickest, against the widest. */
   | { kind: 'quicker'; minutes: number; burden: Burden }
-  /** Nothing quicker or wider is on offer. The burden is what remains. */
-  | { kind: 'best' | 'only'; burden: Burden | null };
+  /** Nothing quicker or wider is on offer. The burdens are what remains. */
+  | { kind: 'best'; burdens: Burden[] };
 
 export interface Standing {
   trade: Trade;
@@ -59,11 +59,20 @@ export function standingsOf(candidates: readonly RouteCandidate[]): Standing[] {
     const excess = difference(offer, rival);
     if (offer === quickest) {
       if (excess && excess.metres > 0) return { kind: 'quicker', minutes, burden: excess };
-      return { kind: offers.length > 1 ? 'best' : 'only', burden: difference(offer, NOTHING, 0) };
+      const parts = [
+        { ...offer, unknown: 0 },
+        { ...NOTHING, unknown: offer.unknown },
+      ];
+      return { kind: 'best', burdens: parts.flatMap((part) => difference(part, NOTHING, 0) ?? []) };
     }
     if (!excess) return { kind: 'slower', minutes };
     const burden = { ...excess, metres: Math.abs(excess.metres) };
-    return { kind: excess.metres < 0 ? 'avoids' : 'adds', minutes, burden };
+    if (excess.metres > 0) return { kind: 'adds', minutes, burden };
+    // An unknown lane may be as narrow as the one avoided, so a longer one is no plain gain.
+    const metres = offer.unknown - rival.unknown;
+    const but: Burden | undefined =
+      metres > burden.metres ? { road: 'unknown', metres } : undefined;
+    return { kind: 'avoids', minutes, burden, but };
   };
 
   return offers.map((offer) => ({

@@ -18,7 +18,7 @@ const FactTile = ({ label, value, note, ink, onPress, style }: Props): ReactElem
   const styles = useStyles();
   const content = (
     <>
-      <Copy variant="caption" ink="muted">
+      <Copy variant="caption" ink="muted" style={styles.label}>
         {label}
       </Copy>
       <Copy variant="strong" ink={ink}>
@@ -56,6 +56,7 @@ const useStyles = themedStyles(({ colours }) => ({
     backgroundColor: colours.card,
     ...lift.low,
   },
+  label: { fontSize: 12 },
 }));
 
 export default memo(FactTile);

@@ -1,6 +1,7 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useLargeText } from '../hooks/useTextScale';
 import { space, themedStyles, TOUCH_TARGET } from '../theme';
 import Copy from './Copy';
 import Icon from './Icon';
@@ -16,10 +17,12 @@ interface Props {
 /** A row led by a picture. Large text drops below the picture rather than squeezing beside it. */
 const SignRow = ({ picture, title, detail, onPress }: Props): ReactElement => {
   const styles = useStyles();
+  const stacked = useLargeText();
+  const row = [styles.row, stacked && styles.stacked];
   const content = (
     <>
       <View style={styles.picture}>{picture}</View>
-      <View style={styles.words}>
+      <View style={[styles.words, !stacked && styles.beside]}>
         <Copy variant="strong">{title}</Copy>
         {!!detail && (
           <Copy variant="caption" ink="muted">
@@ -33,13 +36,13 @@ const SignRow = ({ picture, title, detail, onPress }: Props): ReactElement => {
     <Pressable
       role="button"
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      style={({ pressed }) => [row, pressed && styles.pressed]}
     >
       {content}
-      <Icon name="chevron-forward" size={18} ink="muted" />
+      {!stacked && <Icon name="chevron-forward" size={18} ink="muted" />}
     </Pressable>
   ) : (
-    <View style={styles.row}>{content}</View>
+    <View style={row}>{content}</View>
   );
 };
 
@@ -47,7 +50,9 @@ const useStyles = themedStyles(({ colours }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.m, padding: space.m },
   pressed: { backgroundColor: colours.well },
   picture: { width: TOUCH_TARGET, alignItems: 'center' },
-  words: { flex: 1, gap: 2 },
+  words: { gap: 2 },
+  beside: { flex: 1 },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
 }));
 
 export default memo(SignRow);

@@ -9,12 +9,20 @@ const NOTICEABLE_DELAY_S = 30;
 
 /** `9 minutes more avoids 3.1 miles of single track` */
 export function tradeSentence(trade: Trade, units: Units): string {
-  const burden = 'burden' in trade && trade.burden ? burdenInWords(trade.burden, units) : '';
-  if (!('minutes' in trade)) {
-    return t(`routes:trade.${trade.kind}${burden ? '' : 'Clear'}`, { burden });
+  if (trade.kind === 'best') {
+    const [burden, other] = trade.burdens.map((part) => burdenInWords(part, units));
+    if (!burden) return t('routes:trade.clear');
+    return other
+      ? t('routes:trade.includesBoth', { burden, other })
+      : t('routes:trade.includes', { burden });
   }
-  const time = minutesInWords(trade.minutes);
-  return t(`routes:trade.${trade.kind}${trade.minutes > 0 ? '' : 'Level'}`, { time, burden });
+  const sentence = t(`routes:trade.${trade.kind}${trade.minutes > 0 ? '' : 'Level'}`, {
+    time: minutesInWords(trade.minutes),
+    burden: 'burden' in trade ? burdenInWords(trade.burden, units) : '',
+  });
+  return 'but' in trade && trade.but
+    ? t('routes:trade.but', { sentence, burden: burdenInWords(trade.but, units) })
+    : sentence;
 }
 
 /** The roads that carry most of a route, in driving order. */

@@ -36,7 +36,7 @@ function hazardFacts({ hazards }: LastMile): string[] {
 /** `The last 1.2 miles are lanes: 0.4 miles of single track, 3 passing places mapped, one ford.` */
 export function lastMileSentence(lastMile: LastMile, units: Units): string {
   const { value, unit } = roundDistance(lastMile.lengthM, units);
-  const roads = lastMile.builtUp ? 'streets' : 'lanes';
+  const { roads } = lastMile;
   const opening =
     value === 1
       ? t(`routes:briefing.lastMile.${roads}.${unit === 'mi' ? 'mile' : 'kilometre'}`)

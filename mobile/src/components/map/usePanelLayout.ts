@@ -31,8 +31,11 @@ export interface PanelLayout {
   onFooterLayout(event: LayoutChangeEvent): void;
 }
 
-/** Where a map screen's panel rests. The screen needs this too, to keep the camera clear of it. */
-export function usePanelLayout(): PanelLayout {
+/**
+ * Where a map screen's panel rests. The screen needs this too, to keep the camera clear of it.
+ * At its highest, the sheet leaves `headroom` free for the screen's own header.
+ */
+export function usePanelLayout(headroom = 0): PanelLayout {
   const safe = useSafeAreaInsets();
   const [stage, onStageLayout] = useLayoutSize(useWindowDimensions());
   const [footer, onFooterLayout] = useLayoutSize({ width: 0, height: 0 });
@@ -42,7 +45,7 @@ export function usePanelLayout(): PanelLayout {
     const beside = stage.width > stage.height;
     const sideWidth = safe.left + Math.min(SIDE_WIDTH, Math.round(stage.width * SIDE_SHARE));
     const frame = footer.height + TOUCH_TARGET;
-    const high = stage.height - safe.top;
+    const high = stage.height - safe.top - headroom;
     const middle = Math.min(
       Math.max(Math.round(stage.height * MIDDLE_SHARE), frame + MIDDLE_CONTENT),
       high - 1,
@@ -63,5 +66,5 @@ export function usePanelLayout(): PanelLayout {
       onStageLayout,
       onFooterLayout,
     };
-  }, [footer.height, onFooterLayout, onStageLayout, safe.left, safe.top, stage, stop]);
+  }, [footer.height, headroom, onFooterLayout, onStageLayout, safe.left, safe.top, stage, stop]);
 }

@@ -43,10 +43,10 @@ export const routes = {
     slowerLevel: 'Just as quick, on similar roads',
     quicker: 'Saves {{time}}, but adds {{burden}}',
     quickerLevel: 'Saves under a minute, but adds {{burden}}',
-    best: 'Quickest and widest, with {{burden}}',
-    bestClear: 'Quickest, and nothing on it is mapped as narrow',
-    only: 'Includes {{burden}}',
-    onlyClear: 'Nothing on it is mapped as narrow',
+    but: '{{sentence}}, but adds {{burden}}',
+    includesBoth: 'Includes {{burden}} and {{other}}',
+    includes: 'Includes {{burden}}',
+    clear: 'Nothing on it is mapped as narrow',
   },
   state: {
     planning: 'Checking roads for your vehicle…',
@@ -90,8 +90,11 @@ export const routes = {
     title: 'Before you go',
     lastMile: {
       title: 'The last mile',
-      mainRoad: 'You arrive on a main road.',
-      narrowMainRoad: 'You arrive on a main road that is narrow.',
+      mainRoad: {
+        mile: 'The last mile is main road',
+        kilometre: 'The last kilometre is main road',
+        several: 'The last {{distance}} are main road',
+      },
       lanes: {
         mile: 'The last mile is lanes',
         kilometre: 'The last kilometre is lanes',
@@ -165,7 +168,7 @@ export const routes = {
     wayInKept: 'Way in saved',
   },
   avoid: { title: 'Also avoid', ferries: 'Ferries', tolls: 'Tolls', motorways: 'Motorways' },
-  uncoloured: 'Roads off the route are not checked',
+  uncoloured: 'Only the route is checked',
   showWhole: 'Show the whole journey',
   disclaimer:
     'Widths and limits may be missing or out of date, and clearance is never guaranteed. Follow road signs and local conditions.',

@@ -9,6 +9,7 @@ import MapPanel from '../../components/map/MapPanel';
 import { usePanelLayout } from '../../components/map/usePanelLayout';
 import RoundButton from '../../components/RoundButton';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useLargeText } from '../../hooks/useTextScale';
 import type { TabProps } from '../../navigators/routes';
 import type { MapHandle } from '../../services/map';
 import { space, TOUCH_TARGET } from '../../theme';
@@ -34,12 +35,19 @@ const ExploreTab = ({ route }: TabProps<'Explore'>): ReactElement => {
 
   const { beside, covers, sideWidth } = panel;
   const inspecting = road !== null;
+  // Large shortcuts fill the side of a landscape screen, where the map's credit would be.
+  const left = useLargeText() && beside ? sideWidth : safe.left;
   const insets = useMemo(
     () =>
       inspecting
         ? { ...covers, top: safe.top, right: safe.right }
-        : { ...safe, top: safe.top + (beside ? 0 : head.height), bottom: beside ? 0 : foot.height },
-    [beside, covers, foot.height, head.height, inspecting, safe],
+        : {
+            ...safe,
+            left,
+            top: safe.top + (beside ? 0 : head.height),
+            bottom: beside ? 0 : foot.height,
+          },
+    [beside, covers, foot.height, head.height, inspecting, left, safe],
   );
   const margins = { top: safe.top, left: safe.left, right: safe.right };
   const recentreButton = (

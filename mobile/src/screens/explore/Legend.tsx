@@ -3,10 +3,13 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import Copy from '../../components/Copy';
+import MapCopy from '../../components/map/MapCopy';
 import StatusSwatch from '../../components/map/StatusSwatch';
+import { useLargeText } from '../../hooks/useTextScale';
 import { corner, lift, PRESSED, space, themedStyles, TOUCH_TARGET } from '../../theme';
 import type { Coverage } from './useRoadCells';
+
+const TEXT_SIZE = 12;
 
 interface Props {
   coverage: Coverage;
@@ -17,17 +20,18 @@ interface Props {
 const Legend = ({ coverage, onRetry }: Props): ReactElement => {
   const styles = useStyles();
   const { t } = useTranslation(['explore', 'roads']);
+  const largeText = useLargeText();
   const amiss = coverage === 'failed' || coverage === 'offline';
   const note = coverage !== 'complete' && (
-    <Copy
+    <MapCopy
       aria-live="polite"
       variant="label"
       ink={amiss ? 'caution' : 'brand'}
       centred
-      style={styles.small}
+      size={TEXT_SIZE}
     >
       {t(`coverage.${coverage}`)}
-    </Copy>
+    </MapCopy>
   );
   return (
     <View role="group" aria-label={t('legend')} style={styles.legend}>
@@ -44,11 +48,11 @@ const Legend = ({ coverage, onRetry }: Props): ReactElement => {
       )}
       <View style={styles.keys}>
         {ROAD_STATUSES.map((status) => (
-          <View key={status} style={styles.key}>
+          <View key={status} style={[styles.key, largeText && styles.half]}>
             <StatusSwatch status={status} />
-            <Copy variant="label" style={styles.small}>
+            <MapCopy variant="label" size={TEXT_SIZE}>
               {t(`roads:status.${status}`)}
-            </Copy>
+            </MapCopy>
           </View>
         ))}
       </View>
@@ -67,8 +71,8 @@ const useStyles = themedStyles(({ colours }) => ({
   },
   retry: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
   keys: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.xs },
+  half: { flexGrow: 1, minWidth: '45%' },
   key: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  small: { fontSize: 12 },
 }));
 
 export default memo(Legend);

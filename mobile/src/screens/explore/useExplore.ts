@@ -7,7 +7,12 @@ import { useMapOverlay } from '../../hooks/useMapOverlay';
 import { usePositionMark } from '../../hooks/usePositionMark';
 import type { MapHandle, MapViewProps, Pin } from '../../services/map';
 import { useStoreValue } from '../../store/hooks';
-import { placesAt, selectEndPins, selectVehicleSize } from '../../store/planning/selectors';
+import {
+  placesAt,
+  selectEndPins,
+  selectRankedCandidates,
+  selectVehicleSize,
+} from '../../store/planning/selectors';
 import { useChosenRoadMarks } from '../road/useChosenRoadMarks';
 import { cellMarks } from './cellMarks';
 import { useExploreCamera } from './useExploreCamera';
@@ -52,6 +57,7 @@ export function useExplore(
   useMapOverlay(map, 'cameras', marks.cameras);
   useMapOverlay(map, 'selectedRoad', road);
   useMapOverlay(map, 'pins', pins);
+  useMapOverlay(map, 'otherRoutes', useStoreValue(selectRankedCandidates));
   useChosenRoadMarks(map);
   usePositionMark(map);
 

@@ -19,6 +19,7 @@ import RoundButton from '../../components/RoundButton';
 import RowGroup from '../../components/RowGroup';
 import SwitchRow from '../../components/SwitchRow';
 import { useBackPress } from '../../hooks/useBackPress';
+import { useLargeText } from '../../hooks/useTextScale';
 import { corner, space, STATUS_TONES, useTheme } from '../../theme';
 import { dotted, roadName, roadTraits } from '../../wording/roadNames';
 import { verdictWording } from '../../wording/verdicts';
@@ -44,8 +45,9 @@ interface Props extends InspectedRoad {
 
 const RoadDetail = ({ road, run, when, vehicle, onClose }: Props): ReactElement => {
   const { t } = useTranslation('roads');
-  const { tones } = useTheme();
+  const { colours, tones } = useTheme();
   const { isIn, toggle } = useRoadChoice(road, onClose);
+  const roomy = !useLargeText();
   useBackPress(onClose);
   const verdict = judgeRoad(road, vehicle, run, when);
   const { title, detail } = verdictWording(verdict, road, vehicle);
@@ -65,8 +67,14 @@ const RoadDetail = ({ road, run, when, vehicle, onClose }: Props): ReactElement 
         <RoundButton icon="close" label={t('detail.close')} ink="muted" onPress={onClose} />
       </View>
 
-      <View accessible style={[styles.verdict, { backgroundColor: tones[tone].tint }]}>
-        <VerdictPicture verdict={verdict} />
+      <View
+        accessible
+        style={[
+          styles.verdict,
+          { backgroundColor: tone === 'neutral' ? colours.card : tones[tone].tint },
+        ]}
+      >
+        {roomy && <VerdictPicture verdict={verdict} />}
         <View style={styles.words}>
           <Copy variant="strong" ink={tone}>
             {dotted(verdict && t(`status.${verdict.status}`), title)}

@@ -51,19 +51,26 @@ const RoadFactTiles = ({ road, vehicle, run, when }: Props): ReactElement => {
 
   return (
     <View style={styles.tiles}>
-      {tile(
-        'road',
-        widthM === null ? undefined : { dimension: 'width', value: widthM, signed: '' },
-        estWidthM ? t('detail.estimate', { width: formatMetres(estWidthM, 'down') }) : undefined,
-      )}
-      {tile('width', strictest('width'))}
-      {tile('height', strictest('height'))}
-      {tile('weight', strictest('weight'))}
+      <View style={[styles.tiles, styles.pair]}>
+        {tile(
+          'road',
+          widthM === null ? undefined : { dimension: 'width', value: widthM, signed: '' },
+          estWidthM ? t('detail.estimate', { width: formatMetres(estWidthM, 'down') }) : undefined,
+        )}
+        {tile('width', strictest('width'))}
+      </View>
+      <View style={[styles.tiles, styles.pair]}>
+        {tile('height', strictest('height'))}
+        {tile('weight', strictest('weight'))}
+      </View>
       {strictest('length') && tile('length', strictest('length'))}
     </View>
   );
 };
 
-const styles = StyleSheet.create({ tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 } });
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  pair: { flexGrow: 1, alignContent: 'stretch', maxWidth: '100%' },
+});
 
 export default memo(RoadFactTiles);

@@ -27,21 +27,17 @@ const BeforeYouGo = ({ briefed, lens }: Props): ReactElement => {
   const units = useStoreValue(selectUnits);
   const { route, lastMile, passingGap } = briefed;
   const barred = barredNoticeOf(briefed);
-  const last = route.segments.length - 1;
-  const endsNarrow = lastMile ? lastMile.mileage.narrow > 0 : route.statuses[last] === 'narrow';
 
   return (
     <RowGroup title={t('briefing.title')}>
-      {last >= 0 && (
+      {lastMile && (
         <SignRow
-          picture={<IconDisc icon="flag" tone={endsNarrow ? 'caution' : 'brand'} />}
-          title={t('briefing.lastMile.title')}
-          detail={
-            lastMile
-              ? lastMileSentence(lastMile, units)
-              : t(`briefing.lastMile.${endsNarrow ? 'narrowMainRoad' : 'mainRoad'}`)
+          picture={
+            <IconDisc icon="flag" tone={lastMile.mileage.narrow > 0 ? 'caution' : 'brand'} />
           }
-          onPress={() => lens.showLine(lineOf(route, lastMile?.firstSegment ?? last, last))}
+          title={t('briefing.lastMile.title')}
+          detail={lastMileSentence(lastMile, units)}
+          onPress={() => lens.showLine(lineOf(route, lastMile.firstSegment, lastMile.lastSegment))}
         />
       )}
       {passingGap && (

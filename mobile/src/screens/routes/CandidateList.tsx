@@ -5,6 +5,7 @@ import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import Card from '../../components/Card';
 import SwitchRow from '../../components/SwitchRow';
+import { useLargeText } from '../../hooks/useTextScale';
 import { useStoreDispatch, useStoreValue } from '../../store/hooks';
 import { selectAvoidNarrow } from '../../store/planning/selectors';
 import { avoidNarrowSwitched } from '../../store/slices/journey';
@@ -21,14 +22,19 @@ const CandidateList = (): ReactElement => {
   const avoidNarrow = useStoreValue(selectAvoidNarrow);
   const ranked = useStoreValue(selectRankedRoutes);
   const chosen = useStoreValue(selectChosenRoute);
+  // With large text the switch alone would fill the sheet.
+  const verdictFirst = useLargeText();
+  const toggle = (
+    <SwitchRow
+      label={t('avoidNarrow')}
+      value={avoidNarrow}
+      onChange={(on) => dispatch(avoidNarrowSwitched(on))}
+      style={styles.toggle}
+    />
+  );
   return (
-    <View>
-      <SwitchRow
-        label={t('avoidNarrow')}
-        value={avoidNarrow}
-        onChange={(on) => dispatch(avoidNarrowSwitched(on))}
-        style={styles.toggle}
-      />
+    <View style={verdictFirst && styles.cards}>
+      {!verdictFirst && toggle}
       <View role="radiogroup" aria-label={t('candidates')} style={styles.cards}>
         {ranked.map((briefed) => (
           <Animated.View key={briefed.route.id} layout={REORDER}>
@@ -45,6 +51,7 @@ const CandidateList = (): ReactElement => {
           </Animated.View>
         ))}
       </View>
+      {verdictFirst && toggle}
     </View>
   );
 };

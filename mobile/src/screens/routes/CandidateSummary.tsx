@@ -13,6 +13,7 @@ import Badge from '../../components/Badge';
 import Copy from '../../components/Copy';
 import type { IconName } from '../../components/Icon';
 import StatusSwatch from '../../components/map/StatusSwatch';
+import { useLargeText } from '../../hooks/useTextScale';
 import { useStoreValue } from '../../store/hooks';
 import { selectUnits } from '../../store/slices/settings';
 import { space, type Tone } from '../../theme';
@@ -43,6 +44,8 @@ const CandidateSummary = ({ briefed }: { briefed: BriefedRoute }): ReactElement 
   const [obstacle] = obstaclesAmong(briefed.stretches);
   const excluded = excludedRoadsUsed(route, offer.plan.excludeWayIds);
   const via = viaRoads(route);
+  const largeText = useLargeText();
+  const badge = <Badge label={t(`verdict.${route.verdict}`)} {...BADGES[route.verdict]} />;
   const merits = dotted(
     briefed.fewestNarrowMiles && t(`card.fewestNarrowMiles.${units}`),
     briefed.quickest && t('card.quickest'),
@@ -53,6 +56,7 @@ const CandidateSummary = ({ briefed }: { briefed: BriefedRoute }): ReactElement 
       <View>
         <View style={styles.line}>
           <Copy variant="title">{formatDuration(travelTimeS(route))}</Copy>
+          {largeText && badge}
           <Copy variant="caption" ink="muted" style={styles.grow}>
             {`${formatDistance(route.distanceM, units)} · `}
             <Copy
@@ -62,7 +66,7 @@ const CandidateSummary = ({ briefed }: { briefed: BriefedRoute }): ReactElement 
               {trafficNote(route)}
             </Copy>
           </Copy>
-          <Badge label={t(`verdict.${route.verdict}`)} {...BADGES[route.verdict]} />
+          {!largeText && badge}
         </View>
         <View style={styles.line}>
           {merits !== '' && (

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import Copy from '../../components/Copy';
+import MapCopy from '../../components/map/MapCopy';
 import Icon from '../../components/Icon';
 import { useVehicleMenu } from '../../hooks/useVehicleMenu';
 import { useStoreValue } from '../../store/hooks';
@@ -12,7 +12,7 @@ import { selectActiveVehicle } from '../../store/slices/vehicles';
 import { PRESSED, space, TOUCH_TARGET } from '../../theme';
 
 /** The vehicle that the routes were checked for. */
-const CheckedVehicle = (): ReactElement | null => {
+const CheckedVehicle = ({ named }: { named: boolean }): ReactElement | null => {
   const { t } = useTranslation('routes');
   const vehicle = useStoreValue(selectActiveVehicle);
   const units = useStoreValue(selectUnits);
@@ -24,19 +24,21 @@ const CheckedVehicle = (): ReactElement | null => {
       onPress={openVehicleMenu}
       style={({ pressed }) => [styles.vehicle, pressed && PRESSED]}
     >
-      <View style={styles.name}>
-        <Copy variant="strong" style={styles.shrink}>
-          {vehicle.name}
-        </Copy>
-        <Icon name="chevron-down" size={16} ink="muted" />
-      </View>
-      <Copy variant="caption" ink="muted">
+      {named && (
+        <View style={styles.name}>
+          <MapCopy variant="strong" style={styles.shrink}>
+            {vehicle.name}
+          </MapCopy>
+          <Icon name="chevron-down" size={16} ink="muted" />
+        </View>
+      )}
+      <MapCopy variant="caption" ink="muted">
         {t('start.size', {
           width: formatLength(vehicle.widthM, units, 'up'),
           height: formatLength(vehicle.heightM, units, 'up'),
           weight: formatWeight(vehicle.weightT),
         })}
-      </Copy>
+      </MapCopy>
     </Pressable>
   );
 };

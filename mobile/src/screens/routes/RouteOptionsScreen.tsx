@@ -1,33 +1,25 @@
 import { toLonLat } from '@wide-berth/core';
-import {
-  memo,
-  useCallback,
-  useDeferredValue,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import Copy from '../../components/Copy';
+import MapCopy from '../../components/map/MapCopy';
 import AppMap from '../../components/map/AppMap';
 import MapPanel from '../../components/map/MapPanel';
 import { usePanelLayout } from '../../components/map/usePanelLayout';
 import RoundButton from '../../components/RoundButton';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useLargeText } from '../../hooks/useTextScale';
 import type { StackProps } from '../../navigators/routes';
 import type { MapHandle } from '../../services/map';
 import { useStoreValue } from '../../store/hooks';
-import { corner, lift, space, themedStyles } from '../../theme';
-import TextScaleProbe from '../../components/TextScaleProbe';
+import { corner, lift, space, themedStyles, TOUCH_TARGET } from '../../theme';
+import KeepOfflineRow from '../regions/KeepOfflineRow';
 import RoadDetail from '../road/RoadDetail';
 import AlongTheWay from './AlongTheWay';
 import BeforeYouGo from './BeforeYouGo';
 import CandidateList from './CandidateList';
-import CheckedVehicle from './CheckedVehicle';
 import ChosenRoads from './ChosenRoads';
 import JourneyEnds from './JourneyEnds';
 import JourneyExtras from './JourneyExtras';
@@ -38,8 +30,6 @@ import TightestTiles from './TightestTiles';
 import { useRouteOptions } from './useRouteOptions';
 
 const OPENING_ZOOM = 12;
-/** Above this, the journey's ends and the vehicle move into the list, where they can scroll. */
-const LARGE_TEXT_SCALE = 1.6;
 
 const RouteOptionsScreen = ({ navigation, route }: StackProps<'RouteOptions'>): ReactElement => {
   const styles = useStyles();
@@ -48,10 +38,10 @@ const RouteOptionsScreen = ({ navigation, route }: StackProps<'RouteOptions'>): 
   const mode = route.params?.mode ?? 'pretrip';
   const destination = useStoreValue((state) => state.journey.destination);
   const map = useRef<MapHandle>(null);
-  const panel = usePanelLayout();
   const [head, onHeadLayout] = useLayoutSize({ width: 0, height: 0 });
-  const [textScale, setTextScale] = useState(1);
-  const largeText = textScale > LARGE_TEXT_SCALE;
+  // Large text moves the journey's ends into the list, where they can scroll.
+  const largeText = useLargeText();
+  const panel = usePanelLayout(largeText ? TOUCH_TARGET : head.height);
   const endsFloat = !panel.beside && !largeText;
 
   const { left, bottom } = panel.covers;
@@ -81,7 +71,6 @@ const RouteOptionsScreen = ({ navigation, route }: StackProps<'RouteOptions'>): 
         insets={insets}
         {...options.mapEvents}
       />
-      <TextScaleProbe onScale={setTextScale} />
       <View style={[styles.overMap, { top: safe.top, left, right: safe.right }]}>
         {endsFloat && (
           <View onLayout={onHeadLayout}>
@@ -97,26 +86,24 @@ const RouteOptionsScreen = ({ navigation, route }: StackProps<'RouteOptions'>): 
               onPress={navigation.goBack}
             />
           )}
+          <MapCopy size={12} variant="caption" ink="muted" style={styles.note}>
+            {t('uncoloured')}
+          </MapCopy>
           {options.lookingCloser && (
-            <>
-              <Copy fixedSize variant="caption" ink="muted" style={styles.note}>
-                {t('uncoloured')}
-              </Copy>
-              <RoundButton
-                floating
-                icon="scan"
-                ink="brand"
-                label={t('showWhole')}
-                onPress={showWhole}
-              />
-            </>
+            <RoundButton
+              floating
+              icon="scan"
+              ink="brand"
+              label={t('showWhole')}
+              onPress={showWhole}
+            />
           )}
         </View>
       </View>
 
       <MapPanel
         layout={panel}
-        footer={<StartBar withVehicle={!largeText} />}
+        footer={<StartBar />}
         detail={
           chosen &&
           inspected && (
@@ -138,12 +125,7 @@ const RouteOptionsScreen = ({ navigation, route }: StackProps<'RouteOptions'>): 
         ) : (
           <NoRoutesYet hindrance={options.hindrance} retry={options.retry} mode={mode} />
         )}
-        {largeText && (
-          <>
-            <CheckedVehicle />
-            <JourneyEnds fixed={mode === 'enroute'} />
-          </>
-        )}
+        {largeText && <JourneyEnds fixed={mode === 'enroute'} />}
         {chosen && briefed && (
           <>
             <BeforeYouGo briefed={briefed} lens={lens} />
@@ -152,6 +134,7 @@ const RouteOptionsScreen = ({ navigation, route }: StackProps<'RouteOptions'>): 
           </>
         )}
         <ChosenRoads onPick={mode === 'pretrip' ? explore : undefined} />
+        {chosen && briefed && <KeepOfflineRow line={briefed.route.geometry} />}
         <JourneyExtras />
       </MapPanel>
     </View>
@@ -177,7 +160,8 @@ const useStyles = themedStyles(({ colours }) => ({
   note: {
     flexShrink: 1,
     paddingHorizontal: space.s,
-    paddingVertical: space.xs,
+    paddingVertical: 2,
+    pointerEvents: 'none',
     borderRadius: corner.s,
     backgroundColor: colours.card,
     ...lift.low,

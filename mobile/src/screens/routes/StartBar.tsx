@@ -3,30 +3,30 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Button from '../../components/Button';
+import { useLargeText } from '../../hooks/useTextScale';
 import { useStoreValue } from '../../store/hooks';
 import { space } from '../../theme';
 import { selectChosenRoute } from './briefedRoute';
 import CheckedVehicle from './CheckedVehicle';
 import { useConfirmedStart } from './useConfirmedStart';
 
-const StartBar = ({ withVehicle }: { withVehicle: boolean }): ReactElement => {
+const StartBar = (): ReactElement => {
   const { t } = useTranslation('routes');
   const verdict = useStoreValue((state) => selectChosenRoute(state)?.route.verdict);
+  const stacked = useLargeText();
   const start = useConfirmedStart();
   return (
-    <View style={styles.bar}>
-      {withVehicle && (
-        <View style={styles.fill}>
-          <CheckedVehicle />
-        </View>
-      )}
+    <View style={stacked ? styles.stack : styles.bar}>
+      <View style={!stacked && styles.fill}>
+        <CheckedVehicle named={!stacked} />
+      </View>
       <Button
         label={t('start.label')}
         icon={verdict === 'blocked' ? 'warning' : 'navigate'}
         tone={verdict === 'blocked' ? 'danger' : 'brand'}
         disabled={!verdict}
         onPress={start}
-        style={withVehicle ? styles.start : styles.fill}
+        style={styles.start}
       />
     </View>
   );
@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.l,
     paddingVertical: space.s,
   },
+  stack: { paddingHorizontal: space.l, paddingBottom: space.s },
   fill: { flex: 1 },
   start: { paddingHorizontal: space.xl },
 });
