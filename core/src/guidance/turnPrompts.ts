@@ -34,7 +34,7 @@ export const gapToNextM = (step: Step, next: Step): number =>
 
 function stageAt(step: Step, aheadM: number, leads: Leads): Stage {
   const { exitM = 0 } = step;
-  const isLarge = step.maneuverType === 'roundabout' && exitM >= LARGE_ROUNDABOUT_M;
+  const isLarge = step.exit !== undefined && exitM >= LARGE_ROUNDABOUT_M;
   if (isLarge && aheadM + exitM <= EXIT_LEAD_M) return 'exit';
   if (aheadM <= leads.nowM) return 'now';
   if (aheadM <= leads.nearM) return 'near';

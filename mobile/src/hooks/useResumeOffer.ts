@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 
 import { usePrompts } from '../components/prompts/usePrompts';
 import { useStoreDispatch, useStoreValue } from '../store/hooks';
@@ -23,7 +24,7 @@ export function useResumeOffer(): void {
       : undefined,
   );
 
-  const offer = useEffectEvent(async (destination: string) => {
+  const offer = useLatestCallback(async (destination: string) => {
     const question = {
       title: t('resume.title'),
       message: t('resume.message', { destination }),
@@ -43,5 +44,5 @@ export function useResumeOffer(): void {
 
   useEffect(() => {
     if (destination !== undefined) void offer(destination);
-  }, [destination]);
+  }, [destination, offer]);
 }

@@ -8,7 +8,8 @@ import {
   pointOnLine,
   toLonLat,
 } from '@wide-berth/core';
-import { type RefObject, useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { type RefObject, useCallback, useEffect, useMemo, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { routeOverlays } from '../../components/map/routeOverlays';
 import { signFace } from '../../components/signs/signMarks';
@@ -112,7 +113,7 @@ export function useDriveMap(
     map.current?.follow({ at, headingDeg, zoom: zoomFor(view) });
   }, [map, line, view, camera, focused]);
 
-  const showRest = useEffectEvent(() => {
+  const showRest = useLatestCallback(() => {
     map.current?.setOverlays({ driven: partOfLine(line, 0, view.atM) });
     map.current?.fitBounds(boundsOf([view.at, ...partOfLine(line, view.atM, line.lengthM)]), {
       insets: { ...insets, right: (insets.right ?? 0) + TOUCH_TARGET },
@@ -120,7 +121,7 @@ export function useDriveMap(
   });
   useEffect(() => {
     if (camera.mode === 'overview') showRest();
-  }, [camera, line, insets]);
+  }, [camera, line, insets, showRest]);
 
   const recentre = useCallback(() => setCamera({ mode: 'follow' }), []);
   useEffect(() => {

@@ -8,6 +8,8 @@ const SMALLEST_POINTS = 14;
 const LEAST_BOOST = -3;
 /** The most that one point can add to the screen's height, by wrapping lines. */
 const HEIGHT_PER_POINT = 50;
+/** A first guess from the screen's shorter side, so that fitting takes only a frame or two. */
+const SIDE_PER_POINT = 28;
 
 interface FittedText {
   boost: number;
@@ -23,7 +25,8 @@ export function useFittedText(stage: Size, bannerCount: number): FittedText {
   const [ceilings, setCeilings] = useState<Record<string, number>>({});
   const keyFor = (banners: number): string => `${stage.width} ${stage.height} ${banners}`;
 
-  let boost = Math.max(0, Math.round((scale - 1) * SMALLEST_POINTS));
+  const room = Math.min(stage.width, stage.height) / SIDE_PER_POINT;
+  let boost = Math.max(0, Math.round(Math.min(room, (scale - 1) * SMALLEST_POINTS)));
   for (let banners = 0; banners <= bannerCount; banners++) {
     boost = Math.min(boost, ceilings[keyFor(banners)] ?? boost);
   }

@@ -1,0 +1,31 @@
+import { banner, Driver, warningStrip } from '../support/drive';
+import { planTo } from '../support/planning';
+import { expect, test } from '../support/test';
+
+async function setOffByTheLanes(app) {
+  const driver = await Driver.of(app);
+  await app.open({ settings: { avoidNarrowDefault: false } });
+  await planTo(app, 'Little Figment');
+  return { driver, route: await driver.start() };
+}
+
+test('single track is announced once, before the last junction that avoids it', async ({ app }) => {
+  const { driver, route } = await setOffByTheLanes(app);
+  const first = route.segments.findIndex(({ singleTrack }) => singleTrack);
+  const startM = route.segments.slice(0, first).reduce((total, { lengthM }) => total + lengthM, 0);
+  const beforeChoiceM = startM - (route.segments[first].lastChoiceM ?? 0) - 100;
+  const announcements = () => app.spoken.filter((words) => /single track/i.test(words));
+
+  await driver.along(route, 0, beforeChoiceM);
+  expect(announcements()).toEqual([expect.stringMatching(/single track for \w+ miles/i)]);
+  await expect(banner(app, 'Single track')).toBeVisible();
+  await expect(warningStrip(app)).toContainText('2 narrow');
+  await driver.along(route, beforeChoiceM);
+  expect(announcements()).toHaveLength(1);
+});
+
+test('single track shows the next passing place and the last', async ({ app }) => {
+  const { driver, route } = await setOffByTheLanes(app);
+  await driver.along(route, 0, route.passingPlaces[1].atM + 50);
+  await expect(banner(app, 'Passing places')).toContainText(/\d+ yd ahead · [45]0 yd back/);
+});
