@@ -1,7 +1,7 @@
 import type { SearchResult } from '@wide-berth/core';
 import { sql } from 'kysely';
 
-import type { Found } from './names/findByName';
+import type { Found } from './names/ranking';
 import { MAX_RESULTS, type PlaceIndex } from './placeIndex';
 
 interface HouseRow {

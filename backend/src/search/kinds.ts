@@ -29,20 +29,22 @@ const CATEGORY_BY_KEY = new Map(
 );
 const KEYS = new Vocabulary([...CATEGORY_BY_KEY.keys()].sort());
 
-function categoryOf(key: string): Category | undefined {
-  const [corrected] = key.length >= SHORTEST_CORRECTED ? KEYS.near(key, ONE_SLIP) : [];
+function categoryOf(key: string, known: Vocabulary): Category | undefined {
+  // Fairfield is a place, not a slip for "airfield".
+  const [corrected] =
+    key.length >= SHORTEST_CORRECTED && !known.find(key) ? KEYS.near(key, ONE_SLIP) : [];
   return CATEGORY_BY_KEY.get(key) ?? CATEGORY_BY_KEY.get(corrected?.word);
 }
 
 /** Reads "campsite near oakham", "oakham campsites" or "nearest petrol". */
-export function readKindQuery(typed: string[]): KindQuery | null {
+export function readKindQuery(typed: string[], known: Vocabulary): KindQuery | null {
   const words = typed.filter((word) => !HERE.test(word));
   for (let size = Math.min(LONGEST_PHRASE, words.length); size > 0; size--) {
     for (const [phrase, rest] of [
       [words.slice(0, size), words.slice(size)],
       [words.slice(-size), words.slice(0, -size)],
     ]) {
-      const category = categoryOf(phrase.join(''));
+      const category = categoryOf(phrase.join(''), known);
       if (!category) continue;
       const start = rest.findIndex((word) => !LINK.test(word));
       return { category, where: start < 0 ? [] : rest.slice(start), isPlain: start !== 0 };

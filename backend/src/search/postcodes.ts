@@ -11,11 +11,13 @@ interface PostcodePoint {
   lat: number;
 }
 
+/** It has a digit, and is not a road number with a town half typed, as `m40 oxf` is. */
+const MISREAD_POSTCODE = /^(?![abm]\d+[a-z]{3}$)[a-z].*\d/;
 const PART_OF_INWARD_CODE = /^\d[A-Z]?$/;
 
 /** Also reads O for 0 and I for 1, and the reverse, where only the other can stand. */
 const asPostcode = (text: string): string | null =>
-  /^[a-z].*\d/.test(text) ? (toNormalised(text) ?? toNormalised(fix(text))) : null;
+  toNormalised(MISREAD_POSTCODE.test(text) ? fix(text) : text);
 
 /** Takes a whole postcode, however it is spaced, out of a query's words. */
 export function extractPostcode(words: string[]): { code: string; rest: string[] } | null {

@@ -6,7 +6,8 @@ import { readCoordinates } from './coordinates';
 import { allWordsOf, MAX_WORDS, roundDegrees } from './gazetteer';
 import { extractHouseNumber, findHouses } from './houses';
 import { findNearest, type KindQuery, readKindQuery } from './kinds';
-import { findByName, type Found } from './names/findByName';
+import { findByName, findSettlement } from './names/findByName';
+import type { Found } from './names/ranking';
 import { COST } from './names/spelling';
 import { MAX_RESULTS, type PlaceIndex, toResult } from './placeIndex';
 import { extractPostcode, findPartPostcode, findPostcode } from './postcodes';
@@ -36,7 +37,9 @@ async function atCoordinates(index: PlaceIndex, point: LonLat): Promise<SearchRe
 
 async function byKind(index: PlaceIndex, query: KindQuery, near?: LonLat): Promise<SearchResult[]> {
   let centre = near;
-  if (query.where.length > 0) {
+  // "Station Road" is not a request for stations near anything called Road.
+  if (!query.isPlain) centre = await findSettlement(index, query.where, near);
+  else if (query.where.length > 0) {
     const [anchor] = await findByName(index, query.where, near);
     centre = anchor?.complete ? toLonLat(anchor.place) : undefined;
   }
@@ -50,7 +53,7 @@ async function byWords(
   near?: LonLat,
   postcode?: string,
 ): Promise<SearchResult[]> {
-  const kind = readKindQuery(words);
+  const kind = readKindQuery(words, index.vocabulary);
   const ofKind = kind ? await byKind(index, kind, near) : [];
   if (kind?.isPlain && kind.where.length > 0 && ofKind.length > 0) return ofKind;
 
@@ -80,7 +83,7 @@ async function aroundPostcode(
   if (words.length === 0) return [postcode];
   const centre = toLonLat(postcode);
   const results = await byWords(index, words.slice(0, MAX_WORDS), centre, postcode.label);
-  if (readKindQuery(words)?.isPlain) return [...results, postcode];
+  if (readKindQuery(words, index.vocabulary)?.isPlain) return [...results, postcode];
   const reachM = postcode.approximate ? DISTRICT_REACH_M : POSTCODE_REACH_M;
   const [best, ...others] = results.filter(
     (result) => distanceM(centre, toLonLat(result)) <= reachM,

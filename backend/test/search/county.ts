@@ -37,6 +37,8 @@ export function county() {
   node(0, 60_000, 'place=village | name=Newport');
   node(44_000, 7000, 'place=hamlet | name=Tŷ Coch');
   node(0, 80_000, 'place=town | name=Steòrnabhagh | name:en=Stornoway');
+  node(20_000, 9000, 'place=hamlet | name=Fairfield');
+  node(21_000, 0, 'aeroway=aerodrome | name=Cottesmore');
   node(-30_000, 0, 'place=town | name=Loughborough');
 
   street(0, 100, 'name=High Street');

@@ -46,7 +46,7 @@ describe.each([
     ],
   ],
   ['High Street / Wing, near Oakham, Rutland', ['high st wing']],
-  ['High Street / Newport, England', ['stryd fawr casnewydd']],
+  ['High Street / Newport, England', ['stryd fawr casnewydd', 'high street ty coch']],
   ['A48 / Newport, England', ['A48', 'a 48', 'a48 newport']],
   ['A1(M) / Oakham, Rutland', ['A1(M)', 'a1m']],
   ['M4 junction 25 / Newport, England', ['m4 j25', 'M4 junction 25', 'jct 25 m4']],
@@ -120,6 +120,10 @@ describe('kinds', () => {
       'The Paddock',
       'Tredegar House',
     ]);
+  });
+
+  it('does not take a name for a mistyped kind', async () => {
+    expect((await site.search('fairfield', nearAt(21_000, 0)))[0].label).toBe('Fairfield');
   });
 
   it('finds even unnamed ones around the driver', async () => {

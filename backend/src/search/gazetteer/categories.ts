@@ -25,7 +25,7 @@ export const CATEGORY_NAMES = {
   cafe: ['Café', 'coffee', 'coffee shop', 'tea room'],
   restaurant: ['Restaurant', 'takeaway'],
   hotel: ['Hotel', 'guest house', 'bed and breakfast', 'b&b'],
-  toilets: ['Toilets', 'toilet', 'loo'],
+  toilets: ['Toilets', 'toilet'],
   hospital: ['Hospital'],
   pharmacy: ['Pharmacy', 'pharmacies', 'chemist'],
   station: ['Railway station', 'station', 'train station'],

@@ -1,72 +1,66 @@
-import { distanceM, type LonLat, toLonLat } from '@wide-berth/core';
+import { type LonLat, toLonLat } from '@wide-berth/core';
 
-import type { PlaceRow } from '../gazetteer';
 import type { PlaceIndex } from '../placeIndex';
-import { findCandidates } from './candidates';
-import { type Match, matcherFor, RESPACED, UNMATCHED } from './matching';
-import { forgivingProbes, type Probe, strictProbes } from './probes';
-import { respacings } from './spacing';
-import { type QueryWord, readWords } from './spelling';
+import { Attempts, GOOD_ENOUGH, matchEveryWord } from './attempts';
+import { UNMATCHED } from './matching';
+import { forgivingProbes, wholeNameProbes } from './probes';
+import { type Found, rank } from './ranking';
+import { type QueryWord, readWord } from './spelling';
 
-export interface Found extends Match {
-  place: PlaceRow;
-  score: number;
+/** For a match that is only somewhere around the settlement that was asked for. */
+const OUTSIDE_SETTLEMENT = 2;
+
+async function settlementCalled(
+  index: PlaceIndex,
+  name: QueryWord[],
+  near?: LonLat,
+): Promise<LonLat | undefined> {
+  const attempts = new Attempts(index, near);
+  await attempts.make(name, wholeNameProbes);
+  const settlement = rank([...attempts.found.values()], near).find(
+    ({ place, complete }) => complete && place.kind === 'settlement',
+  );
+  return settlement && toLonLat(settlement.place);
 }
 
-/** In the units of a match's cost: what the greatest city, and being next door, are worth. */
-const IMPORTANCE_WORTH = 3;
-const NEARNESS_WORTH = 2.2;
-const HALF_AS_NEAR_M = 20_000;
-const SPELLINGS_TRIED = 20;
-/** A match that costs no more than this ends the search. */
-const GOOD_ENOUGH = 2.2;
-/** Anything that scores this much below the best is noise. */
-const ALSO_RAN = 4;
-
-function scoreOf(place: PlaceRow, { cost }: Match, near?: LonLat): number {
-  const nearness = near
-    ? 1 / (1 + Math.sqrt(distanceM(near, toLonLat(place)) / HALF_AS_NEAR_M))
-    : 0;
-  return (IMPORTANCE_WORTH * place.importance) / 100 + NEARNESS_WORTH * nearness - cost;
+/** A settlement named by a query's last words or its first, and the words left over. */
+async function splitOffSettlement(
+  index: PlaceIndex,
+  words: QueryWord[],
+  near?: LonLat,
+): Promise<{ point: LonLat; rest: QueryWord[] } | null> {
+  for (const name of [words.slice(-2), words.slice(-1), words.slice(0, 1)]) {
+    if (name.length === words.length) continue;
+    const point = await settlementCalled(index, name, near);
+    if (point) return { point, rest: words.filter((word) => !name.includes(word)) };
+  }
+  return null;
 }
 
-const likeliest = (words: QueryWord[]): QueryWord[] =>
-  words.map((word) => ({ ...word, spellings: word.spellings.slice(0, SPELLINGS_TRIED) }));
+const readWords = ({ vocabulary }: PlaceIndex, typed: string[]): QueryWord[] =>
+  typed.map((word, i) => readWord(vocabulary, word, i === typed.length - 1, 'quick'));
 
-/** Places by name and whereabouts, the best first. Each attempt is looser than the one before. */
+export const findSettlement = (
+  index: PlaceIndex,
+  typed: string[],
+  near?: LonLat,
+): Promise<LonLat | undefined> => settlementCalled(index, readWords(index, typed), near);
+
+/** Places by name and whereabouts, the best first. */
 export async function findByName(
   index: PlaceIndex,
   typed: string[],
   near?: LonLat,
 ): Promise<Found[]> {
-  const { vocabulary } = index;
-  const found = new Map<number, Found>();
-  let lowestCost = Infinity;
-
-  async function attempt(
-    words: QueryWord[],
-    probesOf: (words: QueryWord[]) => Probe[],
-    extraCost = 0,
-  ): Promise<void> {
-    const matchOf = matcherFor(words);
-    for (const place of await findCandidates(index, probesOf(likeliest(words)), near)) {
-      const match = matchOf(place);
-      match.cost += extraCost;
-      if (match.cost >= (found.get(place.id)?.cost ?? Infinity)) continue;
-      found.set(place.id, { ...match, place, score: scoreOf(place, match, near) });
-      if (match.complete) lowestCost = Math.min(lowestCost, match.cost);
-    }
+  const words = readWords(index, typed);
+  const attempts = await matchEveryWord(index, words, near);
+  const isUnexplained = attempts.lowestCost > UNMATCHED && words.length > 1;
+  const settlement = isUnexplained ? await splitOffSettlement(index, words, near) : null;
+  const around = settlement && (await matchEveryWord(index, settlement.rest, settlement.point));
+  for (const { place, cost } of around?.found.values() ?? []) {
+    attempts.offer({ place, cost: cost + OUTSIDE_SETTLEMENT, complete: false });
   }
-
-  const quick = readWords(vocabulary, typed, 'quick');
-  await attempt(quick, strictProbes);
-  if (lowestCost > GOOD_ENOUGH) {
-    for (const words of respacings(vocabulary, quick)) await attempt(words, strictProbes, RESPACED);
-  }
-  if (lowestCost > GOOD_ENOUGH)
-    await attempt(readWords(vocabulary, typed, 'thorough'), strictProbes);
-  if (lowestCost > UNMATCHED && typed.length > 1) await attempt(quick, forgivingProbes);
-
-  const ranked = [...found.values()].sort((a, b) => b.score - a.score || a.place.id - b.place.id);
-  return ranked.filter(({ score }) => score > ranked[0].score - ALSO_RAN);
+  if (isUnexplained && (around?.lowestCost ?? Infinity) > GOOD_ENOUGH)
+    await attempts.make(words, forgivingProbes);
+  return rank([...attempts.found.values()], settlement?.point ?? near);
 }

@@ -106,6 +106,8 @@ function partOfName(words: QueryWord[]): Probe[] {
   return [...probeOf(named), ...probeOf([...anywhere, someInName])];
 }
 
+export const wholeNameProbes = (words: QueryWord[]): Probe[] => probeOf([asWholeName(words)]);
+
 /** Looks for places that account for every word. */
 export const strictProbes = (words: QueryWord[]): Probe[] => [
   ...splitsOf(words)
@@ -121,7 +123,7 @@ export function forgivingProbes(words: QueryWord[]): Probe[] {
   return [
     ...splitsOf(words).flatMap(([name, where]) => [
       ...probeOf([asWholeName(name), anyOf(telling(where).map(inContext))]),
-      ...(name.length >= where.length ? probeOf([asWholeName(name)]) : []),
+      ...(name.length >= where.length ? wholeNameProbes(name) : []),
     ]),
     ...(known.length < telling(words).length ? [known] : lessOne).flatMap((some) =>
       partOfName(some).slice(-1),

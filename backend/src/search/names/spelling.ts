@@ -83,6 +83,3 @@ export function readWord(
     .map(({ spelling }) => spelling);
   return { typed, isOpen, spellings, stemUses: isStem ? vocabulary.usesOfStem(typed) : 0 };
 }
-
-export const readWords = (vocabulary: Vocabulary, typed: string[], effort: Effort): QueryWord[] =>
-  typed.map((word, i) => readWord(vocabulary, word, i === typed.length - 1, effort));
