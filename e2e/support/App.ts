@@ -1,3 +1,5 @@
+import { join } from 'node:path';
+
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { LatLon } from '@wide-berth/core';
@@ -5,6 +7,8 @@ import { landmark } from '@wide-berth/dev/district/landmarks';
 
 import { storedRecords, type DeviceData } from '../../mobile/test/storedRecords';
 import { recordSpeech } from './speechRecorder';
+
+const DRAWING_MS = 3000;
 
 export interface OpenOptions extends DeviceData {
   /** Where the phone is, by default in the sample town. Null denies location. */
@@ -42,6 +46,13 @@ export class App {
       Object.assign(localStorage, records);
     }, storedRecords(data));
     await page.goto(this.url);
+  }
+
+  /** With SHOTS_DIR set, saves a picture of the screen there for someone to look at. */
+  async shot(name: string) {
+    if (!process.env.SHOTS_DIR) return;
+    await this.page.waitForTimeout(DRAWING_MS);
+    await this.page.screenshot({ path: join(process.env.SHOTS_DIR, `${name}.png`) });
   }
 
   async restart() {

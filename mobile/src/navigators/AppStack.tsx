@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { memo, useEffect, type ReactElement } from 'react';
 
 import TripHost from '../components/TripHost';
+import TapShield from '../components/TapShield';
 import { useStorageAlerts } from '../hooks/useStorageAlerts';
 import NavigationScreen from '../screens/navigation/NavigationScreen';
 import OnboardingScreen from '../screens/onboarding/OnboardingScreen';
@@ -35,7 +36,15 @@ const AppStack = (): ReactElement => {
   return (
     <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
       <StatusBar style="auto" />
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={({ children, state }) => (
+          <>
+            {children}
+            <TapShield key={state.routes[state.index].key} />
+          </>
+        )}
+      >
         {onboarded ? (
           <>
             <Stack.Screen name="Tabs" component={MainTabs} />

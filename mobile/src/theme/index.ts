@@ -115,10 +115,13 @@ export const typeScale = {
   caption: { fontSize: 13, fontWeight: '400' },
 } as const satisfies Record<string, TextStyle>;
 
+// A shadow cannot be seen on the night map, so what floats also has a faint edge.
+const EDGE = '0 0 0 1px rgba(148, 163, 184, 0.22)';
+
 export const lift = {
   low: { boxShadow: '0 1px 4px rgba(15, 23, 42, 0.07)' },
-  mid: { boxShadow: '0 2px 8px rgba(15, 23, 42, 0.14)' },
-  high: { boxShadow: '0 3px 14px rgba(15, 23, 42, 0.2)' },
+  mid: { boxShadow: `0 2px 8px rgba(15, 23, 42, 0.14), ${EDGE}` },
+  high: { boxShadow: `0 3px 14px rgba(15, 23, 42, 0.2), ${EDGE}` },
 } as const satisfies Record<string, ViewStyle>;
 
 /** The browser's counterpart of `allowFontScaling={false}`, for glyphs and signs of a fixed size. */

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from '
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { space, themedStyles } from '../../theme';
+import TapShield from '../TapShield';
 import DialogCard from './DialogCard';
 import MenuCard from './MenuCard';
 import {
@@ -88,6 +89,7 @@ const PromptHost = ({ children }: { children: ReactNode }): ReactElement => {
               />
             </ScrollView>
           </KeyboardAvoidingView>
+          <TapShield key={prompt.title} />
         </Modal>
       )}
     </PromptsContext>

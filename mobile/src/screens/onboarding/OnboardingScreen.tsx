@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import Page from '../../components/Page';
+import TapShield from '../../components/TapShield';
 import { useStoreValue } from '../../store/hooks';
 import type { AppState } from '../../store/types';
 import { corner, space, themedStyles } from '../../theme';
@@ -35,6 +36,7 @@ const OnboardingScreen = (): ReactElement => {
         ))}
       </View>
       <Step />
+      <TapShield />
     </Page>
   );
 };
