@@ -18,7 +18,7 @@ export interface TurnSequence {
 }
 
 /** A gap in a central reservation is no longer than this. */
-const CROSSOVER_MAX_M = 25;
+const CROSSOVER_MAX_M = 45;
 const MAX_VIA_WAYS = 32;
 
 /** Each way with this id, from end to end, in both directions. */

@@ -1,5 +1,6 @@
 import { ArcFlag, type RoadNetwork } from '../graph/layout';
-import { isUturn, turnSteps, UTURN_STEPS } from '../graph/turns';
+import { armCountOf } from '../graph/read';
+import { ISLAND_TIP_STEPS, isUturn, turnSteps } from '../graph/turns';
 import type { Pace } from './bounds';
 import { LAST_RESORT } from './lastResorts';
 import type { Price } from './price';
@@ -64,9 +65,9 @@ export class Tariff {
 
   private turn(from: number, to: number, penaltyShare: number): number {
     const { graph } = this;
-    const { arcFlags, junctionFirstArm } = graph;
+    const { arcFlags } = graph;
     const steps = turnSteps(graph, from, to);
-    if ((steps >= UTURN_STEPS || steps <= -UTURN_STEPS) && isUturn(graph, from, to)) {
+    if (Math.abs(steps) >= ISLAND_TIP_STEPS && isUturn(graph, from, to)) {
       return UTURN_S + penaltyShare * (this.uturnPenalty + uturnPenaltyS(graph, from));
     }
     if ((arcFlags[from] | arcFlags[to]) & (FERRY | ROUNDABOUT)) {
@@ -74,8 +75,7 @@ export class Tariff {
     }
     const seconds = this.turns.seconds[steps + 128];
     if (seconds === 0) return 0;
-    const junction = graph.arcHead[from];
-    const isBend = junctionFirstArm[junction + 1] - junctionFirstArm[junction] === 2;
+    const isBend = armCountOf(graph, graph.arcHead[from]) === 2;
     return isBend ? 0 : seconds + penaltyShare * this.turns.penalty[steps + 128];
   }
 }

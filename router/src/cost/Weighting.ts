@@ -54,8 +54,9 @@ export class Weighting {
   partCost(arc: number, fromM: number, toM: number): number {
     const price = this.prices.partPrice(arc, fromM, toM);
     const share = (toM - fromM) / (this.graph.edgeLengthM[arc >> 1] || 1);
-    const cost = share * this.tariff.arcCost(arc, { ...price, penalty: 0 }, this.caution);
-    return cost + price.penalty + this.surcharge(this.surcharges ?? {}, arc, price, share);
+    const wholeCost = this.tariff.arcCost(arc, price, this.caution);
+    const cost = share * (wholeCost - price.penalty) + price.penalty;
+    return this.surcharges ? cost + this.surcharge(this.surcharges, arc, price, share) : cost;
   }
 
   /** Makes the turn onto an arc, without driving it. A banned turn costs infinitely much. */

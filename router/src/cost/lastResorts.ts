@@ -21,5 +21,8 @@ export const LAST_RESORT = {
   tooTall: 5e13,
 } as const;
 
+/** A step up in cost of at least this much is a last resort rather than a long road. */
+export const LEAST_LAST_RESORT = LAST_RESORT.newLane / 2;
+
 /** Rises with each U-turn, closure, zone or breach in a cost, and with nothing less. */
 export const gravityOf = (cost: number): number => Math.floor(cost / LAST_RESORT.uturn);

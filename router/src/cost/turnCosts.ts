@@ -2,7 +2,7 @@ import { inForceDuring, inGroup, thousandths } from '@wide-berth/core';
 
 import type { TurnScope } from '../graph/input';
 import { Mark, type RoadGraph } from '../graph/layout';
-import { headPointOf } from '../graph/read';
+import { armCountOf, headPointOf } from '../graph/read';
 import { BEARING_STEPS, STEPS_PER_DEGREE } from '../graph/turns';
 import type { Pace } from './bounds';
 import type { Terms } from './price';
@@ -55,8 +55,7 @@ export function uturnPenaltyS(graph: RoadGraph, arc: number): number {
   if (graph.pointMarks[headPointOf(graph, arc)] & (Mark.turningCircle | Mark.miniRoundabout)) {
     return UTURN_PENALTY_S.turningPlace;
   }
-  const junction = graph.arcHead[arc];
-  const arms = graph.junctionFirstArm[junction + 1] - graph.junctionFirstArm[junction];
+  const arms = armCountOf(graph, graph.arcHead[arc]);
   return arms === 2 ? UTURN_PENALTY_S.midRoad : UTURN_PENALTY_S.junctionOrEnd;
 }
 

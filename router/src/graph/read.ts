@@ -63,6 +63,9 @@ export function waysWithId({ waysById, wayOsmId }: RoadGraph, osmWayId: number):
   return ways;
 }
 
+export const armCountOf = ({ junctionFirstArm }: RoadGraph, junction: number): number =>
+  junctionFirstArm[junction + 1] - junctionFirstArm[junction];
+
 /** Every arc that leaves a junction, open or not. */
 export const armsOf = ({ armArc, junctionFirstArm }: RoadGraph, junction: number): number[] => {
   const arms: number[] = [];

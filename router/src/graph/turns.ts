@@ -1,6 +1,7 @@
 import { lowerBound } from './arrays';
 import type { TurnScope } from './input';
 import { ArcFlag, type RoadGraph, type RoadNetwork } from './layout';
+import { armCountOf } from './read';
 
 /** Why a sequence of arcs is watched for: it is banned for some, or it amounts to a U-turn. */
 export type SequenceRule = TurnScope | 'uturn';
@@ -8,6 +9,8 @@ export type SequenceRule = TurnScope | 'uturn';
 export const BEARING_STEPS = 256;
 export const STEPS_PER_DEGREE = BEARING_STEPS / 360;
 export const UTURN_STEPS = Math.round(150 * STEPS_PER_DEGREE);
+/** The two sides of a traffic island spread apart, so rounding its tip measures less. */
+export const ISLAND_TIP_STEPS = Math.round(130 * STEPS_PER_DEGREE);
 
 const { inward: INWARD, oneWay: ONE_WAY, roundabout: ROUNDABOUT } = ArcFlag;
 
@@ -20,11 +23,13 @@ export const isCarriageway = ({ arcFlags }: RoadGraph, arc: number): boolean =>
   (arcFlags[arc] & (ONE_WAY | ROUNDABOUT)) === ONE_WAY;
 
 /** Back along the same road, or round the tip where two one-way arms meet. */
-export const isUturn = (graph: RoadGraph, from: number, to: number): boolean =>
-  to === (from ^ 1) ||
-  (Math.abs(turnSteps(graph, from, to)) >= UTURN_STEPS &&
-    isCarriageway(graph, from) &&
-    isCarriageway(graph, to));
+export function isUturn(graph: RoadGraph, from: number, to: number): boolean {
+  if (to === (from ^ 1)) return true;
+  if (!isCarriageway(graph, from) || !isCarriageway(graph, to)) return false;
+  const steps = turnSteps(graph, from, to);
+  const roundsIsland = steps >= ISLAND_TIP_STEPS && armCountOf(graph, graph.arcHead[from]) === 3;
+  return roundsIsland || Math.abs(steps) >= UTURN_STEPS;
+}
 
 /** Where a through road goes on after an arc that does not end at a hub. */
 export function onwardArc(graph: RoadGraph, arc: number): number {

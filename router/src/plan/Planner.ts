@@ -51,7 +51,7 @@ export class Planner {
 
   /** Gives a RoutesResponse as UTF-8 JSON, or throws a PlanRefusal. */
   plan(request: RoutesRequest, options: PlanOptions): Uint8Array {
-    this.search.checkpoint = options.checkpoint;
+    this.search.beginPlan(options.checkpoint);
     return this.planLasting(0, request, options);
   }
 

@@ -8,7 +8,7 @@ import type { Plateaus } from './Plateaus';
 import type { Route } from './route';
 import type { Trip } from './Trip';
 
-const MAX_SEARCHES = 3;
+const MAX_LEGS_SEARCHED = 3;
 /** On a route with more hubs than this, no single side road is a large part of the way. */
 const SIDE_ROAD_MAX_HUBS = 24;
 const SIDE_ROAD_MIN_SHARE = 0.2;
@@ -61,12 +61,13 @@ export function* alternatives(
     yield* longSideRoads(graph, arcs, hubs);
   }
 
-  let searches = 0;
+  let legsSearched = 0;
   for (const arc of viaArcs()) {
     if (arc === undefined || chosen.some((route) => route.arcs.includes(arc))) continue;
     if (trip.prices.isBarred(arc) || trip.prices.tariff.priceOf(arc).zones) continue;
     const waypoints = itinerary.waypoints.toSpliced(leg, 0, [[arc]]);
     yield trip.route('balanced', { ...itinerary, waypoints });
-    if (++searches === MAX_SEARCHES) return;
+    legsSearched += itinerary.waypoints.length + 1;
+    if (legsSearched >= MAX_LEGS_SEARCHED) return;
   }
 }

@@ -1,6 +1,6 @@
 import { compareCandidates, travelTimeS } from '@wide-berth/core';
 
-import { LAST_RESORT } from '../cost/lastResorts';
+import { LEAST_LAST_RESORT } from '../cost/lastResorts';
 import type { RoadGraph } from '../graph/layout';
 import { alternatives } from './alternatives';
 import { costOf } from './course';
@@ -56,7 +56,7 @@ export function chooseCandidates(trip: Trip, plateaus: Plateaus, outline: Outlin
       travelTimeS(route) <= longestS &&
       compareCandidates(route, widest, true) >= 0 &&
       chosen.every((other) => sharedShare(graph, route, other) <= MAX_SHARED) &&
-      costOf(trip.weighting('fastest'), route) - fastest.cost < LAST_RESORT.newLane &&
+      costOf(trip.weighting('fastest'), route) - fastest.cost < LEAST_LAST_RESORT &&
       (returnsOf(graph, route) === 0 || returnsOf(graph, route) <= returnsOf(graph, fastest));
     if (isSensible) chosen.push(route);
   };

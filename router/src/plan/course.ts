@@ -70,9 +70,11 @@ export function findCourse(
   }));
   for (const waypoint of waypoints) {
     const starts = underway;
-    underway = waypoint.flatMap((arcs) => {
-      const cost = arcs.reduce((sum, arc) => sum + restOf(arc, 0), 0);
-      const leg = search.find(weighting, starts, [{ arcs, cost }]);
+    const goals = waypoint.map((arcs) => ({
+      arcs,
+      cost: arcs.reduce((sum, arc) => sum + restOf(arc, 0), 0),
+    }));
+    underway = search.findEach(weighting, starts, goals).flatMap((leg) => {
       if (!leg) return [];
       const { arcs: before, startM } = starts[leg.start];
       return { state: leg.state, cost: leg.cost, arcs: before.concat(leg.arcs), startM };

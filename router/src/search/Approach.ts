@@ -1,4 +1,5 @@
 import { BOUND_UNITS_PER_S, UNREACHABLE } from '../cost/bounds';
+import { LEAST_LAST_RESORT } from '../cost/lastResorts';
 import type { Progress, Weighting } from '../cost/Weighting';
 import type { Graph } from '../graph/graph';
 import { Potential } from '../hierarchy/Potential';
@@ -16,6 +17,8 @@ const DEAREST_SEED = UNREACHABLE >> 1;
 export class Approach implements Guide {
   /** Above 1, the bound is overstated, and a route may cost up to this factor too much. */
   inflation = 1;
+  /** How many steps the exact search had taken when it last had to use a last resort. */
+  stepsToLastWall = 0;
   private readonly frontier: Frontier;
   private readonly toRim: Potential;
   /** The least exact cost from each junction inside the rim. */
@@ -31,7 +34,7 @@ export class Approach implements Guide {
 
   start(weighting: Weighting, localBranches: readonly number[], goals: readonly Progress[]): void {
     this.bound = this.graph[weighting.bound];
-    this.steps = 0;
+    this.steps = this.stepsToLastWall = this.rimCost = 0;
     this.inside.clear();
     this.frontier.start(weighting, localBranches, goals);
   }
@@ -41,14 +44,17 @@ export class Approach implements Guide {
     const { frontier, inside } = this;
     for (let key = frontier.leastKey; key < Infinity; key = frontier.leastKey) {
       const atHub = key > -Infinity;
-      if (atHub && this.steps++ >= steps) break;
+      if (atHub) {
+        if (key > this.rimCost + LEAST_LAST_RESORT) this.stepsToLastWall = this.steps;
+        this.rimCost = key;
+        if (this.steps++ >= steps) break;
+      }
       const label = frontier.advance();
       if (!atHub || label < 0) continue;
       const junction = frontier.junctionOf(label);
       if (!inside.has(junction)) inside.set(junction, key);
     }
 
-    this.rimCost = frontier.leastKey;
     const hubs: number[] = [];
     const costs: number[] = [];
     for (let label = 0; label < frontier.labels.count; label++) {

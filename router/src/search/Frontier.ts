@@ -1,5 +1,6 @@
 import FlatQueue from 'flatqueue';
 
+import { LEAST_LAST_RESORT } from '../cost/lastResorts';
 import { zoneEntryCost } from '../cost/Tariff';
 import type { Progress, Weighting } from '../cost/Weighting';
 import { ArcFlag, type RoadNetwork } from '../graph/layout';
@@ -26,6 +27,8 @@ export class Frontier {
   private readonly localQueue = new FlatQueue<number>();
   private localBranches: readonly number[] = [];
   private guide: Guide | null = null;
+  /** The least remaining cost of any label queued so far, and that label's key. */
+  private readonly nearest = { remaining: Infinity, key: Infinity };
   private weighting!: Weighting;
 
   constructor(
@@ -49,6 +52,7 @@ export class Frontier {
   /** Orders the waiting hubs afresh. */
   follow(guide: Guide): void {
     this.guide = guide;
+    this.nearest.remaining = Infinity;
     this.hubQueue.clear();
     for (let label = 0; label < this.labels.count; label++) {
       if (this.labels.phase[label] !== Phase.finished && this.isAtHub(label)) this.enqueue(label);
@@ -60,8 +64,21 @@ export class Frontier {
     return this.localQueue.length > 0 ? -Infinity : (this.hubQueue.peekValue() ?? Infinity);
   }
 
+  /** The way that has come nearest the goal took a last resort, and no other is catching up. */
+  get isStalled(): boolean {
+    return this.nearest.key > this.leastKey + LEAST_LAST_RESORT && this.leastKey > -Infinity;
+  }
+
   junctionOf(label: number): number {
     return this.graph.arcHead[this.arcOf(label)];
+  }
+
+  labelsAt(junctions: readonly number[]): number[] {
+    const found: number[] = [];
+    for (let label = 0; label < this.labels.count; label++) {
+      if (junctions.includes(this.junctionOf(label))) found.push(label);
+    }
+    return found;
   }
 
   isAtHub(label: number): boolean {
@@ -177,6 +194,11 @@ export class Frontier {
 
   private enqueue(label: number): void {
     const remaining = this.guide ? this.guide.remainingFrom(this.junctionOf(label)) : 0;
-    if (remaining < Infinity) this.hubQueue.push(label, this.waitingCost(label) + remaining);
+    if (remaining === Infinity) return;
+    this.hubQueue.push(label, this.waitingCost(label) + remaining);
+    if (remaining < this.nearest.remaining) {
+      this.nearest.remaining = remaining;
+      this.nearest.key = this.labels.cost[label] + remaining;
+    }
   }
 }

@@ -9,7 +9,8 @@ import { ProfileTable } from '../cost/ProfileTable';
 import { TripPrices } from '../cost/TripPrices';
 import { Weighting } from '../cost/Weighting';
 import { isOpen, tailOf, waysWithId } from '../graph/read';
-import { LegSearch, type Stage, STAGES } from './LegSearch';
+import { LegSearch } from './LegSearch';
+import { type Stage, STAGES } from './stages';
 
 const SEEDS = Array.from({ length: 60 }, (_, seed) => seed);
 const SEARCHES_PER_MAP = 15;

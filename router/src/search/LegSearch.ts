@@ -1,10 +1,12 @@
-import { LAST_RESORT } from '../cost/lastResorts';
+import { LEAST_LAST_RESORT } from '../cost/lastResorts';
+import type { Tariff } from '../cost/Tariff';
 import type { Progress, Weighting } from '../cost/Weighting';
 import type { Graph } from '../graph/graph';
 import { tailOf } from '../graph/read';
 import { arcOfState } from '../graph/turns';
 import { Approach } from './Approach';
 import { Frontier } from './Frontier';
+import { STAGES, WALLED_IN } from './stages';
 
 /** Arcs that a leg may end by driving, and what they cost without the turns onto each. */
 export interface Goal {
@@ -20,33 +22,15 @@ export interface Leg extends Progress {
   arcs: number[];
 }
 
-/** How hard to look around the goal, and how far to trust the bound, for so many forward steps. */
-export interface Stage {
-  steps: number;
-  approachSteps: number;
-  inflation: number;
-}
-
-/**
- * Nearly every search ends in the exact stages. One whose costs are far above the bounds, as when
- * avoiding motorways across the country, goes on to trade a little exactness for time.
- */
-export const STAGES: readonly Stage[] = [
-  { steps: 1500, approachSteps: 40, inflation: 1 },
-  { steps: 6000, approachSteps: 400, inflation: 1 },
-  { steps: 12000, approachSteps: 2500, inflation: 1 },
-  { steps: 8000, approachSteps: 5000, inflation: 1.03 },
-  { steps: 12000, approachSteps: 10000, inflation: 1.1 },
-  { steps: 20000, approachSteps: 25000, inflation: 1.25 },
-  { steps: 50000, approachSteps: 60000, inflation: 1.5 },
-];
-
-/** Finds the cheapest way from any start to any goal, by A*. Reuse one for all of a thread's searches. */
+/** Finds cheapest ways by A*. It holds scratch memory, so reuse one for all of a thread's plans. */
 export class LegSearch {
-  /** Called between stages, so that a search that is no longer wanted can be ended by throwing. */
-  checkpoint?: () => void;
   private readonly frontier: Frontier;
   private readonly approach: Approach;
+  private checkpoint?: () => void;
+  /** A plan's searches are alike, so each one skips the stages that were too little for another. */
+  private secondStage = 1;
+  /** The goal that took most steps to get out from, so that later searches take them at once. */
+  private wall: { tariff: Tariff; goalArc: number; steps: number } | null = null;
   private stepsLeft = 0;
 
   constructor(
@@ -57,40 +41,97 @@ export class LegSearch {
     this.approach = new Approach(graph);
   }
 
+  /** The checkpoint is called between stages. Throwing from it ends the search. */
+  beginPlan(checkpoint?: () => void): void {
+    this.checkpoint = checkpoint;
+    this.secondStage = 1;
+    this.wall = null;
+  }
+
+  /** The cheapest way from any start to any goal, if one costs less than `under`. */
   find(
     weighting: Weighting,
     starts: readonly Progress[],
     goals: readonly Goal[],
     under = Infinity,
   ): Leg | null {
-    const { graph, frontier, approach } = this;
-    const goalJunctions = goals.map(({ arcs }) => tailOf(graph, arcs[0]));
+    return this.reach(weighting, this.setOut(weighting, starts, goals), goals, under);
+  }
+
+  /** The cheapest way to each goal. All that is learnt on the way to one serves for the next. */
+  findEach(
+    weighting: Weighting,
+    starts: readonly Progress[],
+    goals: readonly Goal[],
+  ): (Leg | null)[] {
+    const localBranches = this.setOut(weighting, starts, goals);
+    return goals.map((goal) => this.reach(weighting, localBranches, [goal], Infinity));
+  }
+
+  private setOut(
+    weighting: Weighting,
+    starts: readonly Progress[],
+    goals: readonly Goal[],
+  ): number[] {
+    const { graph } = this;
     const endArcs = [
       ...starts.map(({ state }) => arcOfState(graph, state)),
       ...goals.map(({ arcs }) => arcs[0]),
     ];
     const localBranches = [...new Set(endArcs.map((arc) => graph.edgeBranch[arc >> 1]))];
+    this.frontier.start(weighting, localBranches, starts);
+    return localBranches;
+  }
+
+  private reach(
+    weighting: Weighting,
+    localBranches: number[],
+    goals: readonly Goal[],
+    under: number,
+  ): Leg | null {
+    const { frontier } = this;
+    const goalJunctions = goals.map(({ arcs }) => tailOf(this.graph, arcs[0]));
     const fromGoals = goals.map(({ arcs, cost }) => ({ state: arcs[0] ^ 1, cost }));
-    frontier.start(weighting, localBranches, starts);
-    approach.start(weighting, localBranches, fromGoals);
+    this.approach.start(weighting, localBranches, fromGoals);
 
     const best = { label: -1, goal: -1, state: -1, cost: under };
-    for (let stage = 0; stage === 0 || frontier.leastKey < best.cost; stage++) {
-      this.stepsLeft = this.beginStage(stage);
-      for (let label; (label = this.advanceTo(goalJunctions, best.cost)) >= 0;) {
-        const reached = { state: frontier.labels.state[label], cost: frontier.labels.cost[label] };
-        for (const [goal, { arcs, cost }] of goals.entries()) {
-          if (goalJunctions[goal] !== frontier.junctionOf(label)) continue;
-          const end = arcs.reduce((progress, arc) => weighting.turnOnto(progress, arc), reached);
-          end.cost += cost;
-          if (end.cost < best.cost) Object.assign(best, end, { label, goal });
-        }
-      }
-    }
+    const arrive = (label: number): void => {
+      const reached = { state: frontier.labels.state[label], cost: frontier.labels.cost[label] };
+      goals.forEach(({ arcs, cost }, goal) => {
+        if (goalJunctions[goal] !== frontier.junctionOf(label)) return;
+        const end = arcs.reduce((progress, arc) => weighting.turnOnto(progress, arc), reached);
+        end.cost += cost;
+        if (end.cost < best.cost) Object.assign(best, end, { label, goal });
+      });
+    };
+
+    frontier.labelsAt(goalJunctions).forEach(arrive);
+    this.runStages(weighting.tariff, goals[0].arcs[0], goalJunctions, best, arrive);
     if (best.label < 0) return null;
     const { start, arcs } = frontier.trace(best.label);
     const { goal, state, cost } = best;
     return { state, cost, start, goal, arcs: arcs.concat(goals[goal].arcs) };
+  }
+
+  private runStages(
+    tariff: Tariff,
+    goalArc: number,
+    goalJunctions: readonly number[],
+    best: { cost: number },
+    arrive: (label: number) => void,
+  ): void {
+    const { frontier, approach, wall } = this;
+    let stage = 0;
+    let leastSteps = wall?.tariff === tariff && wall.goalArc === goalArc ? wall.steps : 0;
+    do {
+      this.beginStage(stage, leastSteps);
+      for (let label; (label = this.advanceTo(goalJunctions, best.cost)) >= 0;) arrive(label);
+      if (frontier.isStalled && leastSteps < WALLED_IN.mostSteps) {
+        leastSteps = Math.max(WALLED_IN.leastSteps, WALLED_IN.growth * leastSteps);
+      } else stage = Math.max(stage + 1, this.secondStage);
+    } while (frontier.leastKey < best.cost);
+    const steps = approach.stepsToLastWall;
+    if (steps > (wall?.steps ?? 0)) this.wall = { tariff, goalArc, steps };
   }
 
   /** The next label at one of these junctions, or -1 when the stage or the search is over. */
@@ -103,15 +144,17 @@ export class LegSearch {
     return -1;
   }
 
-  /** Gives the stage's forward steps. Past the last stage, both sides take equal turns. */
-  private beginStage(index: number): number {
+  /** Past the last stage, both sides take equal turns. */
+  private beginStage(stage: number, leastSteps: number): void {
     const { stages, approach, frontier } = this;
-    const { steps, approachSteps, inflation } = stages[Math.min(index, stages.length - 1)];
+    const listed = Math.min(stage, stages.length - 1);
+    const { steps, approachSteps, inflation } = stages[listed];
     this.checkpoint?.();
+    this.stepsLeft = steps;
+    if (inflation > 1) this.secondStage = listed;
     approach.inflation = inflation;
-    approach.widen(approachSteps + steps * Math.max(0, index - stages.length + 1));
-    frontier.reopenAbove = inflation > 1 ? LAST_RESORT.newLane / 2 : 0;
+    approach.widen(leastSteps + approachSteps + steps * (stage - listed));
+    frontier.reopenAbove = inflation > 1 ? LEAST_LAST_RESORT : 0;
     frontier.follow(approach);
-    return steps;
   }
 }
