@@ -1,5 +1,6 @@
 import { strToU8 } from 'fflate';
 
+import type { TileLayer } from '../basemap';
 import type { Cell } from '../geo';
 import {
   type ArchiveMetadata,
@@ -12,6 +13,25 @@ import {
   type RegionInfo,
 } from './format';
 import { encodeDirectories, encodeHeader } from './pmtilesWriter';
+
+// PMTiles asks for the layers' names, which viewers use to draw an archive without a style.
+const VECTOR_LAYERS = (
+  [
+    'ground',
+    'cover',
+    'water',
+    'waterway',
+    'building',
+    'link',
+    'road',
+    'one_way',
+    'road_name',
+    'road_number',
+    'water_name',
+    'stop',
+    'place',
+  ] satisfies TileLayer[]
+).map((id) => ({ id, fields: {} }));
 
 /** One gzipped tile or road cell, described without its bytes. */
 export interface ArchiveCell extends Cell {
@@ -64,7 +84,11 @@ export function layOutRegion(info: RegionInfo, unordered: readonly ArchiveCell[]
     wide_berth: { format: REGION_FORMAT_VERSION, ...info, cellCount: entries.length },
   };
   const metadata = strToU8(
-    JSON.stringify({ attribution: '© OpenStreetMap contributors', vector_layers: [], ...ours }),
+    JSON.stringify({
+      attribution: '© OpenStreetMap contributors',
+      vector_layers: VECTOR_LAYERS,
+      ...ours,
+    }),
   );
   const leavesAndIndex = [...leaves, encodeIndex(entries)];
   const header = encodeHeader({

@@ -39,27 +39,24 @@ export interface Shape {
 /** All that is drawn in exactly one way. It becomes a single feature in each tile. */
 export interface ShapeGroup {
   drawing: Drawing;
-  outlines: Outline[];
+  outlines: Iterable<Outline>;
 }
 
-/** On disk each point is a step from the last, which keeps the numbers short. */
-export type StoredShape = [drawing: string, steps: number[][]];
+/** Points as one flat list of steps from the last, which is small in memory and on disk. */
+export type Steps = number[];
 
-export function storedShape({ drawing, outline }: Shape): StoredShape {
-  const steps = outline.map((points) => {
-    const flat: number[] = [];
-    let [x, y] = [0, 0];
-    for (const point of points) {
-      flat.push(point[0] - x, point[1] - y);
-      x = point[0];
-      y = point[1];
-    }
-    return flat;
-  });
-  return [JSON.stringify(drawing), steps];
+export type StoredShape = [drawing: string, outline: Steps[]];
+
+export function stepsOf(points: GridPoint[]): Steps {
+  const steps: Steps = new Array(points.length * 2);
+  for (let i = 0, x = 0, y = 0; i < points.length; i++) {
+    x += steps[2 * i] = points[i][0] - x;
+    y += steps[2 * i + 1] = points[i][1] - y;
+  }
+  return steps;
 }
 
-function pointsOf(steps: number[]): GridPoint[] {
+export function pointsOf(steps: Steps): GridPoint[] {
   const points: GridPoint[] = [];
   for (let i = 0, x = 0, y = 0; i < steps.length; i += 2) {
     points.push([(x += steps[i]), (y += steps[i + 1])]);
@@ -67,12 +64,25 @@ function pointsOf(steps: number[]): GridPoint[] {
   return points;
 }
 
+export const storedShape = ({ drawing, outline }: Shape): StoredShape => [
+  JSON.stringify(drawing),
+  outline.map(stepsOf),
+];
+
+/** Outlines are unpacked only as they are read, since a city's cell holds millions of points. */
 export function groupsOf(shapes: StoredShape[]): ShapeGroup[] {
-  const groups = new Map<string, ShapeGroup>();
-  for (const [drawing, steps] of shapes) {
-    let group = groups.get(drawing);
-    if (!group) groups.set(drawing, (group = { drawing: JSON.parse(drawing), outlines: [] }));
-    group.outlines.push(steps.map(pointsOf));
+  const byDrawing = new Map<string, Steps[][]>();
+  for (const [drawing, outline] of shapes) {
+    const others = byDrawing.get(drawing);
+    if (others) others.push(outline);
+    else byDrawing.set(drawing, [outline]);
   }
-  return [...groups.values()];
+  return Array.from(byDrawing, ([drawing, stored]) => ({
+    drawing: JSON.parse(drawing),
+    outlines: {
+      *[Symbol.iterator]() {
+        for (const outline of stored) yield outline.map(pointsOf);
+      },
+    },
+  }));
 }

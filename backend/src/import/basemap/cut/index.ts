@@ -8,10 +8,13 @@ import { workerFile } from '../../../common/workers';
 import type { StoredCell } from '../../../database';
 import type { GridBox } from '../grid';
 import type { ShapeStore } from '../shapeStore';
-import { type CellJob, cutCell, type CutTile } from './cutCell.worker';
+import type { CellJob } from './cellFeatures';
+import { cutCell, type CutTile } from './cutCell.worker';
 
 /** Each worker holds one cell, so this bounds the memory. */
 const MAX_WORKERS = 4;
+/** Three times what a cell of 400,000 shapes needs. With no limit, V8 lets garbage pile up. */
+const WORKER_HEAP = { maxOldGenerationSizeMb: 1500, maxYoungGenerationSizeMb: 96 };
 /** A map of fewer cells is cut in less time than workers take to warm up. */
 const MIN_CELLS_FOR_WORKERS = 40;
 
@@ -38,6 +41,7 @@ export async function* cutTiles({
           name: 'cutCell',
           minThreads: maxThreads,
           maxThreads,
+          resourceLimits: WORKER_HEAP,
         });
 
   const cut = async (cell: Cell): Promise<CutTile[]> => {

@@ -10,7 +10,7 @@ const apart = (a: GridPoint, b: GridPoint): number => Math.hypot(a[0] - b[0], a[
 /** Picks places for a road's number, more at each zoom. Long straights come first, being clear of junctions. */
 export function spaceRoadNumbers({ drawing, outlines }: ShapeGroup, band: Band): ShapeGroup[] {
   const [layer, minZoom, properties] = drawing;
-  const straights = outlines
+  const straights = [...outlines]
     .flatMap(([line]) =>
       line.slice(1).map((to, i) => {
         const middle: GridPoint = [(line[i][0] + to[0]) / 2, (line[i][1] + to[1]) / 2];
