@@ -29,6 +29,13 @@ export interface MapDependant {
   release(map: LoadedMap): Promise<void>;
 }
 
+/** A long download keeps its map, and must not keep that map's graph. Gives the bytes let go. */
+function takeGraphFrom(map: LoadedMap): number {
+  const bytes = sizeOfBuffers(map.graph);
+  map.graph = {};
+  return bytes;
+}
+
 /** Follows the database's live map. It polls, because a replica passes on no notifications. */
 @Injectable()
 export class LiveMapService implements OnApplicationShutdown {
@@ -89,9 +96,7 @@ export class LiveMapService implements OnApplicationShutdown {
       if (!this.wasReachable) this.log.info('The database is answering again');
       this.wasReachable = true;
       if (latest && this.shouldLoad(latest)) {
-        this.loading ??= this.switchTo(latest)
-          .then(reclaimSharedMemory)
-          .finally(() => (this.loading = undefined));
+        this.loading ??= this.switchTo(latest).finally(() => (this.loading = undefined));
       }
     } catch (error) {
       const { message, code } = error as NodeJS.ErrnoException;
@@ -113,8 +118,7 @@ export class LiveMapService implements OnApplicationShutdown {
     this.log.warn(`The map could not be loaded: ${message}`, { version });
   }
 
-  /** Resolves to the size of whichever graph is left over: the old one, or a new one that failed. */
-  private async switchTo(version: MapVersion): Promise<number> {
+  private async switchTo(version: MapVersion): Promise<void> {
     const database = openDatabase(this.settings.DATABASE_URL, {
       keepAliveInitialDelayMillis: KEEP_ALIVE_AFTER_MS,
     });
@@ -129,7 +133,7 @@ export class LiveMapService implements OnApplicationShutdown {
       this.noteFailure(version, error as Error);
     }
     await Promise.all([this.release(unused), database.close()]);
-    return sizeOfBuffers(unused?.graph ?? {});
+    if (unused) reclaimSharedMemory(takeGraphFrom(unused));
   }
 
   private async release(map: LoadedMap | null): Promise<void> {

@@ -27,7 +27,7 @@ const Copy = ({
       allowFontScaling={!fixedSize}
       style={[
         typeScale[variant],
-        { color, maxWidth: '100%' },
+        { color, maxWidth: '100%', userSelect: 'none' },
         centred && { textAlign: 'center' },
         fixedSize && UNSCALED,
         style,

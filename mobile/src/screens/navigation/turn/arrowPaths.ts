@@ -87,13 +87,16 @@ export function maneuverArrow({
   maneuverType,
   turn = 'straight',
   exitAngleDeg,
+  throughMiddle,
 }: Maneuver): ArrowDrawing {
   const side = Math.sign(TURN_ANGLES[turn]);
   const branch = side < 0 ? 'slight_left' : 'slight_right';
   switch (maneuverType) {
     case 'roundabout':
     case 'mini_roundabout':
-      return roundabout(exitAngleDeg ?? TURN_ANGLES[turn]);
+      return throughMiddle
+        ? { ...turnArrow(turn), ghost: roundabout(0).ghost }
+        : roundabout(exitAngleDeg ?? TURN_ANGLES[turn]);
     case 'uturn':
       return turnArrow('uturn');
     case 'end_of_road':
