@@ -176,19 +176,29 @@ describe('when the way is barred', () => {
     expect(distanceM(geometry.at(-1)!, map.point('D'))).toBeLessThan(1);
   });
 
-  it("shows a small car's route, and what bars this vehicle from it", async () => {
+  it.each([MOTORHOME, HGV])("names what bars a $kind from a small car's route", async (vehicle) => {
     const map = await shortCutMap({}, { maxheight: `9'9"` });
     const [lon, lat] = map.point('M').map((degrees) => expect.closeTo(degrees, 5));
-    for (const vehicle of [MOTORHOME, HGV]) {
-      expect(map.plan('A', 'D', { vehicle }).notices).toMatchObject([
-        {
-          code: 'direct_route_barred',
-          osmWayId: map.wayId('BMC'),
-          obstacle: { lat, lon, limit: { signed: `9'9"` } },
-          geometry: expect.arrayContaining([[lon, lat]]),
-        },
-      ]);
-    }
+    expect(map.plan('A', 'D', { vehicle }).notices).toMatchObject([
+      {
+        code: 'direct_route_barred',
+        osmWayId: map.wayId('BMC'),
+        obstacle: { lat, lon, limit: { signed: `9'9"` } },
+      },
+    ]);
+  });
+
+  it("shows a small car's route as a simplified line", async () => {
+    const map = await shortCutMap({}, { maxheight: `9'9"` });
+    const expectedLine = [map.point('A'), map.point('D')].map((point) =>
+      point.map((degrees) => expect.closeTo(degrees, 5)),
+    );
+    const { notices } = map.plan('A', 'D', { vehicle: HGV });
+    expect(notices).toMatchObject([{ code: 'direct_route_barred', geometry: expectedLine }]);
+  });
+
+  it('gives no notice to a vehicle that fits the direct route', async () => {
+    const map = await shortCutMap({}, { maxheight: `9'9"` });
     expect(codesOf(map.plan('A', 'D', { vehicle: CAR }))).toEqual([]);
   });
 });
