@@ -57,9 +57,8 @@ export async function cutCell(job: CellJob): Promise<CutTile[]> {
     for (const { z, x, y, builder } of tiles) {
       if (z < fromZoom) continue;
       const depth = z - band.minZoom;
-      cutter
-        .getTile(depth, x % 2 ** depth, y % 2 ** depth)
-        ?.features.forEach((piece) => builder.add(piece));
+      const tile = cutter.getTile(depth, x % 2 ** depth, y % 2 ** depth);
+      for (const clippedFeature of tile?.features ?? []) builder.add(clippedFeature);
     }
   }
   return tiles.map(({ builder, ...tile }) => ({ ...tile, gzipped: builder.gzipped() }));
