@@ -16,8 +16,7 @@ export interface KindQuery {
 
 const LONGEST_PHRASE = 3;
 const SHORTEST_CORRECTED = 8;
-const LINK = /^(near|nr|in|at|around|by|close|to)$/;
-const HERE = /^(me|here|nearby|nearest|closest)$/;
+const LINK = /^(near|nr|in|at|around|by|close|closest|nearest|to)$/;
 const RADII_M = [3_000, 15_000, 60_000];
 
 const CATEGORY_BY_KEY = new Map(
@@ -36,9 +35,8 @@ function categoryOf(key: string, known: Vocabulary): Category | undefined {
   return CATEGORY_BY_KEY.get(key) ?? CATEGORY_BY_KEY.get(corrected?.word);
 }
 
-/** Reads "campsite near oakham", "oakham campsites" or "nearest petrol". */
-export function readKindQuery(typed: string[], known: Vocabulary): KindQuery | null {
-  const words = typed.filter((word) => !HERE.test(word));
+/** Reads "campsite near oakham", "oakham campsites" or "petrol". */
+export function readKindQuery(words: string[], known: Vocabulary): KindQuery | null {
   for (let size = Math.min(LONGEST_PHRASE, words.length); size > 0; size--) {
     for (const [phrase, rest] of [
       [words.slice(0, size), words.slice(size)],

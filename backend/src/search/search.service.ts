@@ -2,27 +2,33 @@ import { Injectable } from '@nestjs/common';
 import type { LonLat, SearchResult } from '@wide-berth/core';
 
 import { DatabaseService } from '../common/database.service';
-import type { MapVersion } from '../database';
+import { LiveMapService, type LoadedMap, type MapDependant } from '../map/liveMap.service';
 import { PlaceIndex } from './placeIndex';
 import { searchPlaces } from './searchPlaces';
 
+/** Loads each map's vocabulary before the map goes live, so that no request waits for it. */
 @Injectable()
-export class SearchService {
-  private readonly indexes = new WeakMap<MapVersion, Promise<PlaceIndex>>();
+export class SearchService implements MapDependant {
+  private readonly indexes = new Map<LoadedMap, PlaceIndex>();
 
-  constructor(private readonly database: DatabaseService) {}
-
-  async search(map: MapVersion, query: string, near?: LonLat): Promise<SearchResult[]> {
-    return searchPlaces(await this.indexOf(map), query, near);
+  constructor(
+    maps: LiveMapService,
+    private readonly database: DatabaseService,
+  ) {
+    maps.register(this);
   }
 
-  private indexOf(map: MapVersion): Promise<PlaceIndex> {
-    let opening = this.indexes.get(map);
-    if (!opening) {
-      opening = PlaceIndex.open(this.database, map);
-      this.indexes.set(map, opening);
-      opening.catch(() => this.indexes.delete(map));
-    }
-    return opening;
+  async prepare(map: LoadedMap): Promise<void> {
+    this.indexes.set(map, await PlaceIndex.open(this.database, map));
+  }
+
+  async release(map: LoadedMap): Promise<void> {
+    this.indexes.delete(map);
+  }
+
+  async search(map: LoadedMap, query: string, near?: LonLat): Promise<SearchResult[]> {
+    // A request that arrives during a map switch may hold a map that has just been released.
+    const index = this.indexes.get(map) ?? (await PlaceIndex.open(this.database, map));
+    return searchPlaces(index, query, near);
   }
 }

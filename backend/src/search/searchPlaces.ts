@@ -6,9 +6,11 @@ import { readCoordinates } from './coordinates';
 import { allWordsOf, MAX_WORDS, roundDegrees } from './gazetteer';
 import { extractHouseNumber, findHouses } from './houses';
 import { findNearest, type KindQuery, readKindQuery } from './kinds';
-import { findByName, findSettlement } from './names/findByName';
+import { GOOD_ENOUGH } from './names/attempts';
+import { findByName, findByWholeName, isSettlement } from './names/findByName';
 import type { Found } from './names/ranking';
 import { COST } from './names/spelling';
+import { parseTownCentre, removeRedundantPhrases } from './phrases';
 import { MAX_RESULTS, type PlaceIndex, toResult } from './placeIndex';
 import { extractPostcode, findPartPostcode, findPostcode } from './postcodes';
 import { addresserAround } from './settlements';
@@ -18,12 +20,20 @@ const POSTCODE_REACH_M = 2_500;
 const DISTRICT_REACH_M = 20_000;
 /** Less than separates a street in a town from one near it, whose house must not stand in. */
 const AS_LIKELY = 0.25;
+/** Admits counties, lakes and attractions, and excludes ordinary shops. */
+const MIN_LANDMARK_IMPORTANCE = 35;
 
 const resultsOf = (found: Found[]): SearchResult[] => found.map(({ place }) => toResult(place));
 
 const isConvincing = ({ complete, cost }: Found): boolean => complete && cost <= 1.5 * COST.slip;
 
 const isStreet = ({ place }: Found): boolean => place.kind === 'street';
+
+const isSettlementOrLandmark = (found: Found): boolean =>
+  isSettlement(found) ||
+  (found.place.kind === 'place' &&
+    found.place.importance >= MIN_LANDMARK_IMPORTANCE &&
+    found.cost < COST.completion);
 
 const inDegrees = ([lon, lat]: LonLat, places: number): string =>
   `${lat.toFixed(places)}, ${lon.toFixed(places)}`;
@@ -38,12 +48,24 @@ async function atCoordinates(index: PlaceIndex, point: LonLat): Promise<SearchRe
 async function byKind(index: PlaceIndex, query: KindQuery, near?: LonLat): Promise<SearchResult[]> {
   let centre = near;
   // "Station Road" is not a request for stations near anything called Road.
-  if (!query.isPlain) centre = await findSettlement(index, query.where, near);
-  else if (query.where.length > 0) {
+  if (!query.isPlain) {
+    const anchor = await findByWholeName(index, query.where, isSettlementOrLandmark, near);
+    centre = anchor && toLonLat(anchor);
+  } else if (query.where.length > 0) {
     const [anchor] = await findByName(index, query.where, near);
     centre = anchor?.complete ? toLonLat(anchor.place) : undefined;
   }
   return centre ? (await findNearest(index, query.category, centre)).map(toResult) : [];
+}
+
+async function findTownCentre(
+  index: PlaceIndex,
+  words: string[],
+  near?: LonLat,
+): Promise<SearchResult[]> {
+  const name = parseTownCentre(words);
+  const settlement = name && (await findByWholeName(index, name, isSettlement, near));
+  return settlement ? [toResult(settlement)] : [];
 }
 
 /** Places by kind, house number or name. */
@@ -70,8 +92,18 @@ async function byWords(
 
   // "Wing Hall campsite" and "Pier 64" are names first, and a kind or a house number second.
   const named = await findByName(index, words, near);
-  const first = (kind ? !kind.isPlain : house) ? named.filter(isConvincing) : [];
-  return [...resultsOf(first), ...ofKind, ...houses, ...unnumbered, ...resultsOf(named)];
+  const convincing = (kind ? !kind.isPlain : house) ? named.filter(isConvincing) : [];
+  // A loose name match must not displace the nearest car park to Whitwell in "whitwell car park".
+  const first = convincing.filter(({ cost }) => ofKind.length === 0 || cost <= GOOD_ENOUGH);
+  const townCentre = await findTownCentre(index, words, near);
+  return [
+    ...townCentre,
+    ...resultsOf(first),
+    ...ofKind,
+    ...houses,
+    ...unnumbered,
+    ...resultsOf(named),
+  ];
 }
 
 /** The rest of a query, sought only around the postcode or district that came with it. */
@@ -144,6 +176,7 @@ export async function searchPlaces(
 ): Promise<SearchResult[]> {
   const point = readCoordinates(query);
   if (point) return atCoordinates(index, point);
+  const words = removeRedundantPhrases(allWordsOf(query));
   // Someone planning from abroad still gets answers, only without the bias.
-  return toldApart(await byText(index, allWordsOf(query), near && isInUk(near) ? near : undefined));
+  return toldApart(await byText(index, words, near && isInUk(near) ? near : undefined));
 }

@@ -6,21 +6,34 @@ import { FeedError } from './trafficSource';
 
 const MAX_LINES = 10_000_000;
 const MAX_LINES_ABOVE_DATA = 50;
+const MAX_QUOTED_LENGTH = 24;
 const CHUNK_CHARACTERS = 256 * 1024;
 
 const ROW_FORMAT = 'from_osm_node,to_osm_node,km/h';
 const NODE_ID = /^\s*-?(\d{1,15}(\.0+)?|\d\.\d{15,}e\+\d\d)\s*$/;
+const GROUPED_NODE_ID = /^\s*\d{1,3}([,.\s'])\d{3}(\1\d{3}){0,3}\s*$/;
+const MISSING_SPEED = /^\s*(nan|#?n\/?a|null)?\s*$/i;
 const SPEED = /^\s*\d{1,4}([.,]\d+)?(e[+-]?0?[0-3])?\s*$/i;
 const ROUNDED_ID = /\de\+?\d/i;
 const STARTS_WITH_NUMBER = /^\s*-?\d[\d., ]*(e|$)/i;
 const DELIMITER_BETWEEN_NUMBERS = /^[\s",;|]{0,9}-?\d[\d.e+]*"? *([,;\t|])[ "]*-?\d/im;
 
-function faultIn(from: string, to: string, speed: string): string {
+/** Returns NaN if `text` is not a node id. */
+function parseNodeId(text: string): number {
+  if (NODE_ID.test(text)) return Number(text);
+  return GROUPED_NODE_ID.test(text) ? Number(text.replace(/\D/g, '')) : NaN;
+}
+
+const quoteField = (text: string): string => JSON.stringify(text.slice(0, MAX_QUOTED_LENGTH));
+
+function describeRowError(from: string, to: string, speed: string): string {
   if (!to.trim() || !speed.trim()) return `is incomplete; each row needs ${ROW_FORMAT}`;
-  if (NODE_ID.test(from) && NODE_ID.test(to)) return 'has a speed that is not a number of km/h';
-  return ROUNDED_ID.test(`${from} ${to}`)
-    ? 'has a node id that a spreadsheet has rounded; save the ids as whole numbers'
-    : 'has a node id that is not plain digits';
+  const invalidId = [from, to].find((id) => Number.isNaN(parseNodeId(id)));
+  if (invalidId === undefined)
+    return `has speed ${quoteField(speed)}, which is not a number of km/h`;
+  return ROUNDED_ID.test(invalidId)
+    ? `has node id ${quoteField(invalidId)}, which a spreadsheet has rounded; save the ids as integers`
+    : `has node id ${quoteField(invalidId)}, which is not an integer`;
 }
 
 function countLines(text: string): number {
@@ -32,6 +45,7 @@ function countLines(text: string): number {
 class FeedRows {
   line = 0;
   private count = 0;
+  private lastEmptySpeedLine?: number;
   private columns?: Columns;
   private lineAbove: string[] = [];
   private readonly speeds: TrafficRows;
@@ -52,17 +66,27 @@ class FeedRows {
       [columns.to]: to = '',
       [columns.speed]: speed = '',
     } = fields;
-    if (NODE_ID.test(from) && NODE_ID.test(to) && SPEED.test(speed)) {
+    const fromNode = parseNodeId(from);
+    const toNode = parseNodeId(to);
+    const hasNodeIds = !Number.isNaN(fromNode) && !Number.isNaN(toNode);
+    if (hasNodeIds && SPEED.test(speed)) {
       this.columns = columns;
-      this.speeds.fromNodes[this.count] = Number(from);
-      this.speeds.toNodes[this.count] = Number(to);
+      this.speeds.fromNodes[this.count] = fromNode;
+      this.speeds.toNodes[this.count] = toNode;
       this.speeds.kmh[this.count++] = Number(speed.replace(',', '.')) * columns.kmhPerUnit;
+    } else if (hasNodeIds && MISSING_SPEED.test(speed) && columns.speed < fields.length) {
+      // A row with no measurement leaves its segment uncovered.
+      if (!speed.trim()) this.lastEmptySpeedLine = this.line;
     } else if (!this.takeAsLayout(fields)) {
-      throw new FeedError(`Line ${this.line} of the feed ${faultIn(from, to, speed)}.`);
+      throw new FeedError(`Line ${this.line} of the feed ${describeRowError(from, to, speed)}.`);
     }
   }
 
   finish(): TrafficRows {
+    // With no newline after it, an empty speed means that the file is truncated.
+    if (this.lastEmptySpeedLine === this.line) {
+      throw new FeedError(`Line ${this.line} of the feed is incomplete; it ends before the speed.`);
+    }
     if (this.count === 0) throw new FeedError(`The feed has no rows of ${ROW_FORMAT} in UTF-8.`);
     const { fromNodes, toNodes, kmh } = this.speeds;
     return {

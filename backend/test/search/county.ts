@@ -49,6 +49,7 @@ export function county() {
   street(40_000, 600, 'name=Caerleon Road');
   street(40_000, 900, 'name=Carlton Road');
   street(3000, -4700, 'name=Oakham Road');
+  street(0, 900, 'name=Meadow Way');
   street(41_000, -500, 'highway=primary | ref=A48');
   street(0, -1000, 'highway=motorway | ref=A1(M)');
   way(
@@ -67,6 +68,13 @@ export function county() {
   square(280, 110, 40, 'building=retail | name=Tesco');
   node(40_100, 130, 'shop=supermarket | name=Tesco');
   node(39_000, 0, 'amenity=fuel');
+  node(-600, -400, 'shop=convenience | name=The Co-operative Food');
+  node(3100, -5050, 'shop=convenience | name=Co-op Food');
+  node(3050, -5050, 'amenity=toilets | name=Wing Town Centre');
+  node(3020, -5020, 'amenity=parking');
+  node(1500, -3000, 'amenity=parking | name=Sykes Lane Car Park');
+  node(1400, -2900, 'tourism=attraction | name=Barnsdale Gardens');
+  node(0, 2500, 'highway=rest_area');
   node(1000, 1000, 'tourism=camp_site | name=Ranksborough Park');
   node(40_000, 5000, 'tourism=caravan_site | name=Tredegar House');
 

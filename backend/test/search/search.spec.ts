@@ -22,6 +22,9 @@ describe.each([
     'Oakham / Rutland',
     ['Oakham', 'OAKHAM ', 'oa', 'oakh', 'okaham', 'oakam', 'oakham, rutland, uk'],
   ],
+  ['Oakham / Rutland', ['oakham town centre', 'centre of oakham', 'Oakham, United Kingdom']],
+  ['Rutland / Area, England', ['rutland']],
+  ['The Co-operative Food / Oakham, Rutland', ['coop oakham', 'co-op oakham']],
   ['Loughborough / England', ['loughbrough', 'lougborogh', 'louhgbo']],
   [
     'Caerleon Road / Newport, England',
@@ -76,6 +79,16 @@ describe.each([
   });
 });
 
+it('never substitutes another junction number', async () => {
+  const labels = (await site.search('m4 junction 26')).map(({ label }) => label);
+  expect(labels).not.toContain('M4 junction 25');
+});
+
+it('does not match "near me" against names', async () => {
+  const results = await site.search('tesco near me', nearAt(0, 0));
+  expect(results.map(({ label }) => label)).toEqual(['Tesco', 'Tesco']);
+});
+
 describe('namesakes', () => {
   it('gives one result a street and one a shop, however they are mapped', async () => {
     expect((await shown('high street')).filter((text) => text.startsWith('High'))).toHaveLength(3);
@@ -112,6 +125,9 @@ describe('kinds', () => {
     'caravan sites in okham',
     'oakham campsites',
     'campsight oakham',
+    'campsites in rutland',
+    'rutland campsites',
+    'nearest campsite to oakham',
     'camping near LE15 6AH',
   ])('lists the nearest first for "%s"', async (query) => {
     expect((await site.search(query)).slice(0, 4).map(({ label }) => label)).toEqual([
@@ -119,6 +135,20 @@ describe('kinds', () => {
       'Wing Hall',
       'The Paddock',
       'Tredegar House',
+    ]);
+  });
+
+  it('ranks the nearest of a kind above a loose name match', async () => {
+    expect((await shown('wing car park'))[0]).toMatch(/^Car park \/ .*Wing/);
+  });
+
+  it('searches around a landmark', async () => {
+    expect((await site.search('barnsdale gardens parking'))[0].label).toBe('Sykes Lane Car Park');
+  });
+
+  it('finds an unnamed lay-by', async () => {
+    expect(await site.search('lay-by near oakham')).toMatchObject([
+      { label: 'Lay-by', kind: 'parking' },
     ]);
   });
 

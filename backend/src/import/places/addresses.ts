@@ -10,7 +10,7 @@ import {
   wordsOf,
 } from '../../search/gazetteer';
 import { groupBy } from './clusters';
-import type { Counties } from './counties';
+import type { Counties, County } from './counties';
 import type { District } from './districts';
 import type { Draft } from './drafts';
 import type { Settlements } from './settlements';
@@ -27,6 +27,13 @@ const LANDMARK_ROAD_M = 5000;
 const MAX_NAMES = 12;
 /** Lifts the High Street of a city a few points above that of a village. */
 const SETTLEMENT_SHARE = 0.06;
+/** Between a village and a town. */
+const COUNTY_IMPORTANCE = 68;
+
+function serializeNames(names: string[]): string {
+  const normalized = new Set(names.map((name) => wordsOf(name).join(' ')).filter(Boolean));
+  return [...normalized].slice(0, MAX_NAMES).join('|');
+}
 
 function describeByRoads(district: District, point: LonLat, own: string, withinM: number): string {
   const street = district.nearestRoad(point, withinM, ({ name }) => !!name && name !== own)?.name;
@@ -69,7 +76,6 @@ function address(
   const roads = needsRoads ? describeByRoads(district, point, label, withinM) : '';
   const kindNames = category ? CATEGORY_NAMES[category] : [];
   const homes = claimants.filter(({ name }) => locality.includes(name));
-  const names = new Set(draft.names.map((name) => wordsOf(name).join(' ')).filter(Boolean));
   return {
     id,
     label,
@@ -86,7 +92,7 @@ function address(
     importance: Math.round(draft.importance + (homes.at(-1)?.importance ?? 0) * SETTLEMENT_SHARE),
     lon: roundDegrees(point[0]),
     lat: roundDegrees(point[1]),
-    names: [...names].slice(0, MAX_NAMES).join('|'),
+    names: serializeNames(draft.names),
     context: contextOf(
       [draft.street ?? '', ...kindNames, ...homes.flatMap((home) => home.names)],
       [
@@ -95,6 +101,24 @@ function address(
         ...[...claimants, ...passed, ...areas].flatMap((area) => area.names),
       ],
     ),
+  };
+}
+
+export function createCountyPlace({
+  name,
+  names,
+  point,
+}: County & { point: LonLat }): AddressedPlace {
+  return {
+    label: name,
+    address: addressOf(['Area', nationNameAt(point)]),
+    kind: 'place',
+    category: null,
+    importance: COUNTY_IMPORTANCE,
+    lon: roundDegrees(point[0]),
+    lat: roundDegrees(point[1]),
+    names: serializeNames(names),
+    context: contextOf([], []),
   };
 }
 

@@ -1,5 +1,14 @@
-import { type Bbox, boundsOf, boxHolds, type LonLat } from '@wide-berth/core';
+import {
+  type Bbox,
+  boundsOf,
+  boxHolds,
+  centreOf,
+  distanceM,
+  type LonLat,
+  toLonLat,
+} from '@wide-berth/core';
 
+import type { Settlement } from '../../search/gazetteer';
 import { Area } from '../../uk/area';
 import type { Tags } from '../osm/elements';
 import type { OsmFeature } from '../sink';
@@ -49,5 +58,25 @@ export class Counties {
   /** The best for an address first. */
   at(point: LonLat): County[] {
     return this.all.filter(({ box, area }) => boxHolds(box, point) && area.holds(point));
+  }
+
+  /**
+   * Positions each county at its most central town, because its centroid may be at sea or on a lane.
+   * Omits a county that is named after one of its towns, such as Newport.
+   */
+  locateAll(settlements: Settlement[]): (County & { point: LonLat })[] {
+    const allTowns = settlements.filter(({ rank }) => rank === 'town');
+    const countiesByName = new Map<string, County & { point: LonLat }>();
+    for (const { name, names, box, area } of this.all) {
+      if (countiesByName.has(name)) continue;
+      const towns = allTowns.filter((town) => area.holds(toLonLat(town)));
+      if (towns.length === 0 || towns.some((town) => names.includes(town.name))) continue;
+      const centre = centreOf(box);
+      const [point] = towns
+        .map(toLonLat)
+        .sort((a, b) => distanceM(a, centre) - distanceM(b, centre));
+      countiesByName.set(name, { name, names, point });
+    }
+    return [...countiesByName.values()];
   }
 }

@@ -4,7 +4,7 @@ import { copyRows, type CopyRows, type CopyValue } from '../../database';
 import { nameKeyOf, roundDegrees } from '../../search/gazetteer';
 import { isInUk } from '../../uk';
 import type { FeatureSink, SinkContext, SinkFinish } from '../sink';
-import { addressPlaces } from './addresses';
+import { addressPlaces, createCountyPlace } from './addresses';
 import { PlaceCollector } from './collector';
 import { RankedPlaces } from './rankedPlaces';
 import { COLUMNS, createPlaceTables, indexPlaceTables } from './schema';
@@ -68,6 +68,9 @@ async function writePlaces(
     for (const place of addressPlaces(district, collected)) {
       if (isInUk(toLonLat(place))) ranked.add({ ...place, id: place.id ?? ++lastId });
     }
+  }
+  for (const county of counties.locateAll(settlements.all)) {
+    if (isInUk(county.point)) ranked.add({ ...createCountyPlace(county), id: ++lastId });
   }
   const places = await copy('place', ranked.rows(progressBetween(0.6, 0.8)));
   await copy('vocabulary', [ranked.vocabulary()]);

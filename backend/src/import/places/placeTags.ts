@@ -19,6 +19,8 @@ const CATEGORY_RULES: Rule<Category>[] = [
   ['tourism', /^(camp|caravan)_site$/, 'campsite'],
   ['tourism', /^(hotel|motel|guest_house|hostel)$/, 'hotel'],
   ['amenity', /^fuel$/, 'fuel'],
+  ['highway', /^rest_area$/, 'layby'],
+  ['parking', /^layby$/, 'layby'],
   ['amenity', /^parking$/, 'parking'],
   ['amenity', /^charging_station$/, 'charging'],
   ['amenity', /^pub$/, 'pub'],
@@ -27,6 +29,8 @@ const CATEGORY_RULES: Rule<Category>[] = [
   ['amenity', /^toilets$/, 'toilets'],
   ['amenity', /^hospital$/, 'hospital'],
   ['amenity', /^pharmacy$/, 'pharmacy'],
+  ['amenity', /^doctors$/, 'doctor'],
+  ['amenity', /^veterinary$/, 'vet'],
   ['amenity', /^ferry_terminal$/, 'ferry'],
   ['amenity', /^school$/, 'school'],
   ['highway', /^services$/, 'services'],
@@ -41,6 +45,7 @@ const WANTED_UNNAMED = new Set<Category | undefined>([
   'fuel',
   'parking',
   'lorry_park',
+  'layby',
   'charging',
   'toilets',
 ]);
@@ -73,6 +78,11 @@ const IMPORTANCE_RULES: Rule<number>[] = [
   ...['landuse', 'building', 'junction', 'addr:street', 'addr:postcode', 'addr:housename'].map(
     (key): Rule<number> => [key, /./, 16],
   ),
+];
+/** Colloquial names of chains, which their tags seldom hold. */
+const BRAND_ALIASES: [name: RegExp, aliases: string[]][] = [
+  [/\bco-?op(erative)?\b/i, ['Co-op', 'Coop']],
+  [/^(marks (&|and) spencer|m&s)\b/i, ['M&S', 'Marks & Spencer']],
 ];
 const NOTABLE_BONUS = 6;
 const HOUSE_IMPORTANCE = 12;
@@ -125,7 +135,8 @@ export const readAddressStreet = (tags: Tags): string | undefined =>
 export function readDestination(tags: Tags): Omit<Draft, 'point'> | null {
   const houseName = tags['addr:housename'];
   const ownName = readName(tags) ?? tags.brand;
-  if (!(ownName ?? houseName ?? tags.amenity ?? tags.tourism)) return null;
+  const mayBeUnnamed = tags.amenity ?? tags.tourism ?? tags.highway === 'rest_area';
+  if (!(ownName ?? houseName ?? mayBeUnnamed)) return null;
   const category = readCategory(tags);
   const name = ownName ?? houseName;
   const label = name ?? (category && WANTED_UNNAMED.has(category) && CATEGORY_NAMES[category][0]);
@@ -134,9 +145,10 @@ export function readDestination(tags: Tags): Omit<Draft, 'point'> | null {
 
   const isHouse = !ownName && !category;
   const street = readAddressStreet(tags);
+  const [, aliases = []] = (tags.shop && BRAND_ALIASES.find(([brand]) => brand.test(label))) || [];
   return {
     label,
-    names: [...readNames(tags), ...(houseName ? [houseName] : [])],
+    names: [...readNames(tags), ...(houseName ? [houseName] : []), ...aliases],
     kind: isHouse ? 'address' : kindOfCategory(category),
     category,
     importance: isHouse ? HOUSE_IMPORTANCE : importance + (tags.wikidata ? NOTABLE_BONUS : 0),

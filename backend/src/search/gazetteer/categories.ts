@@ -17,6 +17,7 @@ export const CATEGORY_NAMES = {
   fuel: ['Petrol station', 'petrol', 'diesel', 'fuel', 'fuel station', 'filling station'],
   parking: ['Car park', 'carpark', 'parking'],
   lorry_park: ['Lorry park', 'truck stop', 'truckstop', 'hgv parking', 'lorry parking'],
+  layby: ['Lay-by', 'rest area'],
   services: ['Services', 'service station', 'service area', 'motorway services'],
   charging: ['Charging point', 'charger', 'ev charger', 'ev charging', 'charging station'],
   repairs: ['Garage', 'car repair', 'mechanic', 'tyres'],
@@ -28,6 +29,8 @@ export const CATEGORY_NAMES = {
   toilets: ['Toilets', 'toilet'],
   hospital: ['Hospital'],
   pharmacy: ['Pharmacy', 'pharmacies', 'chemist'],
+  doctor: ['GP surgery', 'gp', 'doctor', 'doctors surgery'],
+  vet: ['Vet'],
   station: ['Railway station', 'station', 'train station'],
   airport: ['Airport', 'airfield'],
   ferry: ['Ferry terminal', 'ferry', 'ferries', 'ferry port'],
@@ -39,7 +42,7 @@ export const CATEGORY_NAMES = {
 export type Category = keyof typeof CATEGORY_NAMES;
 
 export function kindOfCategory(category: Category | undefined): PlaceKind {
-  if (category === 'lorry_park') return 'parking';
+  if (category === 'lorry_park' || category === 'layby') return 'parking';
   return category === 'campsite' || category === 'fuel' || category === 'parking'
     ? category
     : 'place';

@@ -37,16 +37,20 @@ export interface Locality<Near> {
 
 export function localityOf<Near extends Settlement>(point: LonLat, nearby: Near[]): Locality<Near> {
   const ranked = nearby
-    .map((settlement) => ({
-      settlement,
-      reaches: distanceM(point, toLonLat(settlement)) / settlement.reachM,
-    }))
+    .map((settlement) => {
+      const offsetM = distanceM(point, toLonLat(settlement));
+      return { settlement, offsetM, reaches: offsetM / settlement.reachM };
+    })
     .sort((a, b) => a.reaches - b.reaches);
   const towns = ranked.filter(({ settlement }) => settlement.rank === 'town').slice(0, 2);
   const within = ranked.filter(({ reaches }) => reaches <= OUTSKIRTS);
-  const suburb = within.find(({ settlement }) => settlement.rank === 'suburb');
   const [closest] = ranked;
   const town = towns.at(0);
+  // The town centre belongs to no suburb.
+  const suburb = within.find(
+    ({ settlement, offsetM }) =>
+      settlement.rank === 'suburb' && offsetM < (town?.offsetM ?? Infinity),
+  );
 
   const local = closest?.settlement.rank === 'village' ? closest : suburb;
   const inTown = town && (local ? local === suburb : within.includes(town));

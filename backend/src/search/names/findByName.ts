@@ -1,5 +1,6 @@
 import { type LonLat, toLonLat } from '@wide-berth/core';
 
+import type { PlaceRow } from '../gazetteer';
 import type { PlaceIndex } from '../placeIndex';
 import { Attempts, GOOD_ENOUGH, matchEveryWord } from './attempts';
 import { UNMATCHED } from './matching';
@@ -10,17 +11,18 @@ import { type QueryWord, readWord } from './spelling';
 /** For a match that is only somewhere around the settlement that was asked for. */
 const OUTSIDE_SETTLEMENT = 2;
 
-async function settlementCalled(
+export const isSettlement = ({ place }: Found): boolean => place.kind === 'settlement';
+
+async function matchWholeName(
   index: PlaceIndex,
   name: QueryWord[],
+  predicate: (found: Found) => boolean,
   near?: LonLat,
-): Promise<LonLat | undefined> {
+): Promise<PlaceRow | undefined> {
   const attempts = new Attempts(index, near);
   await attempts.make(name, wholeNameProbes);
-  const settlement = rank([...attempts.found.values()], near).find(
-    ({ place, complete }) => complete && place.kind === 'settlement',
-  );
-  return settlement && toLonLat(settlement.place);
+  const ranked = rank([...attempts.found.values()], near);
+  return ranked.find((found) => found.complete && predicate(found))?.place;
 }
 
 /** A settlement named by a query's last words or its first, and the words left over. */
@@ -31,8 +33,9 @@ async function splitOffSettlement(
 ): Promise<{ point: LonLat; rest: QueryWord[] } | null> {
   for (const name of [words.slice(-2), words.slice(-1), words.slice(0, 1)]) {
     if (name.length === words.length) continue;
-    const point = await settlementCalled(index, name, near);
-    if (point) return { point, rest: words.filter((word) => !name.includes(word)) };
+    const settlement = await matchWholeName(index, name, isSettlement, near);
+    if (!settlement) continue;
+    return { point: toLonLat(settlement), rest: words.filter((word) => !name.includes(word)) };
   }
   return null;
 }
@@ -40,11 +43,13 @@ async function splitOffSettlement(
 const readWords = ({ vocabulary }: PlaceIndex, typed: string[]): QueryWord[] =>
   typed.map((word, i) => readWord(vocabulary, word, i === typed.length - 1, 'quick'));
 
-export const findSettlement = (
+/** Returns the best place that satisfies `predicate` and whose whole name is `typed`. */
+export const findByWholeName = (
   index: PlaceIndex,
   typed: string[],
+  predicate: (found: Found) => boolean,
   near?: LonLat,
-): Promise<LonLat | undefined> => settlementCalled(index, readWords(index, typed), near);
+): Promise<PlaceRow | undefined> => matchWholeName(index, readWords(index, typed), predicate, near);
 
 /** Places by name and whereabouts, the best first. */
 export async function findByName(

@@ -27,6 +27,7 @@ const OUT_OF_ORDER = 0.5;
 const STARTS_MID_NAME = 0.3;
 export const RESPACED = 0.3;
 const OTHER_NAME = 0.15;
+const NO_MATCH: Match = { cost: Infinity, complete: false };
 
 function readerOf({ typed, isOpen, spellings }: QueryWord): Reader {
   const costs = new Map(spellings.map(({ word, cost }) => [word, cost]));
@@ -54,6 +55,8 @@ function matchContext(readers: Reader[], context: Context): Match {
   return match;
 }
 
+const hasDigit = (word: string): boolean => /\d/.test(word);
+
 function matchByWord(readers: Reader[], name: string[], context: Context): Match {
   const pairs = readers
     .flatMap((reader) =>
@@ -72,16 +75,19 @@ function matchByWord(readers: Reader[], name: string[], context: Context): Match
     taken.add(pair.position);
     cost += pair.cost;
   }
-  if (taken.size === 0) return { cost: Infinity, complete: false };
+  if (taken.size === 0) return NO_MATCH;
 
   const order = readers.flatMap((reader) => positions.get(reader) ?? []);
   if (order.some((position, i) => position < order[i - 1])) cost += OUT_OF_ORDER;
   if (!taken.has(name.findIndex((word) => !isFiller(word)))) cost += STARTS_MID_NAME;
-  cost += (NAME_LEFT_OUT * weightOf(name.filter((_, i) => !taken.has(i)))) / weightOf(name);
-  const rest = matchContext(
-    readers.filter((reader) => !positions.has(reader)),
-    context,
-  );
+  const untypedWords = name.filter((_, i) => !taken.has(i));
+  cost += (NAME_LEFT_OUT * weightOf(untypedWords)) / weightOf(name);
+  const unusedReaders = readers.filter((reader) => !positions.has(reader));
+  // Junction 27 is not an approximate match for junction 26.
+  const unusedNumbers = unusedReaders.filter(({ typed }) => hasDigit(typed));
+  if (untypedWords.some(hasDigit) && !matchContext(unusedNumbers, context).complete)
+    return NO_MATCH;
+  const rest = matchContext(unusedReaders, context);
   return { ...rest, cost: cost + rest.cost };
 }
 
