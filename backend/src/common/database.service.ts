@@ -7,7 +7,7 @@ import { type Database, openDatabase, type Tables } from '../database';
 
 const QUERY_LIMIT_MS = 5_000;
 const SILENCE_GRACE_MS = 1_000;
-const MAX_WAITING_QUERIES = 256;
+const MAX_WAITING_QUERIES_PER_CONNECTION = 32;
 
 // Connection, login, missing database or schema, replica conflict, resources, shutdown or timeout.
 const OUTAGE_STATES = /^(08|28|3D|3F|40|42P01|53|55|57)/;
@@ -57,7 +57,7 @@ export class DatabaseService implements Database, OnApplicationShutdown {
   }
 
   get isSaturated(): boolean {
-    return this.pool.waitingCount >= MAX_WAITING_QUERIES;
+    return this.pool.waitingCount >= MAX_WAITING_QUERIES_PER_CONNECTION * this.pool.options.max;
   }
 
   onApplicationShutdown(): Promise<void> {

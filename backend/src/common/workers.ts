@@ -1,6 +1,5 @@
+import { Session } from 'node:inspector';
 import { join } from 'node:path';
-import { setFlagsFromString } from 'node:v8';
-import { runInNewContext } from 'node:vm';
 
 const RECLAIM_AT_BYTES = 128 * 1024 * 1024;
 
@@ -11,16 +10,21 @@ export const workerFile = (name: string): string =>
 export const sizeOfBuffers = (holder: object): number =>
   Object.values(holder).reduce((total: number, part) => total + (part?.byteLength ?? 0), 0);
 
-let droppedBytes = 0;
+let releasedBytes = 0;
+let inspector: Session | undefined;
 
 /**
- * V8 leaves shared buffers out of its accounts, so a quiet thread would never collect the graphs
- * and traffic snapshots that it has let go of. Call this with their size.
+ * Reports `bytes` of SharedArrayBuffer that this thread no longer references. V8 excludes shared
+ * buffers from its heap accounting, so an idle thread would never garbage-collect an old graph.
  */
 export function reclaimSharedMemory(bytes: number): void {
-  droppedBytes += bytes;
-  if (droppedBytes < RECLAIM_AT_BYTES) return;
-  droppedBytes = 0;
-  setFlagsFromString('--expose-gc');
-  runInNewContext('gc()');
+  releasedBytes += bytes;
+  if (releasedBytes < RECLAIM_AT_BYTES) return;
+  releasedBytes = 0;
+  if (!inspector) {
+    // An in-process session: it opens no port.
+    inspector = new Session();
+    inspector.connect();
+  }
+  inspector.post('HeapProfiler.collectGarbage');
 }

@@ -13,41 +13,48 @@ export interface PlanTask {
 }
 
 export interface QueuedPlan extends PlanTask {
-  /** One shared byte, set when nobody waits for the answer any more. */
-  abandoned: Uint8Array;
+  /** One shared byte, set to 1 when the client disconnects or the deadline passes. */
+  cancelFlag: Uint8Array;
 }
 
-export type PlanOutcome =
-  | { kind: 'planned'; json: Uint8Array; tookMs: number }
+type PlanOutcome =
+  | { kind: 'planned'; json: Uint8Array }
   | { kind: 'refused'; code: RefusalCode; message: string }
-  | { kind: 'abandoned' };
+  | { kind: 'cancelled' };
 
-class Abandoned extends Error {}
+export type PlanResult = PlanOutcome & { durationMs: number };
+
+class PlanCancelledError extends Error {}
 
 const planner = new Planner(openGraph(workerData));
 let lastTrafficId: number | undefined;
 
-function forgetOldTraffic({ id, snapshot }: LiveTraffic): void {
+function releasePreviousTraffic({ id, snapshot }: LiveTraffic): void {
   if (id !== lastTrafficId) reclaimSharedMemory(sizeOfBuffers(snapshot));
   lastTrafficId = id;
 }
 
-/** Answers once this worker has opened the graph. */
-export const ready = (): true => true;
-
-export function plan({ request, traffic, abandoned, ...options }: QueuedPlan): PlanOutcome {
+function runPlanner({ request, traffic, cancelFlag, ...options }: QueuedPlan): PlanOutcome {
   const checkpoint = (): void => {
-    if (Atomics.load(abandoned, 0)) throw new Abandoned();
+    if (Atomics.load(cancelFlag, 0)) throw new PlanCancelledError();
   };
-  if (traffic) forgetOldTraffic(traffic);
   try {
     checkpoint();
-    const startedAt = performance.now();
     const json = planner.plan(request, { ...options, traffic: traffic?.snapshot, checkpoint });
-    return { kind: 'planned', json, tookMs: performance.now() - startedAt };
+    return { kind: 'planned', json };
   } catch (error) {
-    if (error instanceof Abandoned) return { kind: 'abandoned' };
+    if (error instanceof PlanCancelledError) return { kind: 'cancelled' };
     if (!(error instanceof PlanRefusal)) throw error;
     return { kind: 'refused', code: error.code, message: error.message };
   }
+}
+
+/** Returns once this worker has opened the graph. */
+export const ready = (): true => true;
+
+export function plan(task: QueuedPlan): PlanResult {
+  if (task.traffic) releasePreviousTraffic(task.traffic);
+  const startedAt = performance.now();
+  const outcome = runPlanner(task);
+  return { ...outcome, durationMs: performance.now() - startedAt };
 }

@@ -1,3 +1,5 @@
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
+
 import { smallMap, tripAcross } from '../../test/server/smallMap';
 import { Log } from '../common/log';
 import { readSettings } from '../config/settings';
@@ -34,14 +36,36 @@ it('drops a plan whose client has gone', async () => {
   const leaver = new AbortController();
   const queue = [outcome(), outcome(leaver), outcome()];
   leaver.abort();
-  expect(await Promise.all(queue)).toEqual(['planned', 'The plan was abandoned.', 'planned']);
+  expect(await Promise.all(queue)).toEqual(['planned', 'The plan was cancelled.', 'planned']);
 });
 
-it('gives up at the deadline, and plans again afterwards', async () => {
-  settings.PLAN_DEADLINE_S = 0.001;
-  expect((await outcomes(60)).at(-1)).toContain('took too long');
-  settings.PLAN_DEADLINE_S = 50;
-  expect(await outcome()).toBe('planned');
+describe('past the deadline', () => {
+  const onWorkerStart = jest.fn();
+
+  beforeEach(() => {
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+    subscribe('worker_threads', onWorkerStart.mockClear());
+  });
+  afterEach(() => {
+    unsubscribe('worker_threads', onWorkerStart);
+    jest.useRealTimers();
+  });
+
+  it('cancels a plan and keeps its worker', async () => {
+    const pending = outcomes(2);
+    jest.advanceTimersByTime(settings.PLAN_DEADLINE_S * 1000);
+    expect((await pending)[1]).toContain('took too long');
+    expect(await outcome()).toBe('planned');
+    expect(onWorkerStart).not.toHaveBeenCalled();
+  });
+
+  it('replaces a worker that has not responded by the end of the grace period', async () => {
+    const pending = outcome();
+    jest.runOnlyPendingTimers();
+    expect(await pending).toContain('took too long');
+    expect(await outcome()).toBe('planned');
+    expect(onWorkerStart).toHaveBeenCalledTimes(1);
+  });
 });
 
 it('finishes its queue before it closes', async () => {

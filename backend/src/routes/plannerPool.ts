@@ -5,17 +5,20 @@ import type { Log } from '../common/log';
 import { workerFile } from '../common/workers';
 import type { Settings } from '../config/settings';
 import type { StoredGraph } from '../database';
-import type { PlanOutcome, PlanTask, QueuedPlan } from './plan.worker';
+import type { PlanResult, PlanTask, QueuedPlan } from './plan.worker';
 
 const MAX_QUEUED_PER_WORKER = 64;
 const MAX_EXPECTED_WAIT_MS = 2_000;
 const NEWEST_PLAN_WEIGHT = 0.05;
+/** A worker that ignores the cancel flag for this long after the deadline is terminated. */
+const TERMINATION_GRACE_MS = 1_000;
+const TIMEOUT_MESSAGE = 'Planning took too long. Try again.';
 
 /** Worker threads that plan over one shared copy of one graph. A worker that dies is replaced. */
 export class PlannerPool {
   private readonly workers: Piscina;
-  private readonly underWay = new Set<Promise<unknown>>();
-  private typicalPlanMs = 0;
+  private readonly pendingPlans = new Set<Promise<unknown>>();
+  private averagePlanMs = 0;
 
   constructor(
     graph: StoredGraph,
@@ -30,14 +33,17 @@ export class PlannerPool {
       maxThreads: settings.PLAN_WORKERS,
       stricterFIFO: true,
       recordTiming: false,
+      // `reclaimSharedMemory` needs the worker's event loop to run between plans.
+      atomics: 'disabled',
     });
     this.workers.on('error', (error) => log.error('A planning worker failed', error));
   }
 
   get isFull(): boolean {
-    const queuedEach = this.underWay.size / this.settings.PLAN_WORKERS - 1;
+    const queuedPerWorker = this.pendingPlans.size / this.settings.PLAN_WORKERS - 1;
     return (
-      queuedEach >= MAX_QUEUED_PER_WORKER || queuedEach * this.typicalPlanMs > MAX_EXPECTED_WAIT_MS
+      queuedPerWorker >= MAX_QUEUED_PER_WORKER ||
+      queuedPerWorker * this.averagePlanMs > MAX_EXPECTED_WAIT_MS
     );
   }
 
@@ -46,39 +52,44 @@ export class PlannerPool {
     await Promise.all(this.workers.threads.map(() => this.workers.run(null, { name: 'ready' })));
   }
 
-  /** Resolves to the finished JSON. */
-  async plan(task: PlanTask, clientGone: AbortSignal): Promise<Uint8Array> {
+  /** Resolves to the response JSON. */
+  async plan(task: PlanTask, disconnectSignal: AbortSignal): Promise<Uint8Array> {
     if (this.isFull) throw overloaded();
-    // A flag lets the worker give up and carry on. Aborting the task would end its thread.
-    const abandoned = new Uint8Array(new SharedArrayBuffer(1));
-    clientGone.addEventListener('abort', () => Atomics.store(abandoned, 0, 1));
+    // The flag cancels a plan and keeps its worker. Aborting the task would terminate the thread.
+    const cancelFlag = new Uint8Array(new SharedArrayBuffer(1));
+    disconnectSignal.addEventListener('abort', () => Atomics.store(cancelFlag, 0, 1));
+    const pending = this.runWithinDeadline({ ...task, cancelFlag });
+    this.pendingPlans.add(pending);
+    const result = await pending.finally(() => this.pendingPlans.delete(pending));
 
-    const running = this.runWithinDeadline({ ...task, abandoned });
-    this.underWay.add(running);
-    const outcome = await running.finally(() => this.underWay.delete(running));
-
-    if (outcome.kind === 'refused') throw refused(outcome.code, outcome.message);
-    if (outcome.kind === 'abandoned') throw unavailable('The plan was abandoned.');
-    this.typicalPlanMs += (outcome.tookMs - this.typicalPlanMs) * NEWEST_PLAN_WEIGHT;
-    return outcome.json;
+    if (result.kind === 'cancelled') {
+      throw unavailable(disconnectSignal.aborted ? 'The plan was cancelled.' : TIMEOUT_MESSAGE);
+    }
+    this.averagePlanMs += (result.durationMs - this.averagePlanMs) * NEWEST_PLAN_WEIGHT;
+    if (result.kind === 'refused') throw refused(result.code, result.message);
+    return result.json;
   }
 
   async close(): Promise<void> {
-    while (this.underWay.size > 0) await Promise.allSettled(this.underWay);
+    while (this.pendingPlans.size > 0) await Promise.allSettled(this.pendingPlans);
     await this.workers.destroy();
   }
 
-  private async runWithinDeadline(task: QueuedPlan): Promise<PlanOutcome> {
-    const deadline = new AbortController();
-    const timer = setTimeout(() => deadline.abort(), this.settings.PLAN_DEADLINE_S * 1000);
+  private async runWithinDeadline(task: QueuedPlan): Promise<PlanResult> {
+    const deadlineMs = this.settings.PLAN_DEADLINE_S * 1000;
+    const termination = new AbortController();
+    const timers = [
+      setTimeout(() => Atomics.store(task.cancelFlag, 0, 1), deadlineMs),
+      setTimeout(() => termination.abort(), deadlineMs + TERMINATION_GRACE_MS),
+    ];
     try {
-      return await this.workers.run(task, { signal: deadline.signal });
+      return await this.workers.run(task, { signal: termination.signal });
     } catch (error) {
-      if (deadline.signal.aborted) throw unavailable('Planning took too long. Try again.');
+      if (termination.signal.aborted) throw unavailable(TIMEOUT_MESSAGE);
       this.log.error('A planning worker failed', error);
       throw unavailable('Planning failed. Try again.');
     } finally {
-      clearTimeout(timer);
+      for (const timer of timers) clearTimeout(timer);
     }
   }
 }

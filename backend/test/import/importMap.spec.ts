@@ -115,6 +115,8 @@ it('gives back graph sections of any size, byte for byte', async () => {
 });
 
 it.each([
+  ['is empty', '', {}],
+  ['is not an OpenStreetMap file', 'name,lat,lon\n', {}],
   ['is truncated', XML.slice(0, -20), {}],
   [
     'no UK roads',

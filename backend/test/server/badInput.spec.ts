@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
-import { errorOf, type TestServer, useSmallMap } from './harness';
-import { tripAcross, WAYS } from './smallMap';
+import { CAMERA_TILE, errorOf, type TestServer, useSmallMap } from './harness';
+import { tripAcross, WAYS, WHOLE_MAP } from './smallMap';
 
 const site = useSmallMap();
 let server: TestServer;
-beforeAll(async () => void (server = await site.serve()));
+beforeAll(async () => void (server = await site.serve({ TRUSTED_PROXIES: 'loopback' })));
 
 const text = fc.oneof(
   fc.string({ unit: 'binary', maxLength: 30 }),
@@ -39,13 +39,14 @@ const spoilt = (sound, ...optional) =>
 function neverFails<Input>(
   inputs: fc.Arbitrary<Input>,
   ask: (input: Input) => PromiseLike<{ status; body }>,
+  numRuns = 150,
 ) {
   const property = fc.asyncProperty(inputs, async (input) => {
     const { status, body } = await ask(input);
     expect(status).toBeLessThan(500);
     if (status >= 400) expect(body).toEqual(errorOf(status, expect.any(String)));
   });
-  return fc.assert(property, { seed: 8, numRuns: 150 });
+  return fc.assert(property, { seed: 8, numRuns });
 }
 
 it.each(['/roads', '/cameras', '/regions/estimate', '/regions/download', '/search', '/health'])(
@@ -95,4 +96,36 @@ it('/routes never fails on any well-formed trip', () => {
     { requiredKeys: [] },
   );
   return neverFails(plan, (changes) => server.plan(tripAcross(changes)));
+});
+
+describe('request headers', () => {
+  const RUN_COUNT = 60;
+  const headerValue = (...examples: string[]) =>
+    fc.oneof(fc.string(), fc.constantFrom(...examples));
+  const headers = fc.record(
+    {
+      'Accept-Encoding': headerValue('identity;q=0', '*;q=0', 'gzip;q=NaN', 'br, deflate'),
+      'Content-Encoding': headerValue('gzip', 'identity'),
+      'Content-Type': headerValue('application/json; charset=', 'application/json; charset=utf-16'),
+      'If-None-Match': headerValue('*', 'W/'),
+      'If-Range': headerValue('Thu, 01 Jan 1970 00:00:00 GMT'),
+      Origin: headerValue('null'),
+      Range: headerValue('bytes=5-2', 'bytes=-0', 'bytes=0-1,5-9', 'bytes=1e99-', 'items=0-1'),
+      'X-Forwarded-For': headerValue(',', 'unknown', '::ffff:203.0.113.1', '2001:db8::1%eth0'),
+    },
+    { requiredKeys: [] },
+  );
+
+  it.each([CAMERA_TILE, `/roads?bbox=${WHOLE_MAP}`, `/regions/download?bbox=${WHOLE_MAP}`])(
+    'never fail GET %s',
+    (path) => neverFails(headers, (values) => server.http.get(path).set(values), RUN_COUNT),
+  );
+
+  it('never fail POST /routes', () =>
+    neverFails(
+      headers,
+      (values) =>
+        server.http.post('/routes').type('json').set(values).send(JSON.stringify(tripAcross())),
+      RUN_COUNT,
+    ));
 });
