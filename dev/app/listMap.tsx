@@ -83,4 +83,8 @@ const styles = StyleSheet.create({
 });
 
 /** Stands in for the map with a list of the roads that it was asked to draw. */
-export const listMap: MapService = { MapView: ListMapView };
+export const listMap: MapService = {
+  MapView: ListMapView,
+  // The list reads no tiles.
+  watchArchiveErrors: () => () => undefined,
+};

@@ -105,6 +105,12 @@ export class DrawnMap {
       }));
   }
 
+  /** The ids of the sources that draw one layer of the basemap. */
+  async getBasemapSourceIds(name: TileLayer) {
+    const features = (await this.drawn()).filter(({ sourceLayer }) => sourceLayer === name);
+    return [...new Set(features.map(({ source }) => source))];
+  }
+
   /** The names of places, roads and stops that are on screen. */
   async labels(): Promise<string[]> {
     return (await this.drawn())

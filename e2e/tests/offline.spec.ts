@@ -3,7 +3,7 @@ import { onMap } from '@wide-berth/dev/district/shapes';
 import { CAR, CARAVAN } from '@wide-berth/dev/support/sampleVehicles';
 
 import { DrawnMap } from '../support/map';
-import { planTo } from '../support/planning';
+import { planTo, routeCards } from '../support/planning';
 import {
   keepRegion,
   openRegionEditor,
@@ -16,7 +16,7 @@ import { expect, test } from '../support/test';
 const CLEAR_GREEN = '#16A34A';
 const WIDTH_LIMITED_STREET = onMap([215, -250]);
 
-const statusesOn = async (map: DrawnMap, near?) =>
+const getRoadStatuses = async (map: DrawnMap, near?) =>
   [...new Set((await map.overlay('roads', near)).map(({ status }) => status))].sort();
 
 async function emptyHttpCache(page) {
@@ -38,19 +38,21 @@ test('Acceptance 8: offline, search says why and a region still pans in colour',
   await app.button('Search').click();
   await expect(app.text('Search needs a connection')).toBeVisible();
   await app.button('Back').click();
-  await expect.poll(() => statusesOn(map)).toEqual(['clear', 'narrow', 'restricted', 'unknown']);
+  await expect
+    .poll(() => getRoadStatuses(map))
+    .toEqual(['clear', 'narrow', 'restricted', 'unknown']);
   await expect.poll(() => map.coloursAt(onMap([-600, 0]))).toContain(CLEAR_GREEN);
 
   await page.context().setOffline(true);
   await app.openTab('Vehicles');
   await page.getByRole('radio', { name: /Hatchback/ }).click();
   await app.openTab('Map');
-  await expect.poll(() => statusesOn(map, WIDTH_LIMITED_STREET)).toEqual(['clear']);
+  await expect.poll(() => getRoadStatuses(map, WIDTH_LIMITED_STREET)).toEqual(['clear']);
 
   await map.goTo(landmark('netherFable'), 14);
   await map.drag(30, 20);
   await expect.poll(() => map.labels()).toContain('Nether Fable');
-  await expect.poll(() => statusesOn(map, landmark('netherFable'))).toEqual(['clear']);
+  await expect.poll(() => getRoadStatuses(map, landmark('netherFable'))).toEqual(['clear']);
   await map.tap(landmark('netherFable'));
   await expect(app.text('Main road, width not mapped')).toBeVisible();
 });
@@ -75,17 +77,41 @@ test('on a dead connection the map draws across two regions, and explains the re
   await app.restart();
 
   await map.goTo(landmark('squeezeLane'), 12.5);
-  await expect.poll(() => statusesOn(map)).toContain('narrow');
+  await expect.poll(() => getRoadStatuses(map)).toContain('narrow');
+  await expect
+    .poll(() => map.getBasemapSourceIds('road'))
+    .toEqual([expect.stringMatching(/^kept:/), expect.stringMatching(/^kept:/)]);
   for (const [village, at] of [
     ['Long Story', ends.West],
     ['Much Pretending', ends.East],
   ] as const) {
     await map.goTo(at, 14);
     await expect.poll(() => map.labels()).toContain(village);
-    await expect.poll(() => statusesOn(map)).toContain('clear');
+    await expect.poll(() => getRoadStatuses(map)).toContain('clear');
   }
   await map.goTo(onMap([60_000, 0]), 13);
   await expect(app.text('not in a downloaded region')).toBeVisible();
+});
+
+test('planning says why it is unavailable offline, and runs on reconnecting', async ({
+  app,
+  signal,
+}) => {
+  const home = {
+    ...landmark('littleFigment'),
+    id: 'home',
+    kind: 'home',
+    label: 'Home',
+    address: 'Little Figment',
+    createdAt: '2027-01-01T00:00:00.000Z',
+  } as const;
+  signal.cut();
+  await app.open({ places: [home] });
+  await app.button(/^Home/).click();
+  await expect(app.text('Planning needs a connection')).toBeVisible();
+
+  signal.restore();
+  await expect(routeCards(app).first()).toBeVisible();
 });
 
 test('a journey can be kept offline from Route Options', async ({ app }) => {

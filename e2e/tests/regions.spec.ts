@@ -15,6 +15,17 @@ import { expect, test } from '../support/test';
 
 const DAY_MS = 86_400_000;
 
+async function startStalledDownload(app, signal) {
+  await app.open();
+  await openRegionEditor(app);
+  await new DrawnMap(app.page).settled();
+  signal.stallAfter(40_000);
+  await orderRegion(app, 'Halfway');
+  const card = regionCard(app, 'Halfway');
+  await expect(card).toContainText(/Downloading [1-9]/);
+  return card;
+}
+
 test('the editor sizes, draws and refuses an area', async ({ app, page }) => {
   const map = new DrawnMap(page);
   await app.open();
@@ -39,12 +50,7 @@ test('the editor sizes, draws and refuses an area', async ({ app, page }) => {
 });
 
 test('a download that was killed carries on where it stopped', async ({ app, page, signal }) => {
-  await app.open();
-  await openRegionEditor(app);
-  await new DrawnMap(page).settled();
-  signal.stallAfter(40_000);
-  await orderRegion(app, 'Halfway');
-  await expect(regionCard(app, 'Halfway')).toContainText(/Downloading [1-9]/);
+  const card = await startStalledDownload(app, signal);
   await app.expectAccessible();
 
   await page.goto('about:blank');
@@ -53,7 +59,18 @@ test('a download that was killed carries on where it stopped', async ({ app, pag
   await page.goto(app.url);
   expect((await resumed).request().headers().range).toMatch(/^bytes=[1-9]/);
   await app.openTab('Regions');
-  await expect(regionCard(app, 'Halfway')).toContainText('Ready');
+  await expect(card).toContainText('Ready');
+});
+
+test('a download waits through a lost connection, then resumes', async ({ app, page, signal }) => {
+  const card = await startStalledDownload(app, signal);
+  signal.cut();
+  await expect(card).toContainText('Waiting for a connection');
+
+  const resumedResponse = page.waitForResponse(/regions\/download/);
+  signal.restore();
+  expect((await resumedResponse).status()).toBe(206);
+  await expect(card).toContainText('Ready');
 });
 
 test('low storage fails a download and shows the space needed', async ({ app, page }) => {

@@ -10,7 +10,7 @@ import { screenWake } from './wake/screenWake';
 export function commonAdapters(
   backendUrl: string,
 ): Pick<Services, 'backend' | 'network' | 'storage' | 'wake'> {
-  const network = createNetwork(backendUrl);
+  const network = createNetwork({ backendUrl, fetch });
   return {
     backend: createHttpBackend({ backendUrl, fetch, onUnreachable: network.recheck }),
     network,

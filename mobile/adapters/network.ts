@@ -1,25 +1,36 @@
 import NetInfo from '@react-native-community/netinfo';
 
 import type { NetworkService } from '../src/services/network';
-import { TIMEOUT_MS } from './backend/HttpCall';
+import { HealthPoller } from './backend/HealthPoller';
+import type { HttpClient } from './backend/HttpCall';
 
-export function createNetwork(backendUrl: string): NetworkService {
-  // The default probe asks Google. Ours asks the only host that matters to the app.
-  NetInfo.configure({
-    useNativeReachability: false,
-    reachabilityUrl: `${backendUrl}/health`,
-    reachabilityMethod: 'HEAD',
-    reachabilityTest: async (response) => response.ok,
-    reachabilityRequestTimeout: TIMEOUT_MS,
-    reachabilityShortTimeout: 3000,
-    reachabilityLongTimeout: 60_000,
-  });
+/** NetInfo reports whether there is a connection, and `/health` whether it reaches the backend. */
+export function createNetwork(client: HttpClient): NetworkService {
+  // NetInfo's own probe is off: on Android, every event overwrites its result with the system's.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
-    watch: (onChange) =>
-      NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-        if (isConnected === false) onChange(false);
-        else if (typeof isInternetReachable === 'boolean') onChange(isInternetReachable);
-      }),
+    watch(onChange) {
+      let wasOnline: boolean | undefined;
+      const setOnline = (isOnline: boolean): void => {
+        if (isOnline === wasOnline) return;
+        wasOnline = isOnline;
+        onChange(isOnline);
+      };
+      const poller = new HealthPoller(client, setOnline);
+      const unsubscribe = NetInfo.addEventListener(({ isConnected }) => {
+        if (isConnected === false) {
+          poller.stop();
+          setOnline(false);
+        } else {
+          void poller.pollNow();
+        }
+      });
+      return () => {
+        unsubscribe();
+        poller.stop();
+      };
+    },
+    // A refresh calls every NetInfo listener, even when the state is unchanged.
     recheck: () => void NetInfo.refresh(),
   };
 }

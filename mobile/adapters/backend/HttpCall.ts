@@ -4,8 +4,8 @@ import { BackendError, type BackendFailure } from '../../src/services/backend';
 
 export const TIMEOUT_MS = 10_000;
 
-const REFUSED = 422;
-const BUSY = [429, 503];
+const UNPROCESSABLE_STATUS = 422;
+const BUSY_STATUSES = [429, 503];
 
 interface HttpRequest {
   method?: string;
@@ -15,18 +15,19 @@ interface HttpRequest {
 
 type HttpResponse = Pick<Response, 'ok' | 'status' | 'headers' | 'body' | 'json'>;
 
-export interface Connection {
+export interface HttpClient {
   backendUrl: string;
   /** Must stream response bodies. */
   fetch(url: string, request: HttpRequest & { signal: AbortSignal }): Promise<HttpResponse>;
-  onUnreachable(): void;
+  /** Called after a network error or a timeout. */
+  onUnreachable?(): void;
 }
 
-async function failureIn(response: HttpResponse): Promise<BackendFailure> {
-  if (BUSY.includes(response.status)) return 'busy';
-  if (response.status !== REFUSED) return 'failed';
+async function readFailure(response: HttpResponse): Promise<BackendFailure> {
+  if (BUSY_STATUSES.includes(response.status)) return 'busy';
+  if (response.status !== UNPROCESSABLE_STATUS) return 'failed';
   const { code }: ErrorBody = await response.json();
-  return REFUSAL_CODES.find((known) => known === code) ?? 'failed';
+  return REFUSAL_CODES.find((knownCode) => knownCode === code) ?? 'failed';
 }
 
 /** One request to the backend, which fails only as a `BackendError`. */
@@ -34,41 +35,42 @@ export class HttpCall {
   private readonly controller = new AbortController();
 
   constructor(
-    private readonly connection: Connection,
-    private readonly caller?: AbortSignal,
+    private readonly client: HttpClient,
+    private readonly callerSignal?: AbortSignal,
   ) {
-    if (caller?.aborted) this.controller.abort();
-    caller?.addEventListener('abort', () => this.controller.abort());
+    if (callerSignal?.aborted) this.controller.abort();
+    callerSignal?.addEventListener('abort', () => this.controller.abort());
   }
 
   async send(path: string, request?: HttpRequest): Promise<HttpResponse> {
-    const { backendUrl, fetch } = this.connection;
+    const { backendUrl, fetch } = this.client;
     const response = await fetch(backendUrl + path, { ...request, signal: this.controller.signal });
-    if (!response.ok) throw new BackendError(await failureIn(response));
+    if (!response.ok) throw new BackendError(await readFailure(response));
     return response;
   }
 
-  /** Gives this part of the call the whole timeout. */
-  async inTime<Result>(part: () => Promise<Result>): Promise<Result> {
+  /** Each `operation` has the whole of `TIMEOUT_MS`. If it fails, the request is aborted. */
+  async runWithTimeout<Result>(operation: () => Promise<Result>): Promise<Result> {
     let timer: ReturnType<typeof setTimeout> | undefined;
-    const overdue = new Promise<never>((_, reject) => {
+    const timeout = new Promise<never>((_, reject) => {
       timer = setTimeout(() => reject(new BackendError('timeout')), TIMEOUT_MS);
     });
     try {
-      return await Promise.race([part(), overdue]);
-    } catch (error) {
+      return await Promise.race([operation(), timeout]);
+    } catch (cause) {
       this.controller.abort();
-      throw this.explain(error);
+      const error = toBackendError(cause);
+      const isUnreachable = error.failure === 'offline' || error.failure === 'timeout';
+      if (isUnreachable && !this.callerSignal?.aborted) this.client.onUnreachable?.();
+      throw error;
     } finally {
       clearTimeout(timer);
     }
   }
+}
 
-  private explain(error: unknown): BackendError {
-    if (error instanceof SyntaxError) return new BackendError('failed');
-    const known = error instanceof BackendError ? error : new BackendError('offline');
-    const unreachable = known.failure === 'offline' || known.failure === 'timeout';
-    if (unreachable && !this.caller?.aborted) this.connection.onUnreachable();
-    return known;
-  }
+function toBackendError(cause: unknown): BackendError {
+  if (cause instanceof BackendError) return cause;
+  // A `SyntaxError` means that a response arrived, with a body that is not JSON.
+  return new BackendError(cause instanceof SyntaxError ? 'failed' : 'offline');
 }

@@ -71,6 +71,11 @@ describe('a region download', () => {
     expect(await Promise.all(outcomes)).toEqual([[1], [1], 'timeout']);
   });
 
+  test('fails when the response has no Content-Length', async () => {
+    const { backend } = backendAnswering(async () => ({ ok: true, headers: new Headers() }));
+    await expect(backend.regions.download(BOX)).rejects.toMatchObject({ failure: 'failed' });
+  });
+
   test.each([
     [206, { startOffset: 30, totalBytes: 100 }],
     [200, { startOffset: 0, totalBytes: 70 }],

@@ -1,27 +1,28 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import type { FileService } from '../../src/services/files';
 
-/** Phone files also have an address, from which the native map reads them itself. */
+/** Phone files also have a URI, from which the native map reads them itself. */
 export interface PhoneFileService extends FileService {
-  uri(name: string): string;
+  getUri(name: string): string;
 }
 
-const folder = new Directory(Paths.document, 'regions');
-const fileNamed = (name: string): File => new File(folder, name);
+const directory = new Directory(Paths.document, 'regions');
+const getFile = (name: string): File => new File(directory, name);
 
 export const phoneFiles: PhoneFileService = {
-  uri: (name) => fileNamed(name).uri,
+  getUri: (name) => getFile(name).uri,
 
-  list: async () => (folder.exists ? folder.list().map(({ name }) => name) : []),
+  list: async () => (directory.exists ? directory.list().map(({ name }) => name) : []),
 
   async size(name) {
-    const file = fileNamed(name);
+    const file = getFile(name);
     return file.exists ? file.size : null;
   },
 
   async readRange(name, offset, length) {
-    const handle = fileNamed(name).open();
+    // On Android, the default mode would create a missing file.
+    const handle = getFile(name).open(FileMode.ReadOnly);
     try {
       handle.offset = offset;
       return handle.readBytes(length);
@@ -31,13 +32,19 @@ export const phoneFiles: PhoneFileService = {
   },
 
   async append(name, bytes) {
-    const file = fileNamed(name);
+    const file = getFile(name);
     if (!file.exists) file.create({ intermediates: true });
-    file.write(bytes, { append: true });
+    // On a full iOS disk `File.write` raises an Objective-C exception, but a handle throws an error.
+    const handle = file.open(FileMode.Append);
+    try {
+      handle.writeBytes(bytes);
+    } finally {
+      handle.close();
+    }
   },
 
   async remove(name) {
-    const file = fileNamed(name);
+    const file = getFile(name);
     if (file.exists) file.delete();
   },
 

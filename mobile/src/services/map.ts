@@ -94,4 +94,6 @@ export interface MapViewProps {
 
 export interface MapService {
   MapView: ComponentType<MapViewProps>;
+  /** Reports each tile that any map fails to read from an archive. Returns the unsubscribe function. */
+  watchArchiveErrors(onError: (fileName: string) => void): () => void;
 }

@@ -23,5 +23,6 @@ export const backendApi = createApi({
   reducerPath: 'backend',
   baseQuery: callBackend,
   keepUnusedDataFor: CACHE_SECONDS,
+  tagTypes: ['regionRoads'],
   endpoints: () => ({}),
 });

@@ -12,15 +12,17 @@ import { pause } from '../utils/pause';
 import { backendApi } from './backendApi';
 import { readKeptRoads, selectCopiesHolding } from './regions/archives';
 import { selectOnline } from './slices/lifecycle';
-import type { AppDispatch, AppThunk } from './types';
+import type { AppDispatch, AppThunk, StartListening } from './types';
 
 export interface RoadCell {
   roads: RoadSegment[];
   cameras: SpeedCamera[];
+  /** Read from a downloaded region, which may be out of date and holds no cameras. */
+  isFromRegion?: true;
 }
 
 /** How long the backend has to answer before a downloaded region answers for it. */
-const PATIENCE_MS = 2000;
+const REGION_FALLBACK_DELAY_MS = 2000;
 
 async function fetchRoadCell(backend: Backend, cell: Cell, signal: AbortSignal): Promise<RoadCell> {
   const bbox = cellBbox(cell);
@@ -39,10 +41,13 @@ const loadRoadCell =
       ? fetchRoadCell(backend, cell, signal)
       : Promise.reject(new BackendError('offline'));
     if (selectCopiesHolding(getState(), cell).length === 0) return live;
-    const prompt = await Promise.race([live.catch(() => undefined), pause(PATIENCE_MS)]);
-    if (prompt) return prompt;
+    const liveCell = await Promise.race([
+      live.catch(() => undefined),
+      pause(REGION_FALLBACK_DELAY_MS),
+    ]);
+    if (liveCell) return liveCell;
     const roads = await dispatch(readKeptRoads(cell));
-    return roads ? { roads, cameras: [] } : live;
+    return roads ? { roads, cameras: [], isFromRegion: true } : live;
   };
 
 export const { roadCell } = backendApi.injectEndpoints({
@@ -50,6 +55,7 @@ export const { roadCell } = backendApi.injectEndpoints({
     roadCell: build.query<RoadCell, Cell>({
       serializeQueryArgs: ({ queryArgs }) => `roadCell ${cellKey(queryArgs)}`,
       structuralSharing: false,
+      providesTags: (cell) => (cell?.isFromRegion ? ['regionRoads'] : []),
       queryFn: (cell, { dispatch, signal }) =>
         (dispatch as AppDispatch)(loadRoadCell(cell, signal)).then(
           // Frozen first, so that the store does not walk every road to freeze it.
@@ -59,3 +65,13 @@ export const { roadCell } = backendApi.injectEndpoints({
     }),
   }),
 }).endpoints;
+
+/** Replaces cells that were read from a region with the backend's, once it can be reached. */
+export function refetchRegionRoads(startListening: StartListening): void {
+  startListening({
+    predicate: (_action, state, previousState) =>
+      selectOnline(state) && !selectOnline(previousState),
+    effect: (_action, { dispatch }) =>
+      void dispatch(backendApi.util.invalidateTags(['regionRoads'])),
+  });
+}

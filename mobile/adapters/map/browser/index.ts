@@ -2,7 +2,8 @@ import { addProtocol, getVersion, prewarm, setWorkerUrl } from 'maplibre-gl';
 
 import type { FileService } from '../../../src/services/files';
 import type { MapService } from '../../../src/services/map';
-import { createMapService } from '../createMapService';
+import { createMapView } from '../createMapView';
+import { Emitter } from '../Emitter';
 import BrowserRenderer from './BrowserRenderer';
 import { archiveProtocol, assetProtocol } from './protocols';
 
@@ -16,10 +17,14 @@ export function createBrowserMap({ backendUrl, files }: Options): MapService {
   // Keeps the workers alive between maps, as they could not be fetched again with no connection.
   prewarm();
   addProtocol('bundled', assetProtocol());
-  addProtocol('region', archiveProtocol(files));
-  return createMapService(BrowserRenderer, {
-    backendUrl,
-    assetsUrl: 'bundled://map',
-    archiveTilesUrl: (fileName) => `region://tiles/${encodeURIComponent(fileName)}/{z}/{x}/{y}`,
-  });
+  const archiveErrors = new Emitter<string>();
+  addProtocol('region', archiveProtocol(files, archiveErrors.emit));
+  return {
+    MapView: createMapView(BrowserRenderer, {
+      backendUrl,
+      assetsUrl: 'bundled://map',
+      archiveTilesUrl: (fileName) => `region://tiles/${encodeURIComponent(fileName)}/{z}/{x}/{y}`,
+    }),
+    watchArchiveErrors: archiveErrors.subscribe,
+  };
 }

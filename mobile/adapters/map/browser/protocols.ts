@@ -6,7 +6,9 @@ import type { FileService } from '../../../src/services/files';
 import { BUNDLED_FILES, JSON_FILES } from '../assets';
 
 /** Loads each key once, unless that fails. */
-function remembering<Key, Value>(load: (key: Key) => Promise<Value>): (key: Key) => Promise<Value> {
+function memoizeAsync<Key, Value>(
+  load: (key: Key) => Promise<Value>,
+): (key: Key) => Promise<Value> {
   const loads = new Map<Key, Promise<Value>>();
   return (key) => {
     let loading = loads.get(key);
@@ -20,7 +22,7 @@ function remembering<Key, Value>(load: (key: Key) => Promise<Value>): (key: Key)
 
 /** Serves glyphs and icons from memory, having read them all while there is still a connection. */
 export function assetProtocol(): AddProtocolAction {
-  const read = remembering(async (module: number) => {
+  const read = memoizeAsync(async (module: number) => {
     const response = await fetch(Asset.fromModule(module).uri);
     if (!response.ok) throw new Error(`${response.url} gave ${response.status}.`);
     return response.arrayBuffer();
@@ -33,14 +35,23 @@ export function assetProtocol(): AddProtocolAction {
   };
 }
 
-export function archiveProtocol(files: FileService): AddProtocolAction {
-  const open = remembering((fileName: string) =>
+export function archiveProtocol(
+  files: FileService,
+  onError: (fileName: string) => void,
+): AddProtocolAction {
+  const open = memoizeAsync((fileName: string) =>
     RegionArchive.open((offset, length) => files.readRange(fileName, offset, length)),
   );
   return async ({ url }) => {
-    const [fileName, ...cell] = url.split('/').slice(-4);
+    const [encodedName, ...cell] = url.split('/').slice(-4);
+    const fileName = decodeURIComponent(encodedName);
     const [z, x, y] = cell.map(Number);
-    const tile = await (await open(decodeURIComponent(fileName))).tile({ z, x, y });
-    return { data: new Uint8Array(tile ?? []).buffer };
+    try {
+      const tile = await (await open(fileName)).tile({ z, x, y });
+      return { data: new Uint8Array(tile ?? []).buffer };
+    } catch (error) {
+      onError(fileName);
+      throw error;
+    }
   };
 }

@@ -1,6 +1,7 @@
 import type { FeatureCollection } from 'geojson';
 
 import type { MapOverlays } from '../../../src/services/map';
+import { Emitter } from '../Emitter';
 import { OVERLAY_SOURCE_IDS, OVERLAY_SOURCES, type OverlaySourceId } from './sources';
 
 const NOTHING: FeatureCollection = { type: 'FeatureCollection', features: [] };
@@ -9,7 +10,9 @@ const NOTHING: FeatureCollection = { type: 'FeatureCollection', features: [] };
 export class OverlayStore {
   private overlays: Partial<MapOverlays> = {};
   private readonly data = new Map<OverlaySourceId, FeatureCollection>();
-  private readonly listeners = new Set<(id: OverlaySourceId) => void>();
+  private readonly sourceChanges = new Emitter<OverlaySourceId>();
+
+  readonly subscribe = this.sourceChanges.subscribe;
 
   set(changes: Partial<MapOverlays>): void {
     const before = this.overlays;
@@ -22,16 +25,11 @@ export class OverlayStore {
       const data = features.length > 0 ? { ...NOTHING, features } : NOTHING;
       if (data === this.dataOf(id)) continue;
       this.data.set(id, data);
-      this.listeners.forEach((listener) => listener(id));
+      this.sourceChanges.emit(id);
     }
   }
 
   dataOf(id: OverlaySourceId): FeatureCollection {
     return this.data.get(id) ?? NOTHING;
   }
-
-  readonly subscribe = (listener: (id: OverlaySourceId) => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
-  };
 }

@@ -1,4 +1,6 @@
+import { LogManager } from '@maplibre/maplibre-react-native';
 import { act, render, screen } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
 import { createRef } from 'react';
 import { Platform } from 'react-native';
 
@@ -10,7 +12,6 @@ const mockMap = {
   getViewState: async () => ({ center: [-1, 52], zoom: 15, bounds: [-1.1, 51.9, -0.9, 52.1] }),
   queryRenderedFeatures: jest.fn(),
 };
-const mockWritten = new Set();
 
 jest.mock('@maplibre/maplibre-react-native', () => {
   const react = jest.requireActual('react');
@@ -27,39 +28,28 @@ jest.mock('@maplibre/maplibre-react-native', () => {
     LogManager: { onLog: jest.fn() },
   };
 });
-jest.mock('react-native-safe-area-context', () => ({ SafeAreaListener: 'SafeAreaListener' }));
 jest.mock('../assets', () => ({
   BUNDLED_FILES: { 'bold-0-255.pbf': 1 },
   JSON_FILES: { 'sprite.json': {} },
 }));
 jest.mock('expo-asset', () => ({
-  Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: 'file:///bundle/1' }) }) },
+  Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: mockAssetFile.uri }) }) },
 }));
-jest.mock('expo-file-system', () => {
-  class Entry {
-    constructor(parent, name = '') {
-      this.uri = `${parent.uri ?? parent}${name}`;
-    }
-    create() {}
-    write = () => mockWritten.add(this.uri);
-    copy = async (to) => mockWritten.add(to.uri);
-  }
-  return {
-    Paths: { document: 'file:///documents/' },
-    File: Entry,
-    Directory: jest.fn((parent, name) => new Entry(parent, `${name}/`)),
-  };
-});
 
-const native = (type) => screen.UNSAFE_getByType(type).props;
-const source = (id) =>
+const mockAssetFile = new File(Paths.cache, 'asset');
+
+const getNativeProps = (type) => screen.UNSAFE_getByType(type).props;
+const getSourceProps = (id) =>
   screen.UNSAFE_getAllByType('Source').find(({ props }) => props.id === id).props;
 
-async function mount(props = {}) {
-  const { MapView } = createPhoneMap({
+const createService = () =>
+  createPhoneMap({
     backendUrl: 'https://backend.example',
-    files: { uri: (name) => `file:///documents/regions/${name}` },
+    files: { getUri: (name) => `file:///documents/regions/${name}` },
   });
+
+async function mountMap(props = {}) {
+  const { MapView } = createService();
   const ref = createRef();
   render(<MapView ref={ref} accessibilityLabel="Map" scheme="light" {...props} />);
   await act(async () =>
@@ -68,68 +58,104 @@ async function mount(props = {}) {
   return ref.current;
 }
 
-const styleLoaded = () => act(async () => native('Map').onDidFinishLoadingStyle());
+const finishLoadingStyle = () => act(async () => getNativeProps('Map').onDidFinishLoadingStyle());
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  mockAssetFile.write('glyph data');
+});
 
-it('draws from files on the phone', async () => {
-  await mount({ archives: [{ fileName: 'a.pmtiles', bbox: [-1, 52, 0, 53] }] });
-  const { glyphs, sprite, sources } = native('Map').mapStyle;
-  expect(mockWritten).toContain(glyphs.replace('{fontstack}-{range}', 'bold-0-255'));
-  expect(mockWritten).toContain(`${sprite}.json`);
-  expect(sources['kept:a.pmtiles'].tiles).toEqual([
+test('installs the glyphs and the sprite where the style looks for them', async () => {
+  await mountMap();
+  const { glyphs, sprite } = getNativeProps('Map').mapStyle;
+  expect(await new File(glyphs.replace('{fontstack}-{range}', 'bold-0-255')).text()).toBe(
+    'glyph data',
+  );
+  expect(await new File(`${sprite}.json`).text()).toBe('{}');
+});
+
+test('reads a region through a pmtiles file URL', async () => {
+  await mountMap({ archives: [{ fileName: 'a.pmtiles', bbox: [-1, 52, 0, 53] }] });
+  expect(getNativeProps('Map').mapStyle.sources['kept:a.pmtiles'].tiles).toEqual([
     'pmtiles://file:///documents/regions/a.pmtiles',
   ]);
 });
 
-it('holds a move until the native map exists, and tilts before it zooms', async () => {
-  const map = await mount();
+test('defers a camera move until the style has loaded', async () => {
+  const map = await mountMap();
   act(() => map.follow({ at: [-1, 52], headingDeg: 10, zoom: 16 }));
   expect(mockCamera.setStop).not.toHaveBeenCalled();
-  await styleLoaded();
-  expect(mockCamera.setStop.mock.calls.flat()).toMatchObject([
-    { pitch: 45 },
-    { center: [-1, 52], zoom: 16 },
-  ]);
+  await finishLoadingStyle();
+  expect(mockCamera.setStop.mock.lastCall[0]).toMatchObject({ center: [-1, 52], zoom: 16 });
 });
 
-it('cancels the safe area that iOS adds to the camera', async () => {
-  await mount();
-  native('SafeAreaListener').onChange({ insets: { top: 59, right: 0, bottom: 0, left: 0 } });
-  await styleLoaded();
-  expect(mockCamera.setStop.mock.lastCall[0].padding.bottom).toBe(Platform.OS === 'ios' ? 59 : 0);
+test('sets a new pitch before the zoom, on iOS only', async () => {
+  const map = await mountMap();
+  act(() => map.follow({ at: [-1, 52], headingDeg: 10, zoom: 16 }));
+  await finishLoadingStyle();
+  const earlierStops = mockCamera.setStop.mock.calls.flat().slice(0, -1);
+  expect(earlierStops).toEqual(Platform.select({ ios: [{ pitch: 45, duration: 0 }], android: [] }));
 });
 
-it('reports its first viewport, a tapped road, and only real gestures', async () => {
-  const props = { onViewportChange: jest.fn(), onRoadTap: jest.fn(), onUserMove: jest.fn() };
-  const map = await mount(props);
-  await styleLoaded();
-  expect(props.onViewportChange).toHaveBeenCalledWith({
+test('reports the first viewport once the style has loaded', async () => {
+  const onViewportChange = jest.fn();
+  await mountMap({ onViewportChange });
+  await finishLoadingStyle();
+  expect(onViewportChange).toHaveBeenCalledWith({
     centre: [-1, 52],
     zoom: 15,
     bbox: [-1.1, 51.9, -0.9, 52.1],
   });
+});
 
-  act(() =>
-    map.setOverlays({
-      roads: [
-        {
-          osmWayId: '7',
-          status: 'narrow',
-          geometry: [
-            [-1, 52],
-            [-1, 53],
-          ],
-        },
-      ],
-    }),
+test('reports the road under a tap', async () => {
+  const onRoadTap = jest.fn();
+  const map = await mountMap({ onRoadTap });
+  await finishLoadingStyle();
+  const geometry = [
+    [-1, 52],
+    [-1, 53],
+  ];
+  act(() => map.setOverlays({ roads: [{ osmWayId: '7', status: 'narrow', geometry }] }));
+  mockMap.queryRenderedFeatures.mockResolvedValue(
+    JSON.parse(getSourceProps('roads').data).features,
   );
-  mockMap.queryRenderedFeatures.mockResolvedValue(JSON.parse(source('roads').data).features);
-  await native('Map').onPress({ nativeEvent: { point: [100, 200], lngLat: [-1, 52.5] } });
-  expect(props.onRoadTap).toHaveBeenCalledWith('7', [-1, 52.5]);
+  await getNativeProps('Map').onPress({ nativeEvent: { point: [100, 200], lngLat: [-1, 52.5] } });
+  expect(onRoadTap).toHaveBeenCalledWith('7', [-1, 52.5]);
+});
 
-  for (const animated of [true, false]) {
-    native('Map').onRegionWillChange({ nativeEvent: { userInteraction: true, animated } });
-  }
-  expect(props.onUserMove).toHaveBeenCalledTimes(1);
+// The flags are those that each platform's native view sends.
+test.each([
+  { move: 'a drag', userInteraction: true, animated: false, expectedCount: 1 },
+  {
+    move: 'a double-tap zoom',
+    userInteraction: true,
+    animated: Platform.OS === 'ios',
+    expectedCount: 1,
+  },
+  {
+    move: 'an animation by the app',
+    userInteraction: Platform.OS === 'android',
+    animated: true,
+    expectedCount: 0,
+  },
+])(
+  '$move calls onUserMove $expectedCount times',
+  async ({ userInteraction, animated, expectedCount }) => {
+    const onUserMove = jest.fn();
+    await mountMap({ onUserMove });
+    getNativeProps('Map').onRegionWillChange({ nativeEvent: { userInteraction, animated } });
+    expect(onUserMove).toHaveBeenCalledTimes(expectedCount);
+  },
+);
+
+test.each([
+  ['kept:a.pmtiles', ['a.pmtiles']],
+  ['live', []],
+])('a tile error logged for source %s reports the archives %j', (sourceId, expectedFileNames) => {
+  const fileNames = [];
+  createService().watchArchiveErrors((fileName) => fileNames.push(fileName));
+  const [handleLog] = LogManager.onLog.mock.lastCall;
+  handleLog({ message: `[Style]: Failed to load tile 8/135/73=>8 for source ${sourceId}: error` });
+  expect(fileNames).toEqual(expectedFileNames);
 });

@@ -36,6 +36,9 @@ interface TileSource {
 
 export const BACKEND_SOURCES = ['europe', 'isles', 'live'] as const;
 
+/** An archive's source has the id `<role>:<fileName>`. Undefined for any other source. */
+export const getArchiveFileName = (sourceId: string): string | undefined => sourceId.split(':')[1];
+
 /** A phone adds overlay layers in no fixed order, so each has a hidden layer to hold its place. */
 export const slotOf = ({ id }: OverlayLayer): string => `slot:${id}`;
 

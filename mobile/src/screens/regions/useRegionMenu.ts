@@ -5,7 +5,7 @@ import { usePrompts } from '../../components/prompts/usePrompts';
 import { useDeleteQuestion } from '../../hooks/useDeleteQuestion';
 import { showToast } from '../../services/toasts';
 import { useStoreDispatch } from '../../store/hooks';
-import { readCopy, verifyArchive } from '../../store/regions/archives';
+import { verifyCopy } from '../../store/regions/archives';
 import {
   isUnderWay,
   regionChanged,
@@ -13,7 +13,6 @@ import {
   regionRequeued,
   type Region,
 } from '../../store/regions/slice';
-import { pause } from '../../utils/pause';
 import { useRegionName } from './useRegionName';
 
 /** Gives the function that opens a region's menu. */
@@ -33,11 +32,8 @@ export function useRegionMenu(region: Region): () => void {
 
   const check = async (copy: string): Promise<void> => {
     showToast('info', t('checking', { name }));
-    const outcome = await dispatch(
-      readCopy(copy, (archive) => verifyArchive(archive, () => pause(0))),
-    );
-    if (outcome === null) showToast('error', name, t('faults.damaged'));
-    else showToast('success', t('sound', { name }));
+    if (await dispatch(verifyCopy(copy))) showToast('success', t('sound', { name }));
+    else showToast('error', name, t('faults.damaged'));
   };
 
   const remove = async (): Promise<void> => {

@@ -7,6 +7,7 @@ import {
 } from '@wide-berth/core';
 
 import type { FileService } from '../../services/files';
+import { pause } from '../../utils/pause';
 import type { AppState, AppThunk } from '../types';
 import { selectRegionCopies } from './selectors';
 import { copyFoundFaulty } from './slice';
@@ -31,12 +32,12 @@ export async function openArchive(files: FileService, fileName: string): Promise
 
 export function verifyArchive(
   archive: RegionArchive,
-  pause: () => Promise<unknown>,
+  yieldToUi: () => Promise<unknown>,
 ): Promise<void> {
   let sliceStart = Date.now();
   return archive.verify(async () => {
     if (Date.now() - sliceStart < SLICE_MS) return;
-    await pause();
+    await yieldToUi();
     sliceStart = Date.now();
   });
 }
@@ -58,6 +59,18 @@ export const readCopy =
       dispatch(copyFoundFaulty({ fileName, fault: { cause } }));
       return null;
     }
+  };
+
+/** Checks every byte of a copy. Resolves to false, and marks the region, if it is damaged. */
+export const verifyCopy =
+  (fileName: string): AppThunk<Promise<boolean>> =>
+  async (dispatch) => {
+    // Discards the cached index, so that the file's head is checked too.
+    closeArchive(fileName);
+    const result = await dispatch(
+      readCopy(fileName, (archive) => verifyArchive(archive, () => pause(0))),
+    );
+    return result !== null;
   };
 
 export const selectCopiesHolding = (state: AppState, { z, x, y }: Cell): string[] =>

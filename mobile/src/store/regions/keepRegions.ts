@@ -3,14 +3,9 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import type { FileService } from '../../services/files';
 import { appRestored } from '../slices/lifecycle';
 import type { AppState, StartListening } from '../types';
-import { closeArchive, readCopy } from './archives';
+import { closeArchive } from './archives';
 import { downloadRegion } from './downloadRegion';
-import {
-  selectNextDownload,
-  selectRegion,
-  selectRegionCopies,
-  selectRegionFiles,
-} from './selectors';
+import { selectNextDownload, selectRegion, selectRegionFiles } from './selectors';
 import { downloadCancelled, regionChanged, regionsAged } from './slice';
 
 /** Whatever cannot be removed now is swept up at the next start. */
@@ -52,9 +47,6 @@ export function keepRegions(startListening: StartListening): void {
       // The file of a record that would not open is not ours to remove.
       if (payload.unreadable.every(({ label }) => label !== 'region')) {
         await removeUnused(await files.list(), getState(), files);
-      }
-      for (const { fileName } of selectRegionCopies(getState())) {
-        await dispatch(readCopy(fileName, async () => closeArchive(fileName)));
       }
     },
   });

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
 import { waitFor } from '@testing-library/react-native';
-import { cellsCovering, MAX_REGIONS } from '@wide-berth/core';
+import { cellBbox, cellsCovering, centreOf, MAX_REGIONS } from '@wide-berth/core';
 
 import { createAppStore } from '..';
 import { packRegion } from '../../../../core/test/regionArchive';
@@ -166,6 +166,32 @@ test.each([
   await (await start(earlier.services)).until({ status: 'failed', fault: { cause: 'damaged' } });
 });
 
+test('a corrupt tile that the map reports marks its region as damaged', async () => {
+  const watchArchiveErrors = jest.fn();
+  const app = await start({
+    ...memoryServices({}, { region: edition('first') }),
+    map: { watchArchiveErrors },
+  });
+  app.dispatch(regionOrdered(ORDER));
+  await app.until({ status: 'ready' });
+
+  const { fileName } = app.region();
+  const [reportError] = watchArchiveErrors.mock.lastCall;
+  app.files.contents.get(fileName)[50_000] ^= 1;
+  reportError(fileName);
+  await app.until({ status: 'failed', fault: { cause: 'damaged' } });
+});
+
+test('cancelling the replacement of a damaged copy leaves it marked as damaged', async () => {
+  const app = await withReadyRegion();
+  const { id, fileName } = app.region();
+  app.files.contents.get(fileName)[50_000] ^= 1;
+  app.backend.delayNext('download');
+  app.dispatch(regionRequeued(id));
+  app.dispatch(downloadCancelled(id));
+  await app.until({ status: 'failed', fault: { cause: 'damaged' } });
+});
+
 test('a region is stale from 60 days, and still answers', async () => {
   const app = await withReadyRegion();
   app.dispatch(regionsAged(Date.now() + 59 * DAY_MS));
@@ -179,6 +205,17 @@ test('a region answers for a backend that does not', async () => {
   app.backend.delayNext('roads');
   const { data } = await app.dispatch(roadCell.initiate(CELL));
   expect(data.roads).toEqual([{ name: 'first' }]);
+});
+
+test('roads read from a region are fetched again on reconnecting', async () => {
+  const app = await withReadyRegion();
+  const liveRoad = { name: 'live', geometry: [centreOf(cellBbox(CELL))] };
+  app.backend.records.roads = [liveRoad];
+  app.dispatch(connectionChanged(false));
+  await app.dispatch(roadCell.initiate(CELL));
+
+  app.dispatch(connectionChanged(true));
+  await waitFor(() => expect(roadCell.select(CELL)(app.getState()).data.roads).toEqual([liveRoad]));
 });
 
 test('an eleventh region is refused', async () => {

@@ -8,7 +8,7 @@ import {
 } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
-import type { MapArchive, MapService, MapViewProps, ScreenPoint } from '../../src/services/map';
+import type { MapArchive, MapViewProps, ScreenPoint } from '../../src/services/map';
 import type { Pose } from './camera';
 import { MapController } from './MapController';
 import type { RendererProps } from './renderer';
@@ -18,10 +18,10 @@ import VehicleArrow from './VehicleArrow';
 
 const NO_ARCHIVES: readonly MapArchive[] = [];
 
-export function createMapService(
+export function createMapView(
   Renderer: ComponentType<RendererProps>,
   addresses: MapAddresses,
-): MapService {
+): ComponentType<MapViewProps> {
   const MapView = ({ ref, ...props }: MapViewProps): ReactElement => {
     const { scheme, archives = NO_ARCHIVES, interactive = true, offline = false } = props;
     const [vehicle, setVehicle] = useState<ScreenPoint | null>(null);
@@ -63,7 +63,7 @@ export function createMapService(
       </View>
     );
   };
-  return { MapView };
+  return MapView;
 }
 
 const styles = StyleSheet.create({ map: { overflow: 'hidden' } });
