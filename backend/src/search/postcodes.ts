@@ -13,20 +13,26 @@ interface PostcodePoint {
 
 /** It has a digit, and is not a road number with a town half typed, as `m40 oxf` is. */
 const MISREAD_POSTCODE = /^(?![abm]\d+[a-z]{3}$)[a-z].*\d/;
+/** No district ends in O or I, but `fix` accepts any letter there. */
+const MISREAD_DISTRICT_SUFFIX = /(?<=^[A-Z]{1,2}\d)[OI](?= )/;
 const PART_OF_INWARD_CODE = /^\d[A-Z]?$/;
 
 /** Also reads O for 0 and I for 1, and the reverse, where only the other can stand. */
-const asPostcode = (text: string): string | null =>
-  toNormalised(MISREAD_POSTCODE.test(text) ? fix(text) : text);
+function parsePostcode(text: string): string | null {
+  if (!MISREAD_POSTCODE.test(text)) return toNormalised(text);
+  return toNormalised(
+    fix(text).replace(MISREAD_DISTRICT_SUFFIX, (letter) => (letter === 'O' ? '0' : '1')),
+  );
+}
 
 /** Takes a whole postcode, however it is spaced, out of a query's words. */
 export function extractPostcode(words: string[]): { code: string; rest: string[] } | null {
-  const whole = asPostcode(words.join(''));
+  const whole = parsePostcode(words.join(''));
   if (whole) return { code: whole, rest: [] };
   for (let first = words.length - 1; first >= 0; first--) {
     for (const count of [1, 2]) {
       const parts = words.slice(first, first + count);
-      const code = (count === 1 || parts[1]?.length === 3) && asPostcode(parts.join(''));
+      const code = (count === 1 || parts[1]?.length === 3) && parsePostcode(parts.join(''));
       if (code) return { code, rest: words.toSpliced(first, count) };
     }
   }

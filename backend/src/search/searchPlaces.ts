@@ -7,7 +7,7 @@ import { allWordsOf, MAX_WORDS, roundDegrees } from './gazetteer';
 import { extractHouseNumber, findHouses } from './houses';
 import { findNearest, type KindQuery, readKindQuery } from './kinds';
 import { GOOD_ENOUGH } from './names/attempts';
-import { findByName, findByWholeName, isSettlement } from './names/findByName';
+import { findByName, findByNameStrictly, findByWholeName, isSettlement } from './names/findByName';
 import type { Found } from './names/ranking';
 import { COST } from './names/spelling';
 import { parseTownCentre, removeRedundantPhrases } from './phrases';
@@ -90,9 +90,13 @@ async function byWords(
   if (houses.length > 0 && streets.slice(0, 1).every(isConvincing))
     return [...houses, ...unnumbered];
 
+  const findNamed = streets.length > 0 ? findByNameStrictly : findByName;
+  const named = await findNamed(index, words, near);
+  // "Staff Parking" is not an answer to "hgv parking".
+  if (kind?.isPlain) return [...ofKind, ...resultsOf(named.filter(({ complete }) => complete))];
+
   // "Wing Hall campsite" and "Pier 64" are names first, and a kind or a house number second.
-  const named = await findByName(index, words, near);
-  const convincing = (kind ? !kind.isPlain : house) ? named.filter(isConvincing) : [];
+  const convincing = kind || house ? named.filter(isConvincing) : [];
   // A loose name match must not displace the nearest car park to Whitwell in "whitwell car park".
   const first = convincing.filter(({ cost }) => ofKind.length === 0 || cost <= GOOD_ENOUGH);
   const townCentre = await findTownCentre(index, words, near);
@@ -138,7 +142,7 @@ async function byText(
   const partPostcodes = await findPartPostcode(index, words);
   if (partPostcodes.length > 0) {
     // M4 and B1 are roads before they are districts.
-    const named = (await findByName(index, words, near)).filter(isConvincing);
+    const named = (await findByNameStrictly(index, words, near)).filter(isConvincing);
     const roads = named.filter(
       ({ place, cost }) => place.kind === 'road' && cost < COST.completion,
     );

@@ -67,7 +67,7 @@ export function county() {
   node(300, 130, 'shop=supermarket | name=Tesco');
   square(280, 110, 40, 'building=retail | name=Tesco');
   node(40_100, 130, 'shop=supermarket | name=Tesco');
-  node(39_000, 0, 'amenity=fuel');
+  node(39_000, 0, 'amenity=fuel | addr:postcode=NP20 4AX');
   node(-600, -400, 'shop=convenience | name=The Co-operative Food');
   node(3100, -5050, 'shop=convenience | name=Co-op Food');
   node(3050, -5050, 'amenity=toilets | name=Wing Town Centre');

@@ -44,6 +44,7 @@ describe('once imported', () => {
     ['le 15 6 aa', ['LE15 6AA']],
     ['LEI5 6AA', ['LE15 6AA']],
     ['W1B4BS', ['W1B 4BS']],
+    ['NP2O 4AX', ['NP20 4AX']],
     ['le15aa', ['LE1 5AA']],
     ['le15', ['LE15']],
     ['le1 5', ['LE1 5', 'LE1 5AA']],

@@ -20,6 +20,10 @@ it.each([
   ['high st oakham', /^High Street \/ Oakham, Rutland/],
   ['12 caerleon road', /^12 Caerleon Road \/ .*NP19 7BU/],
   ['wing hall campsite', /^Wing Hall Camping & Caravan Site \/ .*Wing.*Rutland/],
+  ['oakham town centre', /^Oakham \/ Rutland/],
+  ['coop oakham', /^The Co-operative Food \/ .*Oakham/],
+  ['whitwell car park', /^Car park \/ .*Whitwell/],
+  ['rutland', /^Rutland \/ Area/],
   ['le158ry', /^LE15 8RY \/ Wing/],
 ])('finds "%s"', async (query, expected) => {
   const [{ label, address }] = await site.search(query);

@@ -142,6 +142,10 @@ describe('kinds', () => {
     expect((await shown('wing car park'))[0]).toMatch(/^Car park \/ .*Wing/);
   });
 
+  it('does not offer a car park where no lorry park is mapped', async () => {
+    expect(await site.search('lorry park', nearAt(0, 0))).toEqual([]);
+  });
+
   it('searches around a landmark', async () => {
     expect((await site.search('barnsdale gardens parking'))[0].label).toBe('Sykes Lane Car Park');
   });

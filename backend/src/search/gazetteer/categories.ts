@@ -12,6 +12,8 @@ export const CATEGORY_NAMES = {
     'caravan site',
     'caravan park',
     'touring park',
+    'touring site',
+    'motorhome site',
     'holiday park',
   ],
   fuel: ['Petrol station', 'petrol', 'diesel', 'fuel', 'fuel station', 'filling station'],

@@ -4,7 +4,7 @@ import type { PlaceRow } from '../gazetteer';
 import type { PlaceIndex } from '../placeIndex';
 import { Attempts, GOOD_ENOUGH, matchEveryWord } from './attempts';
 import { UNMATCHED } from './matching';
-import { forgivingProbes, wholeNameProbes } from './probes';
+import { forgivingProbes, strictProbes, wholeNameProbes } from './probes';
 import { type Found, rank } from './ranking';
 import { type QueryWord, readWord } from './spelling';
 
@@ -50,6 +50,17 @@ export const findByWholeName = (
   predicate: (found: Found) => boolean,
   near?: LonLat,
 ): Promise<PlaceRow | undefined> => matchWholeName(index, readWords(index, typed), predicate, near);
+
+/** Like `findByName` with no fallback passes, for a query that already has another interpretation. */
+export async function findByNameStrictly(
+  index: PlaceIndex,
+  typed: string[],
+  near?: LonLat,
+): Promise<Found[]> {
+  const attempts = new Attempts(index, near);
+  await attempts.make(readWords(index, typed), strictProbes);
+  return rank([...attempts.found.values()], near);
+}
 
 /** Places by name and whereabouts, the best first. */
 export async function findByName(

@@ -13,6 +13,13 @@ const SLIP = {
 
 export const ONE_SLIP = SLIP.other;
 
+/** Only doubling costs less. */
+const MIN_EDIT_COST = Math.min(SLIP.swap, SLIP.droppedVowel);
+const ALL_LETTERS = ~0;
+
+/** Letters may share a bit, which only makes a mask admit more of them. */
+export const getLetterBit = (charCode: number): number => 1 << (charCode & 31);
+
 const VOWELS = 'aeiouy';
 const SOUND_ALIKE = [VOWELS, 'ck', 'cs', 'sz', 'fv', 'mn', 'gj', 'uw'];
 const KEYBOARD = ['qwertyuiop', 'asdfghjkl', 'zxcvbnm'];
@@ -91,6 +98,23 @@ export class SlipTable {
       if (bound < least) least = bound;
     }
     return least;
+  }
+
+  /**
+   * Returns a bit mask of the letters that can follow the prefix of `length` within `budget`.
+   * `minCost` is the result of `extend` for that prefix.
+   */
+  getNextLetterMask(length: number, minCost: number, budget: number): number {
+    if (minCost + MIN_EDIT_COST <= budget) return ALL_LETTERS;
+    // No new edit fits, so the letter must be a doubling, a match or the end of a transposition.
+    const { typed, costs, width } = this;
+    const letter = this.meant[length];
+    let mask = getLetterBit(letter);
+    for (let i = 1; i < width; i++) {
+      if (costs[length * width + i - 1] <= budget) mask |= getLetterBit(typed[i]);
+      if (typed[i] === letter) mask |= getLetterBit(typed[i - 1]);
+    }
+    return mask;
   }
 
   /** The cost of the whole typed word against the other word's first `length` letters. */

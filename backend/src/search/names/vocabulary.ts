@@ -1,4 +1,4 @@
-import { SlipTable } from './slips';
+import { getLetterBit, SlipTable } from './slips';
 
 /** A word in the index, and how many places have it in a name or in their context. */
 export interface KnownWord {
@@ -80,12 +80,18 @@ export class Vocabulary {
     const { letters, depths, ends } = this;
     const table = new SlipTable(typed, this.longest);
     const found: NearWord[] = [];
+    const nextLetterMasks = new Int32Array(this.longest + 1);
+    nextLetterMasks[0] = table.getNextLetterMask(0, 0, budget);
     for (let node = 1; node < letters.length;) {
-      if (table.extend(depths[node], letters[node]) > budget) {
+      const depth = depths[node];
+      const isViable = nextLetterMasks[depth - 1] & getLetterBit(letters[node]);
+      const minCost = isViable ? table.extend(depth, letters[node]) : budget + 1;
+      if (minCost > budget) {
         node = ends[node];
         continue;
       }
-      const slips = table.costAt(depths[node]);
+      nextLetterMasks[depth] = table.getNextLetterMask(depth, minCost, budget);
+      const slips = table.costAt(depth);
       if (slips <= budget && this.endsWord(node)) {
         found.push({ ...this.wordAt(this.firstWords[node]), slips });
       } else if (slips > 0 && slips <= stemBudget) {
