@@ -5,7 +5,7 @@ import { pick } from '@wide-berth/dev/support/seededRandom';
 import { buildTrafficSnapshot } from '../src';
 import type { RandomMap } from './randomMap';
 
-function randomVehicle(random: () => number): Vehicle {
+export function randomVehicle(random: () => number): Vehicle {
   const kind = pick(random, [...VEHICLE_KINDS, 'hgv' as const]);
   return {
     kind,

@@ -134,14 +134,18 @@ const always = <Sign extends SignScope>(signs: readonly Sign[] = []): Sign[] =>
 /** The least that any vehicle of a pace pays: its model's price, with only the signs that bind all. */
 export function floorPrice(road: RoadProfile, direction: TravelDirection, pace: Pace): Price {
   const model = MODEL_VEHICLES[pace];
+  const least = LEAST_VEHICLES[pace];
   const unsigned = { ...road, widthM: null, limits: [], bans: [] };
-  const untimed = { ...road, limits: always(road.limits), bans: always(road.bans) };
-  const signs =
-    pace === 'lorry' || pace === 'artic'
-      ? bindingSigns(untimed, LEAST_VEHICLES[pace], { direction, forAccess: true })
-      : bindingSigns(unsigned, model);
-  const price = priceObstacles(road, model, signs, roadHazards(unsigned, model));
+  const untimed = { ...road, limits: always(road.limits), bans: always(road.bans), features: [] };
+  const run = { direction, forAccess: true };
+  const signs = least ? bindingSigns(untimed, least, run) : bindingSigns(unsigned, model);
+  const signHazards = least ? roadHazards(untimed, least, run) : [];
+  const price = priceObstacles(road, model, signs, [
+    ...roadHazards(unsigned, model),
+    ...signHazards,
+  ]);
   if (price.breaks) price.penalty += LAST_RESORT.rule;
+  if (least && isNarrowerThan(road, least)) price.penalty += LAST_RESORT.squeeze;
   price.secondsPerM = 1 / cruisingSpeedMps(road, model, direction);
   price.exposurePerM = exposurePerM(road, model);
   price.widthStatus = widthStatusOf(road, model);

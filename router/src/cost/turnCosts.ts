@@ -45,9 +45,12 @@ function turnTable(slowness: number, hairpinPenaltyS: number): TurnTable {
 export const TURN_TABLES: Record<Pace, TurnTable> = {
   car: turnTable(1, 20),
   van: turnTable(1.2, 150),
+  motorhome: turnTable(1.2, 150),
   towing: turnTable(1.5, 300),
+  caravan: turnTable(1.5, 300),
   lorry: turnTable(1.5, 300),
   artic: turnTable(1.8, 400),
+  tallArtic: turnTable(1.8, 400),
 };
 
 /** What turning round at the end of an arc costs beyond its time: least where there is most room. */
