@@ -1,0 +1,11 @@
+import { defineConfig } from '@playwright/test';
+
+import config from '../playwright.config';
+
+export default defineConfig(config, {
+  testDir: '.',
+  testMatch: '*.capture.ts',
+  globalSetup: '../support/webBuild.ts',
+  timeout: 600_000,
+  workers: 1,
+});
