@@ -3,7 +3,11 @@ import zlib from 'node:zlib';
 
 import type { Response } from 'express';
 
-export const gunzip = promisify(zlib.gunzip);
+// Each output chunk is a round trip to the thread pool, and the default is only 16 KiB.
+const GUNZIP_OPTIONS = { chunkSize: 512 * 1024 };
+
+export const gunzip = (gzipped: Buffer): Promise<Buffer> =>
+  promisify(zlib.gunzip)(gzipped, GUNZIP_OPTIONS);
 
 /** Sends bytes as they are stored, unpacking them only for a client that cannot. */
 export async function sendGzipped(response: Response, type: string, body: Buffer): Promise<void> {

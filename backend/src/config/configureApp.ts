@@ -13,6 +13,8 @@ import { serveOpenApi } from './openApi';
 import { Settings, splitList } from './settings';
 
 const PREFLIGHT_CACHE_S = 86_400;
+// On road JSON this is over three times as fast as the default level, and an eighth larger.
+const GZIP_LEVEL = 3;
 const HEADERS_THE_APP_READS = [
   MAP_VERSION_HEADER,
   'Accept-Ranges',
@@ -38,7 +40,7 @@ export function configureApp(app: NestExpressApplication): void {
     exposedHeaders: HEADERS_THE_APP_READS,
     maxAge: PREFLIGHT_CACHE_S,
   });
-  app.use(compression());
+  app.use(compression({ level: GZIP_LEVEL }));
   acceptJsonBodies(app);
   app.use(pinLiveMap(app.get(LiveMapService)));
   serveOpenApi(app);

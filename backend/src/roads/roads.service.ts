@@ -49,9 +49,10 @@ export class RoadsService {
       const roads = new Map<string, RoadSegment>();
       for (const gzipped of await this.cells.readMany(map, 'roads', cells)) {
         for (const road of JSON.parse(String(await gunzip(gzipped))) as RoadSegment[]) {
+          if (!boxesOverlap(box, boundsOf(road.geometry))) continue;
           // A way with a gap in the extract is stored as pieces that share its id.
-          const key = `${road.osmWayId} ${road.geometry[0]}`;
-          if (boxesOverlap(box, boundsOf(road.geometry))) roads.set(key, road);
+          const [lon, lat] = road.geometry[0];
+          roads.set(`${road.osmWayId} ${lon} ${lat}`, road);
         }
       }
       return [...roads.values()];
