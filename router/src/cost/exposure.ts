@@ -11,7 +11,7 @@ import {
 import type { RoadProfile } from './profile';
 
 // All in seconds a metre. Driving a metre of country road takes about 0.06 s.
-const TIGHT = 2;
+const TIGHT = 2.4;
 const SLOW_TO_PASS = 0.3;
 const MILD = 0.03;
 const UNMARKED = 0.06;
@@ -22,13 +22,13 @@ export const LANE_EXPOSURE_PER_M = 0.1;
 
 /** For roads of unknown width, by how often such a road turns out to be narrow. */
 const UNKNOWN: Partial<Record<RoadClass, { rural: number; town: number }>> = {
-  tertiary: { rural: 0.07, town: 0.02 },
-  unclassified: { rural: 0.9, town: 0.2 },
-  residential: { rural: 0.3, town: 0.25 },
-  living_street: { rural: 0.5, town: 0.5 },
-  service: { rural: 1, town: 0.5 },
+  tertiary: { rural: 0.09, town: 0.07 },
+  unclassified: { rural: 1.2, town: 0.35 },
+  residential: { rural: 0.45, town: 0.4 },
+  living_street: { rural: 0.7, town: 0.7 },
+  service: { rural: 1.4, town: 0.7 },
   track: { rural: TIGHT, town: TIGHT },
-  other: { rural: 1, town: 0.5 },
+  other: { rural: 1.4, town: 0.7 },
 };
 /** Two marked lanes do not give a width, but they make a narrow road much less likely. */
 const SHARE_WITH_TWO_LANES = 0.5;
