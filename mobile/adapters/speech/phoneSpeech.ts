@@ -11,9 +11,22 @@ import silenceClip from '../../assets/audio/silence.wav';
 import type { SpeechService } from '../../src/services/speech';
 import { LANGUAGE, say } from './say';
 
+/** Google's engine also lists voices that are not installed. This one is its default for en-GB. */
+const DEFAULT_GOOGLE_VOICE = `${LANGUAGE}-language`;
+
 interface AndroidOutput {
   voice: string | undefined;
   silence: AudioPlayer;
+}
+
+/** expo-speech does not parse the region of "en-GB" on Android, so the voice is selected by name. */
+async function findOfflineVoice(): Promise<string | undefined> {
+  // Some engines throw when asked for their voices, and can still speak.
+  const voices = await getAvailableVoicesAsync().catch(() => []);
+  const identifiers = voices
+    .filter(({ language, identifier }) => language === LANGUAGE && !identifier.includes('network'))
+    .map(({ identifier }) => identifier);
+  return identifiers.includes(DEFAULT_GOOGLE_VOICE) ? DEFAULT_GOOGLE_VOICE : identifiers[0];
 }
 
 async function prepareOutput(): Promise<AndroidOutput | null> {
@@ -24,36 +37,35 @@ async function prepareOutput(): Promise<AndroidOutput | null> {
   });
   if (Platform.OS !== 'android') return null;
 
-  // expo-speech does not parse the region of "en-GB" on Android, so the voice is picked by name.
-  // Voices that need the network would fall silent where there is no signal.
-  const voice = (await getAvailableVoicesAsync()).find(
-    ({ language, identifier }) => language === LANGUAGE && !identifier.includes('network'),
-  );
   // Android ducks music only for an app that holds audio focus, which only a player asks for.
   const silence = createAudioPlayer(silenceClip);
   silence.loop = true;
-  return { voice: voice?.identifier, silence };
+  return { voice: await findOfflineVoice(), silence };
 }
 
 let output: AndroidOutput | null | undefined;
-let latestRequest = 0;
+let latestUtterance = { cancelled: false };
 
 export const phoneSpeech: SpeechService = {
   async speak(text) {
-    const request = ++latestRequest;
+    const utterance = { cancelled: false };
+    latestUtterance = utterance;
     if (output === undefined) output = await prepareOutput();
     try {
       await setIsAudioActiveAsync(true);
       output?.silence.play();
-      if (request === latestRequest) await say(text, output?.voice);
+      if (!utterance.cancelled) await say(text, output?.voice);
     } finally {
-      // Pauses the silence and brings the music back up.
-      await setIsAudioActiveAsync(false);
+      // Deactivating pauses the silence and ends ducking. It would cut off a later utterance.
+      if (utterance === latestUtterance) await setIsAudioActiveAsync(false);
     }
   },
 
-  stop() {
-    latestRequest++;
-    return stop();
+  async stop() {
+    const utterance = latestUtterance;
+    utterance.cancelled = true;
+    await stop();
+    // An engine that a phone call has interrupted may send no event, so `speak` never settles.
+    if (utterance === latestUtterance) await setIsAudioActiveAsync(false);
   },
 };
