@@ -4,13 +4,8 @@ import { cameraPrompts } from './cameras';
 import type { Guide } from './guide';
 import { leadsAt } from './leads';
 import { type Motion, NO_MOTION, observe } from './motion';
-import {
-  ON_ROUTE_M,
-  type Progress,
-  progressAtFix,
-  progressByReckoning,
-  progressFrom,
-} from './progress';
+import { ON_ROUTE_M } from './offRouteTimer';
+import { type Progress, progressAtFix, progressByReckoning, progressFrom } from './progress';
 import type { Prompt } from './prompt';
 import {
   arrivalPrompt,

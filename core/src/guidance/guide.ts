@@ -15,6 +15,7 @@ export interface Guide {
   /** Where and when each segment begins, with a last entry for the route's end. */
   segmentStartsM: readonly number[];
   segmentStartsS: readonly number[];
+  freeFlowStartsS: readonly number[];
   /** Where each step but the last gives way to the next. */
   stepEndsM: readonly number[];
   warnings: readonly RouteWarning[];
@@ -41,6 +42,7 @@ export function prepareGuide(route: PlannedRoute, vehicle: Vehicle, startMs: num
     line: measureRoute(route),
     segmentStartsM,
     segmentStartsS: runningTotals(segments.map(({ durationS, delayS = 0 }) => durationS + delayS)),
+    freeFlowStartsS: runningTotals(segments.map(({ durationS }) => durationS)),
     stepEndsM: steps.slice(0, -1).map((step, index) => stepEndM(step, steps[index + 1])),
     warnings: routeWarnings(route, vehicle, startMs, segmentStartsM),
     cameraSites: cameraSites(route, vehicle, segmentStartsM),
@@ -60,11 +62,18 @@ export const segmentAt = (guide: Guide, atM: number): RouteSegment =>
 export const nextStepIndex = ({ stepEndsM }: Guide, atM: number): number =>
   countUpTo(stepEndsM, atM, Number);
 
-/** The planned time from a point to the destination, with any traffic that the plan knew of. */
-export function plannedTimeLeftS(guide: Guide, atM: number): number {
-  const { route, segmentStartsM: startsM, segmentStartsS: startsS } = guide;
+/** The share of a route's time that lies beyond `atM`, given when each segment begins. */
+function getTimeShareLeft(guide: Guide, startsS: readonly number[], atM: number): number {
+  const { route, segmentStartsM: startsM } = guide;
   const index = segmentIndexAt(guide, atM);
   const share = Math.min(1, (atM - startsM[index]) / (route.segments[index].lengthM || 1));
   const doneS = startsS[index] + (startsS[index + 1] - startsS[index]) * share;
-  return travelTimeS(route) * (1 - doneS / (startsS[startsS.length - 1] || 1));
+  return 1 - doneS / (startsS[startsS.length - 1] || 1);
 }
+
+/** The planned time from a point to the destination, with any traffic that the plan knew of. */
+export const plannedTimeLeftS = (guide: Guide, atM: number): number =>
+  travelTimeS(guide.route) * getTimeShareLeft(guide, guide.segmentStartsS, atM);
+
+export const getFreeFlowTimeLeftS = (guide: Guide, atM: number): number =>
+  guide.route.durationS * getTimeShareLeft(guide, guide.freeFlowStartsS, atM);

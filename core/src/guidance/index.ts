@@ -1,6 +1,7 @@
 export type { CameraSite } from './cameras';
+export * from './closures';
 export * from './guidance';
-export { type Guide, plannedTimeLeftS, prepareGuide } from './guide';
+export { getFreeFlowTimeLeftS, type Guide, plannedTimeLeftS, prepareGuide } from './guide';
 export {
   headingOnLine,
   type MeasuredLine,
@@ -10,10 +11,11 @@ export {
   pointOnLine,
   projectionsNear,
 } from './measuredLine';
-export { type GuidancePhase, OFF_ROUTE_M } from './progress';
+export { OFF_ROUTE_M } from './offRouteTimer';
+export type { GuidancePhase } from './progress';
 export { type Prompt, PROMPT_KINDS, type PromptKind } from './prompt';
 export * from './replanning';
 export * from './spokenMeasures';
 export * from './view';
-export type { RouteWarning } from './warnings';
+export { REMOTE_M, type RouteWarning } from './warnings';
 export { joinPrompt, REPEAT_TOPIC, repeatPrompt } from './turnPrompts';

@@ -90,6 +90,11 @@ describe('following', () => {
     expect(trip.said[0]).toBe('Head north and turn right onto Mill Lane.');
   });
 
+  test('a route taken while stationary 600 m along it starts from there', () => {
+    const trip = drive(corner, { poses: standStill({ at: spot(0, 600) }, 1) });
+    expect(trip.moments[0].view.atM).toBeCloseTo(600, -1);
+  });
+
   test('with no signal it waits at a turn rather than guess that it was taken', () => {
     const trip = drive(corner, {
       receiver: (pose, ms) => (pose.atM < 900 ? exactFix(pose, ms) : null),
@@ -142,6 +147,12 @@ describe('leaving the route', () => {
   test('coming back starts the count again', () => {
     const poses = beside(0, 60).map((pose, i) => (i % 8 < 6 ? beside(60, 60)[i] : pose));
     expect(drive(corner, { poses }).phases).toEqual(['following']);
+  });
+
+  test('one noisy fix just inside the limit does not restart the count', () => {
+    const poses = beside(60, 60).with(4, beside(35, 60)[4]);
+    const receiver = (pose, ms) => ({ ...exactFix(pose, ms), accuracyM: 10 });
+    expect(secondsUntilOffRoute(drive(corner, { poses, receiver }))).toBe(9);
   });
 
   test('vague fixes and silence do not count', () => {

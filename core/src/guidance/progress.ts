@@ -5,14 +5,15 @@ import { type Guide, nextStepIndex, segmentAt, segmentIndexAt } from './guide';
 import { bestFit, headingErrorDeg } from './matching';
 import { headingOnLine, projectionsNear } from './measuredLine';
 import { accuracyOf, isMoving, type Motion, reachM } from './motion';
+import {
+  advanceOffRouteTimer,
+  MAX_COUNTED_GAP_S,
+  OFF_ROUTE_M,
+  OFF_ROUTE_S,
+  ON_ROUTE_M,
+} from './offRouteTimer';
 
-export const OFF_ROUTE_M = 50;
-export const OFF_ROUTE_S = 8;
-/** Near enough to count as on the road itself. */
-export const ON_ROUTE_M = 30;
 const SEARCH_M = 150;
-/** A longer gap counts towards going off route only if several astray fixes came before it. */
-const MAX_COUNTED_GAP_S = 4;
 const FIXES_TO_REJOIN = 3;
 /** Faster than anyone reverses to a passing place. */
 const WRONG_WAY_MPS = 5;
@@ -59,20 +60,6 @@ export const progressFrom = (atM: number, joinGapM: number): Progress => ({
   joinGapM,
 });
 
-function timeAstray(last: Progress, awayM: number, fix: Fix, gapS: number): number | null {
-  const countedS = Math.max(0, Math.min(gapS, MAX_COUNTED_GAP_S));
-  if (last.astrayS !== null) {
-    // Only a fix that is surely back within the limit starts the count again.
-    const isBack = awayM <= Math.max(ON_ROUTE_M, OFF_ROUTE_M - accuracyOf(fix));
-    const bridged = last.astrayS >= 1 && gapS > 0 && gapS <= MAX_RECKONING_S;
-    return isBack ? null : last.astrayS + (bridged ? gapS : countedS);
-  }
-  if (awayM <= OFF_ROUTE_M) return null;
-  // The limit was crossed somewhere between the last fix and this one.
-  const wasLeaving = last.awayM > ON_ROUTE_M / 2 && last.awayM <= OFF_ROUTE_M;
-  return wasLeaving ? (countedS * (awayM - OFF_ROUTE_M)) / (awayM - last.awayM) : 0;
-}
-
 /** How far to move from the expected position towards a fix. Speed is measured far better than place. */
 function trustIn(
   fix: Fix,
@@ -83,7 +70,8 @@ function trustIn(
 ): number {
   if (fix.speedMps === null) return 1;
   // One stray fix must not carry a vehicle that has yet to set off past its first turn.
-  if (sinceS === Infinity && fromM === 0 && !isMoving(motion)) return 0;
+  const isAtStart = sinceS === Infinity && fromM === 0 && surpriseM <= SEARCH_M;
+  if (isAtStart && !isMoving(motion)) return 0;
   if (sinceS > MAX_COUNTED_GAP_S || Math.abs(surpriseM) > SEARCH_M) return 1;
   const driftM = isMoving(motion) ? 4 + 3 * sinceS : 2;
   return driftM ** 2 / (driftM ** 2 + accuracyOf(fix) ** 2);
@@ -115,7 +103,7 @@ function follow(guide: Guide, last: Progress, motion: Motion, fix: Fix, gapS: nu
 
   const nearestM = near.reduce((least, { awayM }) => Math.min(least, awayM), SEARCH_M);
   const awayM = afloat && fit ? 0 : nearestM;
-  const next = { ...last, awayM, astrayS: timeAstray(last, awayM, fix, gapS) };
+  const next = { ...last, awayM, astrayS: advanceOffRouteTimer(last, awayM, fix, gapS) };
   let isAstray = awayM > OFF_ROUTE_M;
 
   if (fit) {

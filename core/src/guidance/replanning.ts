@@ -1,7 +1,7 @@
 import type { PlannedRoute, RouteCandidate, RouteSegment, Vehicle } from '../model';
 import { isNarrowerThan, travelTimeS } from '../rules';
 import { type Guide, segmentIndexAt } from './guide';
-import { OFF_ROUTE_M } from './progress';
+import { OFF_ROUTE_M } from './offRouteTimer';
 
 const FIRST_RETRY_MS = 5000;
 const LONGEST_RETRY_MS = 60_000;

@@ -75,3 +75,20 @@ test('a close second turn is shown as "then"', () => {
   expect(trip.viewAt(400).thenStep).toBe(route.steps[2]);
   expect(trip.viewAt(540).thenStep).toBeNull();
 });
+
+test('a turn soon after the start is spoken with the departure', () => {
+  const route = drawnRoute([{ to: [0, 90] }, { to: [900, 90] }]);
+  expect(drive(route).said[0]).toBe('Head north, then turn right.');
+});
+
+test('the same turn twice in quick succession is spoken with "again"', () => {
+  const route = drawnRoute([{ to: [0, 500] }, { to: [80, 500] }, { to: [80, 0] }]);
+  expect(drive(route).said).toContain('Turn right, then turn right again.');
+});
+
+test('lanes on the opposite side to a fork are not spoken', () => {
+  const lanes = [false, true, true].map((use) => ({ turns: ['straight'], use }));
+  const step = { maneuverType: 'fork', lanes };
+  const route = drawnRoute([{ to: [0, 1500] }, { to: [-100, 2500], step }]);
+  expect(drive(route).about('step 1 near')[0].text).toBe('In a quarter of a mile, keep left.');
+});

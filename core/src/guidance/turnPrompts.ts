@@ -19,6 +19,8 @@ const MIN_PAUSE_S = 7;
 const LARGE_ROUNDABOUT_M = 120;
 const EXIT_LEAD_M = 40;
 const FOLLOW_MIN_M = 1.25 * METRES_PER_MILE;
+/** Taken at speed, and may need a change of lane. */
+const FAR_NOTICE_TYPES = new Set<Step['maneuverType']>(['slip_off', 'fork']);
 
 export interface TurnMemory {
   step: number;
@@ -42,25 +44,29 @@ function stageAt(step: Step, aheadM: number, leads: Leads): Stage {
 }
 
 /** "Use the left lane", when only the lanes on one side will do. */
-function laneAdvice({ lanes = [] }: Step): string {
+function laneAdvice({ lanes = [], maneuverType, turn }: Step): string {
   const pattern = lanes.map(({ use }) => (use ? 'y' : 'n')).join('');
   const side = /^y+n+$/.test(pattern) ? 'left' : /^n+y+$/.test(pattern) ? 'right' : null;
   const noun = ['lane', 'two lanes', 'three lanes'][lanes.filter(({ use }) => use).length - 1];
   if (pattern === 'nyn') return ' Use the middle lane.';
+  // "Keep left. Use the right lanes" would only confuse, whichever of them the map has wrong.
+  if (maneuverType === 'fork' && side && !turn?.endsWith(side)) return '';
   return side && noun ? ` Use the ${side} ${noun}.` : '';
 }
 
 const isCloseBehind = (step: Step, next: Step, { paceMps }: Leads): boolean =>
   gapToNextM(step, next) <= Math.max(CLOSE_TURN_M, paceMps * CLOSE_TURN_S);
 
+const getChainedClause = (step: Step): string =>
+  spokenClause(step, { brief: true, atJunction: step.maneuverType === 'end_of_road' });
+
 function thenClause(step: Step, next: Step | undefined, leads: Leads): string {
   if (!next || !isCloseBehind(step, next, leads)) return '';
-  const clause = spokenClause(next, {
-    brief: true,
-    atJunction: next.maneuverType === 'end_of_road',
-  });
-  const isSecond = next.maneuverType === step.maneuverType;
-  return `, then ${isSecond ? clause.replace(/^at the /, 'at the next ') : clause}`;
+  const clause = getChainedClause(next);
+  if (next.maneuverType === step.maneuverType && clause.startsWith('at the ')) {
+    return `, then ${clause.replace('at the ', 'at the next ')}`;
+  }
+  return `, then ${clause}${clause === getChainedClause(step) ? ' again' : ''}`;
 }
 
 function wordsFor(
@@ -87,7 +93,7 @@ function wordsFor(
         ? `In ${distance}, ${spokenClause(step)}.${laneAdvice(step)}`
         : null;
     case 'far':
-      return needsNotice && aheadM >= FOLLOW_MIN_M
+      return FAR_NOTICE_TYPES.has(step.maneuverType) && aheadM >= FOLLOW_MIN_M
         ? `In ${distance}, ${spokenClause(step)}.`
         : null;
     case 'follow': {
@@ -140,7 +146,7 @@ export function turnPrompts(
 
 /** Puts which way to set off in front of a trip's first prompts, in one breath with an immediate turn. */
 export function withDeparture({ route }: Guide, prompts: readonly Prompt[]): Prompt[] {
-  const [depart] = route.steps;
+  const [depart, firstTurn] = route.steps;
   const [first, ...rest] = prompts;
   const setOff = spokenInstruction(depart);
   if (first?.topic === 'step 1 now') {
@@ -150,7 +156,10 @@ export function withDeparture({ route }: Guide, prompts: readonly Prompt[]): Pro
     ];
   }
   const staleAtM = Math.min(CLOSE_TURN_M, depart.distanceM);
-  return [{ kind: 'turn', topic: 'depart', text: `${setOff}.`, staleAtM }, ...prompts];
+  // A first turn too close for an early prompt of its own is chained to the departure.
+  const isChained = !first && depart.distanceM <= CLOSE_TURN_M;
+  const text = `${setOff}${isChained ? `, then ${getChainedClause(firstTurn)}` : ''}.`;
+  return [{ kind: 'turn', topic: 'depart', text, staleAtM }, ...prompts];
 }
 
 export function arrivalPrompt({ route }: Guide): Prompt {

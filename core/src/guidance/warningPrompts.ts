@@ -33,14 +33,15 @@ function announcement(guide: Guide, warning: RouteWarning, atM: number): string 
   const junction = step.maneuverType.endsWith('roundabout') ? 'the roundabout' : 'this turn';
 
   const place = (what: string): string => {
+    const addDistance = (distance: string): string =>
+      words.hasLength ? `${distance}, ${what}` : `${what} ${distance}`;
     if (choiceIsTurn) {
       return wellBeyond
-        ? `${spokenDistance(fromM - choiceM)} after ${junction}, ${what}`
+        ? addDistance(`${spokenDistance(fromM - choiceM)} after ${junction}`)
         : `${what} after ${junction}`;
     }
-    return fromM - atM > SAME_JUNCTION_M
-      ? `in ${spokenDistance(fromM - atM)}, ${what}`
-      : `${what} ahead`;
+    if (fromM - atM > SAME_JUNCTION_M) return addDistance(`in ${spokenDistance(fromM - atM)}`);
+    return words.hasLength ? what : `${what} ahead`;
   };
 
   const toChoice = spokenDistance(choiceM - atM);

@@ -9,6 +9,8 @@ const SHORT_STRETCH_M = 150;
 /** Said as "{what} {where}, {figure}. {advice}." */
 export interface WarningWords {
   what: string;
+  /** `what` ends in a length, so a distance to it must come first. */
+  hasLength?: boolean;
   figure?: string;
   advice?: string;
 }
@@ -43,6 +45,14 @@ export const limitWords = (limit: RoadLimit): WarningWords => ({
   figure: isMeasured(limit) ? spokenLimit(limit) : undefined,
 });
 
+function getNarrowWords(kind: string, lengthM: number, moreM: number): WarningWords {
+  const figure =
+    moreM < SHORT_STRETCH_M ? undefined : `and later for ${spokenDistance(moreM)} more`;
+  return lengthM < SHORT_STRETCH_M
+    ? { what: 'the road narrows', figure }
+    : { what: `${kind} for ${spokenDistance(lengthM)}`, hasLength: true, figure };
+}
+
 function stretchWords(
   { verdict, singleTrackM }: FlaggedStretch,
   lengthM: number,
@@ -56,14 +66,7 @@ function stretchWords(
     case 'narrower_than_vehicle':
       return { what: 'very narrow road' };
     default:
-      return {
-        what:
-          lengthM < SHORT_STRETCH_M
-            ? 'the road narrows'
-            : `${singleTrackM > 0 ? 'single track' : 'narrow road'} for ${spokenDistance(lengthM)}`,
-        figure:
-          moreM < SHORT_STRETCH_M ? undefined : `and again for ${spokenDistance(moreM)} further on`,
-      };
+      return getNarrowWords(singleTrackM > 0 ? 'single track' : 'narrow road', lengthM, moreM);
   }
 }
 

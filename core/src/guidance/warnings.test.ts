@@ -42,29 +42,38 @@ describe('on the route', () => {
       { to: [0, 7600], singleTrack, lastChoiceM: 5000, features: [{ kind: 'ford' }] },
     ]);
     expect(warnings.map(({ text }) => text)).toEqual([
-      'In a quarter of a mile, single track for half a mile, and again for one mile further on.',
-      'In three miles, ford. Check the depth. The last turning is in a quarter of a mile.',
+      'In a quarter of a mile, single track for half a mile, and later for one mile more.',
+      'Ford in three miles. Check the depth. The last turning is in a quarter of a mile.',
       'In a quarter of a mile, single track for one mile.',
-      'In a quarter of a mile, ford. Check the depth.',
+      'Ford in a quarter of a mile. Check the depth.',
     ]);
   });
 
   test.each([
-    [{ features: [{ kind: 'ford' }] }, 'ford. Check the depth.'],
-    [{ features: [{ kind: 'tidal' }] }, 'tidal road. Check safe crossing times.'],
-    [{ features: [{ kind: 'steep', percent: 20 }] }, 'steep hill, 20 per cent.'],
+    [{ features: [{ kind: 'ford' }] }, 'Ford in a quarter of a mile. Check the depth.'],
+    [
+      { features: [{ kind: 'tidal' }] },
+      'Tidal road in a quarter of a mile. Check safe crossing times.',
+    ],
+    [
+      { features: [{ kind: 'steep', percent: 20 }] },
+      'Steep hill in a quarter of a mile, 20 per cent.',
+    ],
     [
       { features: [{ kind: 'unmeasured_bridge', under: 'railway' }] },
-      'railway bridge, height not mapped.',
+      'Railway bridge in a quarter of a mile, height not mapped.',
     ],
-    [{ maxHeightM: 4.3 }, 'low bridge, 4.3 metres. It will be a tight fit.'],
-    [{ maxWeightT: 7.5 }, 'weight limit, 7.5 tonnes. Your vehicle is over the limit.'],
+    [{ maxHeightM: 4.3 }, 'Low bridge in a quarter of a mile, 4.3 metres. It will be a tight fit.'],
+    [
+      { maxWeightT: 7.5 },
+      'Weight limit in a quarter of a mile, 7.5 tonnes. Your vehicle is over the limit.',
+    ],
   ])('%j is spoken ahead', (facts, words) => {
     const warnings = warningsOn(
       [{ to: [0, 1000] }, { to: [0, 1050], ...facts }, { to: [0, 1500] }],
       HGV,
     );
-    expect(warnings).toMatchObject([{ text: `In a quarter of a mile, ${words}` }]);
+    expect(warnings).toMatchObject([{ text: words }]);
   });
 
   test('an unmeasured road bridge is shown but never spoken', () => {

@@ -4,7 +4,8 @@ import type { Guide } from './guide';
 import { headingErrorDeg } from './matching';
 import { projectionsNear } from './measuredLine';
 import { accuracyOf, isMoving, type Motion } from './motion';
-import { ON_ROUTE_M, type Progress } from './progress';
+import { ON_ROUTE_M } from './offRouteTimer';
+import type { Progress } from './progress';
 
 const MIN_STRAY_M = 15;
 /** One fix may be noise. */
