@@ -1,6 +1,6 @@
 import { Driver, nextTurn } from '../support/drive';
 import { onboard } from '../support/onboarding';
-import { planTo, routeCards } from '../support/planning';
+import { plannedBy, routeCards, searchFor } from '../support/planning';
 import { expect, test } from '../support/test';
 
 const OAKHAM = { lat: 52.6703, lon: -0.7289 };
@@ -10,17 +10,31 @@ test.use({ extract: 'rutland-2022' });
 test('a 2.3 m caravan is guided from Oakham to Wing Hall', async ({ app }) => {
   const driver = await Driver.of(app);
   await app.open({ fresh: true, at: OAKHAM });
+  await app.shot('rutland-1-welcome');
   await onboard(app);
+  await app.shot('rutland-2-map');
 
-  const candidates = await planTo(app, 'Wing Hall');
+  await searchFor(app, 'Wing Hall');
+  await app.shot('rutland-3-search');
+  const { candidates } = await plannedBy(app, () =>
+    app
+      .button(/^Wing Hall/)
+      .first()
+      .click(),
+  );
   expect(candidates.length).toBeGreaterThan(1);
   for (const card of [routeCards(app).nth(1), routeCards(app).first()]) {
     await card.click();
     await expect(card).toBeChecked();
   }
+  await app.shot('rutland-4-routes');
 
   const route = await driver.start();
-  await driver.along(route);
+  const beforeTurnM = route.steps[2].atM - 100;
+  await driver.along(route, 0, beforeTurnM);
+  await app.shot('rutland-5-turn');
+  await driver.along(route, beforeTurnM);
+  await app.shot('rutland-6-arrived');
   await expect(nextTurn(app)).toContainText('You have arrived');
   await expect(nextTurn(app)).toContainText('Wing Hall');
   const transcript = app.spoken.join(' ');

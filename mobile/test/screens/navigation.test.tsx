@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 
 import { drawnRoute, withCameras } from '../../../core/test/drawnRoute';
 import { through } from '../../../core/test/drives';
+import { listMap } from '../../../dev/app/listMap';
 import { driveRoute, exactFix } from '../../../dev/support/driving';
 import { press } from '../launchApp';
 import { launchHere } from '../planning';
@@ -52,10 +53,42 @@ describe('on a trip', () => {
     expect(screen.getByText('You have arrived')).toBeOnTheScreen();
   });
 
+  test('fixes move the vehicle without redrawing the route', async () => {
+    const { drive } = await setOff();
+    const { ref } = screen.UNSAFE_getAllByType(listMap.MapView).at(-1).props;
+    const setOverlays = jest.spyOn(ref.current, 'setOverlays');
+    await drive(driveRoute(route, 0, 100));
+    const overlayNames = setOverlays.mock.calls.flatMap(([changes]) => Object.keys(changes));
+    expect(new Set(overlayNames)).toEqual(new Set(['position', 'driven']));
+  });
+
   test('with camera alerts off there is no banner', async () => {
     const { drive } = await setOff({ camerasOn: false });
     await drive(driveRoute(route, 0, 850));
     expect(screen.queryByLabelText('Speed camera')).toBeNull();
+  });
+
+  test('remounting the app during a trip reopens Navigation', async () => {
+    await setOff();
+    const App = screen.UNSAFE_root.type;
+    screen.unmount();
+    render(<App />);
+    expect(await screen.findByLabelText('Next turn')).toBeOnTheScreen();
+  });
+
+  test('a closure offers a diversion, and Switch takes it', async () => {
+    const { drive, backend } = await setOff();
+    backend.records.routes = {
+      candidates: [drawnRoute([{ to: [0, 500] }, { to: [900, 500], name: 'Mill Lane' }])],
+      notices: [{ code: 'road_closed', osmWayId: '3' }],
+    };
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 180_000);
+    await drive(driveRoute(route, 0, 10));
+    clock.mockRestore();
+    expect(await screen.findByLabelText('Road reported closed')).toBeOnTheScreen();
+
+    await press('Switch');
+    expect(screen.getByLabelText('Next turn')).toHaveTextContent(/Mill Lane/);
   });
 
   test('a re-plan that fails for another reason gives it on a second line', async () => {

@@ -42,10 +42,13 @@ export const navigation = {
   },
   faster: {
     title: 'Save {{time}}',
-    message: 'A quicker route, with no more narrow road',
-    accept: 'Switch',
-    decline: 'Keep my route',
+    message: 'A quicker route that is no narrower',
   },
+  closure: {
+    title: 'Road reported closed',
+    diversion: 'Way round: {{summary}}',
+  },
+  proposal: { accept: 'Switch', decline: 'Keep route' },
   camera: {
     camera: 'Speed camera',
     zone: 'Average speed check',
@@ -86,6 +89,8 @@ export const navigation = {
     noRoute: "You are off the route. Can't recalculate from here.",
     blocked: 'Stop when it is safe. Every route from here is blocked for your vehicle.',
     turnRound: 'There is no other way out, so you will need to turn round.',
+    closure: 'A road on your route is reported closed.',
+    closureWithDiversion: 'A road on your route is reported closed. To go round it, tap Switch.',
     faster: 'There is a quicker route, which saves {{minutes}} minutes.',
   },
 } as const;

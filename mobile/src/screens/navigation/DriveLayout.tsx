@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode, useEffect } from 'react';
+import { memo, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,6 +19,8 @@ interface Props {
   mapControls: ReactNode;
   /** The warning strip, and the controls beneath it. */
   foot: ReactNode;
+  /** Changes when the panels show a different kind of content, which refits the text. */
+  contentKey: string;
   onMapInsets: (insets: MapInsets) => void;
 }
 
@@ -29,6 +31,7 @@ const DriveLayout = ({
   banners,
   mapControls,
   foot,
+  contentKey,
   onMapInsets,
 }: Props): ReactElement => {
   const styles = useStyles();
@@ -37,7 +40,8 @@ const DriveLayout = ({
   const [above, onAboveLayout] = useLayoutSize(UNMEASURED);
   const [below, onBelowLayout] = useLayoutSize(UNMEASURED);
   const enlarged = useLargeText();
-  const { boost, onContentLayout } = useFittedText(stage, banners.length);
+  const panels = useRef<View>(null);
+  const boost = useFittedText(panels, stage, contentKey);
 
   const split = stage.width > stage.height;
   // Large text needs both columns, and the map gives way.
@@ -66,7 +70,7 @@ const DriveLayout = ({
       <TextBoostContext value={boost}>
         <View
           style={[styles.panels, frame, { width: stage.width, minHeight: stage.height }]}
-          onLayout={onContentLayout}
+          ref={panels}
         >
           {split && (
             <View style={[styles.stack, footBeside && styles.spread, { width: sideWidth }]}>

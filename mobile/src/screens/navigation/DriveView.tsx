@@ -34,6 +34,7 @@ const DriveView = ({ course, session, view }: Props): ReactElement => {
 
   return (
     <DriveLayout
+      contentKey={[view.phase, drive.online, ...drive.alerts.map(({ id }) => id)].join()}
       onMapInsets={drive.setInsets}
       map={
         <AppMap

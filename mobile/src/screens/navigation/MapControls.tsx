@@ -4,14 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import RoundButton from '../../components/RoundButton';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useLargeText } from '../../hooks/useTextScale';
 import { space } from '../../theme';
 import CurrentRoad from './CurrentRoad';
 import Speedometer from './Speedometer';
 
-/** Any shorter, and the buttons lie in a row. */
-const TALL_ENOUGH = 230;
 /** The map draws its credit along the bottom of what is left to it. */
 const CREDIT_HEIGHT = 22;
 
@@ -30,11 +27,10 @@ interface Props {
 const MapControls = ({ view, units, voiceOn, following, ...on }: Props): ReactElement => {
   const { t } = useTranslation('navigation');
   const largeText = useLargeText();
-  const [{ height }, onLayout] = useLayoutSize({ width: 0, height: 0 });
   if (view.phase === 'arrived') return <View style={styles.window} />;
   return (
-    <View style={styles.window} onLayout={onLayout}>
-      <View style={[styles.buttons, height < TALL_ENOUGH && styles.inRow]}>
+    <View style={styles.window}>
+      <View style={styles.buttons}>
         <RoundButton
           floating
           icon={voiceOn ? 'volume-high' : 'volume-mute'}
@@ -76,14 +72,19 @@ const styles = StyleSheet.create({
     paddingBottom: CREDIT_HEIGHT,
     pointerEvents: 'box-none',
   },
+  // A column down the right edge, which wraps leftwards when the map is short.
   buttons: {
     position: 'absolute',
     top: space.m,
     right: 0,
-    gap: space.m,
+    bottom: space.s,
+    left: 0,
+    flexWrap: 'wrap-reverse',
+    alignContent: 'flex-start',
+    rowGap: space.m,
+    columnGap: 6,
     pointerEvents: 'box-none',
   },
-  inRow: { flexDirection: 'row', gap: 6 },
 });
 
 export default memo(MapControls);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { corner, space, type Tone, useTheme } from '../../theme';
-import { dotted } from '../../wording/roadNames';
+import { formatRouteCounts } from './formatRouteCounts';
 import DriveText from './text/DriveText';
 
 /** An OK route is not green: nothing here promises clearance. */
@@ -15,12 +15,8 @@ const TONES: Record<CandidateVerdict, Tone> = {
 };
 
 const WarningStrip = ({ route }: { route: RouteCandidate }): ReactElement => {
-  const { t } = useTranslation(['navigation', 'routes']);
+  const { t } = useTranslation('navigation');
   const tone = TONES[route.verdict];
-  // A count never wraps away from its word.
-  const counts = (['narrow', 'unknown', 'restricted'] as const).map((status) =>
-    t(`routes:card.${status}`, { count: route[`${status}Count`] }).replace(' ', '\u00a0'),
-  );
   return (
     <View
       role="region"
@@ -28,7 +24,7 @@ const WarningStrip = ({ route }: { route: RouteCandidate }): ReactElement => {
       style={[styles.strip, { backgroundColor: useTheme().tones[tone].tint }]}
     >
       <DriveText size="warning" ink={tone} centred style={styles.counts}>
-        {dotted(...counts)}
+        {formatRouteCounts(route)}
       </DriveText>
       <DriveText size="warning" ink={tone} centred style={styles.disclaimer}>
         {t('strip.disclaimer')}

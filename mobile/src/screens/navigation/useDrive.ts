@@ -47,6 +47,10 @@ export function useDrive(
   const settings = useStoreValue((state) => state.settings);
   const proposal = useStoreValue(({ trip }) => trip.proposal);
   const failure = useStoreValue(({ trip }) => trip.replan.failure);
+  // A diversion's own banner already names the closure.
+  const closureM = useStoreValue(({ trip }) =>
+    trip.proposal ? null : (trip.traffic?.closureM ?? null),
+  );
   const [insets, setInsets] = useState<Partial<MapInsets>>({});
   const question = useProposalAlert(proposal, course.vehicle);
   const { voiceOn, units } = settings;
@@ -70,9 +74,9 @@ export function useDrive(
     online: useStoreValue(selectOnline),
     liveTraffic: useStoreValue(selectHasLiveTraffic),
     message: headMessage(view, course, { failure, blocked: proposal?.reason === 'blocked' }, units),
-    alerts: driveAlerts(view, course, settings)
-      .concat(question ?? [])
-      .slice(0, MAX_ALERTS),
+    alerts: driveAlerts(view, course, closureM, settings)
+      .slice(0, question ? MAX_ALERTS - 1 : MAX_ALERTS)
+      .concat(question ?? []),
     insets,
     setInsets,
     toggleVoice: useCallback(

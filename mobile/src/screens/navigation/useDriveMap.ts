@@ -59,7 +59,7 @@ export function useDriveMap(
     mode: 'follow',
   });
   const { line } = guideFor(course);
-  const { route, plan, vehicle, destinationLabel } = course;
+  const { route, plan, vehicle } = course;
   const { step, phase } = view;
   const obstacle = view.wrongTurn?.obstacle;
   const offered = proposal?.route;
@@ -73,9 +73,9 @@ export function useDriveMap(
     map.current?.setOverlays({
       ...overlays,
       route,
-      pins: [{ kind: 'destination', at: [plan.destLon, plan.destLat], label: destinationLabel }],
+      pins: [{ kind: 'destination', at: [plan.destLon, plan.destLat] }],
     });
-  }, [map, overlays, route, plan, destinationLabel]);
+  }, [map, overlays, route, plan]);
 
   useEffect(() => {
     const ahead = obstacle && {

@@ -57,3 +57,41 @@ test('a route that has dropped out of the best three is asked for by its roads',
   expect(phone.plans().map(({ includeWayIds }) => includeWayIds)).toEqual([[], ['2']]);
   expect(minutesLeft(phone)).toBe(20);
 });
+
+test('after 15 minutes with no refresh, the time left is free-flow and not live', async () => {
+  const phone = await refreshedWith(via('2', 1800));
+  phone.backend.fail('routes', 'offline');
+  await phone.wait(15 * 60 + 2);
+  expect([minutesLeft(phone), selectHasLiveTraffic(phone.store.getState())]).toEqual([17, false]);
+});
+
+describe('when a road ahead is closed', () => {
+  async function refreshWithClosure(...candidates) {
+    const phone = await refreshedWith(via('2', 1200));
+    phone.backend.records.routes = {
+      candidates,
+      notices: [{ code: 'road_closed', osmWayId: '2' }],
+    };
+    await phone.wait(180);
+    return phone;
+  }
+
+  test('a slower diversion is offered, and not taken unasked', async () => {
+    const phone = await refreshWithClosure(via('8', 1500));
+    expect(phone.trip()).toMatchObject({
+      course: { route: { id: 'via 2' } },
+      proposal: { reason: 'closure', route: { id: 'via 8' } },
+    });
+  });
+
+  test('a diversion under a low bridge is not offered', async () => {
+    const phone = await refreshWithClosure(via('8', 1500, { maxHeightM: 2 }));
+    expect(phone.trip().proposal).toBeNull();
+  });
+
+  test('the closure is announced once', async () => {
+    const phone = await refreshWithClosure(via('2', 1200));
+    await phone.wait(180);
+    expect(phone.speech.spoken.filter((text) => text.includes('closed'))).toHaveLength(1);
+  });
+});

@@ -1,65 +1,83 @@
 import {
   betterRoute,
-  isRestOfRoute,
+  findClosureM,
+  findDiversion,
   judgeRoute,
   judgeRoutes,
-  MAX_INCLUDED_ROADS,
   partingPointM,
-  type PlannedRoute,
   plannedTimeLeftS,
-  roadsPinningRoute,
-  type RoutesResponse,
+  type RouteCandidate,
+  type RoutePlan,
   travelTimeS,
   wholeMinutes,
 } from '@wide-berth/core';
 
 import type { AppThunk } from '../types';
 import { announce, enrouteRequest } from './driving';
+import { fetchRouteTraffic, type RouteTraffic } from './fetchRouteTraffic';
 import { guideFor } from './selectors';
-import { planRequested, type Proposal, trafficRefreshed } from './slice';
+import { type Course, planRequested, type TrafficProposal, trafficRefreshed } from './slice';
 
-/** Times the rest of the route in today's traffic, and may offer a quicker one. It never switches. */
+/** A driver who chose a slower route is offered another only once traffic has added this much. */
+const MIN_NEW_DELAY_S = 60;
+
+function findProposal(
+  course: Course,
+  plan: RoutePlan,
+  atM: number,
+  { rest, closedWayIds, alternatives: { candidates, notices } }: RouteTraffic,
+): TrafficProposal | null {
+  const { vehicle } = course;
+  const guide = guideFor(course);
+  const rankCandidates = (): RouteCandidate[] =>
+    judgeRoutes(candidates, vehicle, Date.now(), plan.avoidNarrow);
+
+  if (findClosureM(guide, atM, closedWayIds) !== null) {
+    const route = findDiversion(course.route, rankCandidates(), closedWayIds, vehicle);
+    if (!route) return null;
+    return { reason: 'closure', route, plan, notices, untilM: partingPointM(guide, atM, route) };
+  }
+
+  if (!rest?.trafficDurationS) return null;
+  if (rest.trafficDurationS - plannedTimeLeftS(guide, atM) <= MIN_NEW_DELAY_S) return null;
+  const route = betterRoute(judgeRoute(rest, vehicle, Date.now()), rankCandidates());
+  if (!route) return null;
+  const savingS = rest.trafficDurationS - travelTimeS(route);
+  const untilM = partingPointM(guide, atM, route);
+  return { reason: 'faster', route, plan, notices, savingS, untilM };
+}
+
+/** Updates the time left from current traffic, and may offer another route. It never switches. */
 export const refreshTraffic =
   (): AppThunk<Promise<void>> =>
   async (dispatch, getState, { backend }) => {
     const { course, guidance } = getState().trip;
     const request = dispatch(enrouteRequest());
     if (!course || !guidance || !request) return;
-    const { plan, vehicle } = request;
     const guide = guideFor(course);
     const { atM } = guidance.progress;
 
-    const ask = (includeWayIds: string[]): Promise<RoutesResponse | null> =>
-      backend.routes({ plan: { ...plan, includeWayIds }, vehicle }).catch(() => null);
-    const restIn = (reply: RoutesResponse | null): PlannedRoute | undefined =>
-      reply?.candidates.find((route) => isRestOfRoute(guide, atM, route));
-    const isWanted = (): boolean => getState().trip.awaitedPlanId === plan.id;
+    dispatch(planRequested(request.plan.id));
+    const result = await fetchRouteTraffic(backend, request, guide, atM).catch(() => null);
+    const previous = getState().trip;
+    if (!result || !previous.traffic || previous.awaitedPlanId !== request.plan.id) return;
 
-    dispatch(planRequested(plan.id));
-    const reply = await ask(plan.includeWayIds);
-    if (!reply?.candidates.length || !isWanted()) return;
-    // A jam can push the driver's own route out of the best three, so it is then asked for by name.
-    const pins = [...plan.includeWayIds, ...roadsPinningRoute(guide, atM, reply.candidates[0])];
-    const rest =
-      restIn(reply) ?? restIn(await ask([...new Set(pins)].slice(0, MAX_INCLUDED_ROADS)));
-    if (!rest || !isWanted()) return;
+    const closureM = findClosureM(guide, atM, result.closedWayIds);
+    const proposal = findProposal(course, request.plan, atM, result);
+    const isNewClosure = closureM !== null && closureM !== previous.traffic.closureM;
+    const isNewProposal = proposal !== null && proposal.untilM !== previous.offeredAtM;
+    const wasDeclined = !isNewClosure && !isNewProposal && previous.proposal === null;
 
-    const live = rest.trafficDurationS !== null;
-    const ranked = live ? judgeRoutes(reply.candidates, vehicle, Date.now(), plan.avoidNarrow) : [];
-    const route = betterRoute(judgeRoute(rest, vehicle, Date.now()), ranked);
-    const plannedS = plannedTimeLeftS(guide, atM);
-    const { offeredAtM, proposal: standing } = getState().trip;
-    let proposal: Proposal | null = null;
-    // A driver who chose a slower route, or has said no to this one, is not asked again.
-    if (route && travelTimeS(rest) > plannedS + 60) {
-      const savingS = travelTimeS(rest) - travelTimeS(route);
-      const untilM = partingPointM(guide, atM, route);
-      const isNews = untilM !== offeredAtM;
-      if (isNews || standing) {
-        proposal = { reason: 'faster', route, plan, notices: reply.notices, savingS, untilM };
-      }
-      if (isNews) dispatch(announce('status', 'faster', { minutes: wholeMinutes(savingS) }));
+    if (isNewClosure) {
+      dispatch(announce('warning', proposal ? 'closureWithDiversion' : 'closure'));
+    } else if (isNewProposal && proposal.reason === 'faster') {
+      dispatch(announce('status', 'faster', { minutes: wholeMinutes(proposal.savingS) }));
     }
-    const factor = travelTimeS(rest) / Math.max(1, plannedS);
-    dispatch(trafficRefreshed({ traffic: { factor, live }, proposal }));
+    const times = result.rest && {
+      live: result.rest.trafficDurationS !== null,
+      factor: travelTimeS(result.rest) / Math.max(1, plannedTimeLeftS(guide, atM)),
+      updatedAtMs: Date.now(),
+    };
+    const traffic = { ...previous.traffic, ...times, closureM };
+    dispatch(trafficRefreshed({ traffic, proposal: wasDeclined ? null : proposal }));
   };

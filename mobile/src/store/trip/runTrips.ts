@@ -10,9 +10,11 @@ import { guideBy } from './driving';
 import { refreshTraffic } from './refreshTraffic';
 import { replan } from './replan';
 import { selectIsGuiding } from './selectors';
+import { trafficExpired } from './slice';
 
 const TICK_MS = 1000;
-export const TRAFFIC_REFRESH_MS = 180_000;
+const TRAFFIC_REFRESH_MS = 3 * 60_000;
+const TRAFFIC_EXPIRY_MS = 15 * 60_000;
 
 const ignore = (): undefined => undefined;
 
@@ -54,6 +56,9 @@ function runTrip(
     if (replanDue || refreshDue || state === 'rerouting') plannedAtMs = Date.now();
     if (replanDue) void dispatch(replan());
     if (refreshDue) void dispatch(refreshTraffic());
+    if (trip.traffic?.live && Date.now() - trip.traffic.updatedAtMs > TRAFFIC_EXPIRY_MS) {
+      dispatch(trafficExpired());
+    }
   };
 
   const awake = wake.hold().catch(ignore);

@@ -1,5 +1,11 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { type Guide, guidanceView, type GuidanceView, prepareGuide } from '@wide-berth/core';
+import {
+  getFreeFlowTimeLeftS,
+  type Guide,
+  guidanceView,
+  type GuidanceView,
+  prepareGuide,
+} from '@wide-berth/core';
 
 import type { AppState } from '../types';
 import type { Course } from './slice';
@@ -23,10 +29,13 @@ export const selectGuidanceView = createSelector(
   ],
   (course, guidance, traffic): GuidanceView | null => {
     if (!course || !guidance) return null;
-    const view = guidanceView(guideFor(course), guidance);
-    return { ...view, leftS: view.leftS * (traffic?.factor ?? 1) };
+    const guide = guideFor(course);
+    const view = guidanceView(guide, guidance);
+    const leftS = traffic?.live
+      ? view.leftS * traffic.factor
+      : getFreeFlowTimeLeftS(guide, view.atM);
+    return { ...view, leftS };
   },
 );
 
-export const selectHasLiveTraffic = ({ trip: { traffic, course } }: AppState): boolean =>
-  traffic?.live ?? course?.route.trafficDurationS != null;
+export const selectHasLiveTraffic = ({ trip }: AppState): boolean => trip.traffic?.live ?? false;

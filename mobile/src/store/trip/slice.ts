@@ -31,15 +31,28 @@ export interface Session extends TripSession {
   alertedCameras: string[];
 }
 
-/** A route that the driver is asked about, and that is never adopted unasked. */
-export type Proposal = { route: RouteCandidate; plan: RoutePlan; notices: PlanNotice[] } & (
-  { reason: 'blocked' } | { reason: 'faster'; savingS: number; untilM: number }
-);
+interface ProposedRoute {
+  route: RouteCandidate;
+  plan: RoutePlan;
+  notices: PlanNotice[];
+}
 
-/** How the time now left compares with the route's own plan. */
-export interface TrafficUpdate {
-  factor: number;
+export type TrafficProposal = ProposedRoute & {
+  /** The offset at which the proposed route leaves the active one. */
+  untilM: number;
+} & ({ reason: 'faster'; savingS: number } | { reason: 'closure' });
+
+/** A route that the driver is asked about, and that is never adopted unasked. */
+export type Proposal = TrafficProposal | (ProposedRoute & { reason: 'blocked' });
+
+export interface Traffic {
+  /** False if there is no traffic data for the route, or it has expired. */
   live: boolean;
+  /** The current time left divided by the planned time left. */
+  factor: number;
+  /** The offset of the next road that is reported closed. */
+  closureM: number | null;
+  updatedAtMs: number;
 }
 
 interface TripSlice {
@@ -51,9 +64,9 @@ interface TripSlice {
   awaitedPlanId: string | null;
   replan: { attempts: number; failure: BackendFailure | null };
   proposal: Proposal | null;
-  /** Where the last quicker route that was offered turns off. */
+  /** Where the last route that was offered turns off. */
   offeredAtM: number | null;
-  traffic: TrafficUpdate | null;
+  traffic: Traffic | null;
 }
 
 const NOTHING_PENDING = {
@@ -78,6 +91,13 @@ const STATE_IN_PHASE: Record<GuidancePhase, TripState> = {
   arrived: 'ended',
 };
 
+const getPlannedTraffic = ({ route, plan }: Course): Traffic => ({
+  live: route.trafficDurationS !== null,
+  factor: 1,
+  closureM: null,
+  updatedAtMs: Date.parse(plan.createdAt),
+});
+
 function followGuidance(state: TripSlice, session: Session, guidance: GuidanceState): void {
   const { progress, motion, said } = guidance;
   const next = STATE_IN_PHASE[progress.phase];
@@ -85,7 +105,7 @@ function followGuidance(state: TripSlice, session: Session, guidance: GuidanceSt
     Object.assign(state, NOTHING_PENDING);
     session.state = next;
   }
-  if (state.proposal?.reason === 'faster' && progress.atM > state.proposal.untilM) {
+  if (state.proposal && 'untilM' in state.proposal && progress.atM > state.proposal.untilM) {
     state.proposal = null;
   }
 
@@ -111,7 +131,7 @@ export const tripSlice = createSlice({
     routeTaken: (
       _,
       { payload }: PayloadAction<{ course: Course; session: Session; guidance: GuidanceState }>,
-    ) => ({ ...initialState, ...payload }),
+    ) => ({ ...initialState, ...payload, traffic: getPlannedTraffic(payload.course) }),
     guidanceAdvanced(state, { payload }: PayloadAction<GuidanceState>) {
       state.guidance = payload;
       if (state.session) followGuidance(state, state.session, payload);
@@ -128,10 +148,14 @@ export const tripSlice = createSlice({
     },
     trafficRefreshed(
       state,
-      { payload }: PayloadAction<{ traffic: TrafficUpdate; proposal: Proposal | null }>,
+      { payload }: PayloadAction<{ traffic: Traffic; proposal: TrafficProposal | null }>,
     ) {
       Object.assign(state, payload);
-      if (payload.proposal?.reason === 'faster') state.offeredAtM = payload.proposal.untilM;
+      if (payload.proposal) state.offeredAtM = payload.proposal.untilM;
+    },
+    trafficExpired(state) {
+      if (state.traffic) state.traffic.live = false;
+      if (state.proposal?.reason === 'faster') state.proposal = null;
     },
     proposalDeclined(state) {
       state.proposal = null;
@@ -148,6 +172,7 @@ export const {
   replanFellShort,
   routeTaken,
   sessionRestored,
+  trafficExpired,
   trafficRefreshed,
   tripEnded,
 } = tripSlice.actions;

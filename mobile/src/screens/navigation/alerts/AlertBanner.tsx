@@ -41,7 +41,7 @@ const AlertBanner = ({
         {!!limitMph && <SpeedRoundel mph={limitMph} size={44} />}
       </View>
       {actions && (
-        <View style={styles.row}>
+        <View style={styles.actions}>
           {actions.map((action) => (
             <DriveButton key={action.label} {...action} wide />
           ))}
@@ -60,6 +60,7 @@ const styles = StyleSheet.create({
     ...lift.mid,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.m },
+  actions: { flexDirection: 'row', gap: space.s },
   words: { flex: 1 },
   detail: { fontWeight: '400' },
 });

@@ -4,6 +4,7 @@ import {
   type GuidanceView,
   isMeasured,
   type PassingPlaceGaps,
+  REMOTE_M,
   type RoadVerdict,
   type RouteWarning,
   type Units,
@@ -31,7 +32,7 @@ export interface DriveAlert {
   title: string;
   lines: string[];
   limitMph?: number | null;
-  actions?: LabelledAction[];
+  actions?: (LabelledAction & { tone: Tone })[];
 }
 
 function whereIs(
@@ -101,6 +102,16 @@ const cameraAlert = (site: CameraSite, atM: number, units: Units): DriveAlert =>
   limitMph: site.limitMph,
 });
 
+export const CLOSURE_PICTURE = { icon: 'remove-circle' } as const;
+
+const createClosureAlert = (distanceM: number, units: Units): DriveAlert => ({
+  id: 'closure',
+  tone: 'caution',
+  picture: CLOSURE_PICTURE,
+  title: t('navigation:closure.title'),
+  lines: [whereIs({ fromM: distanceM, toM: distanceM }, 0, units)],
+});
+
 function passingAlert({ aheadM, behindM }: PassingPlaceGaps, units: Units): DriveAlert {
   const gaps = dotted(
     aheadM === null
@@ -136,12 +147,17 @@ function wrongTurnAlert(
 export function driveAlerts(
   view: GuidanceView,
   course: Course,
+  closureM: number | null,
   { units, camerasOn }: { units: Units; camerasOn: boolean },
 ): DriveAlert[] {
   const { wrongTurn, warning, camera, passingPlaces, signalLost, atM } = view;
   if (wrongTurn) return [wrongTurnAlert(wrongTurn, units)];
   const alerts: DriveAlert[] = [];
   if (warning) alerts.push(warningAlert(warning, course, atM, units));
+  if (closureM !== null && view.phase === 'following') {
+    const distanceM = closureM - atM;
+    if (distanceM >= 0 && distanceM <= REMOTE_M) alerts.push(createClosureAlert(distanceM, units));
+  }
   if (camera && camerasOn) alerts.push(cameraAlert(camera, atM, units));
   if (signalLost) {
     const title = t('navigation:signalLost');

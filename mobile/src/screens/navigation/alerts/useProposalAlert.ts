@@ -1,4 +1,10 @@
-import { flaggedStretches, formatDuration, obstaclesAmong, type Vehicle } from '@wide-berth/core';
+import {
+  flaggedStretches,
+  formatDuration,
+  obstaclesAmong,
+  travelTimeS,
+  type Vehicle,
+} from '@wide-berth/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,9 +13,11 @@ import { useAppStore } from '../../../store/hooks';
 import { acceptProposal } from '../../../store/trip/driving';
 import { type Proposal, proposalDeclined } from '../../../store/trip/slice';
 import { obstacleQuestion, stretchAsObstacle } from '../../../wording/obstacles';
-import { type DriveAlert, verdictPicture } from './driveAlerts';
+import { dotted } from '../../../wording/roadNames';
+import { formatRouteCounts } from '../formatRouteCounts';
+import { CLOSURE_PICTURE, type DriveAlert, verdictPicture } from './driveAlerts';
 
-/** The banner that asks about a quicker route, or about a blocked one when there is no other. */
+/** The banner that offers a quicker route, a diversion, or a blocked route when there is no other. */
 export function useProposalAlert(proposal: Proposal | null, vehicle: Vehicle): DriveAlert | null {
   const { t } = useTranslation('navigation');
   const store = useAppStore();
@@ -23,6 +31,15 @@ export function useProposalAlert(proposal: Proposal | null, vehicle: Vehicle): D
       if (!question || (await confirm(question))) store.dispatch(acceptProposal(proposal));
     };
 
+    const switchActions: DriveAlert['actions'] = [
+      {
+        label: t('proposal.decline'),
+        tone: 'neutral',
+        onPress: () => store.dispatch(proposalDeclined()),
+      },
+      { label: t('proposal.accept'), tone: 'brand', onPress: accept },
+    ];
+
     if (proposal.reason === 'faster') {
       return {
         id: 'proposal',
@@ -30,10 +47,18 @@ export function useProposalAlert(proposal: Proposal | null, vehicle: Vehicle): D
         picture: { icon: 'flash' },
         title: t('faster.title', { time: formatDuration(proposal.savingS) }),
         lines: [t('faster.message')],
-        actions: [
-          { label: t('faster.decline'), onPress: () => store.dispatch(proposalDeclined()) },
-          { label: t('faster.accept'), onPress: accept },
-        ],
+        actions: switchActions,
+      };
+    }
+    if (proposal.reason === 'closure') {
+      const summary = dotted(formatDuration(travelTimeS(route)), formatRouteCounts(route));
+      return {
+        id: 'proposal',
+        tone: 'neutral',
+        picture: CLOSURE_PICTURE,
+        title: t('closure.title'),
+        lines: [t('closure.diversion', { summary })],
+        actions: switchActions,
       };
     }
     const [obstacle] = obstaclesAmong(
@@ -45,7 +70,7 @@ export function useProposalAlert(proposal: Proposal | null, vehicle: Vehicle): D
       picture: verdictPicture(obstacle.verdict),
       title: stretchAsObstacle(obstacle, route, vehicle),
       lines: [],
-      actions: [{ label: t('blocked.accept'), onPress: accept }],
+      actions: [{ label: t('blocked.accept'), tone: 'danger', onPress: accept }],
     };
   }, [proposal, vehicle, confirm, store, t]);
 }

@@ -1,42 +1,39 @@
-import { useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import { type RefObject, useLayoutEffect, useState } from 'react';
+import type { View } from 'react-native';
 
 import type { Size } from '../../../hooks/useLayoutSize';
 import { useTextScale } from '../../../hooks/useTextScale';
 
 const SMALLEST_POINTS = 14;
-const LEAST_BOOST = -3;
-/** The most that one point can add to the screen's height, by wrapping lines. */
-const HEIGHT_PER_POINT = 50;
-/** A first guess from the screen's shorter side, so that fitting takes only a frame or two. */
+const MIN_BOOST = -3;
+/** Limits the first guess by the screen's shorter side, so that fitting takes few renders. */
 const SIDE_PER_POINT = 28;
 
-interface FittedText {
-  boost: number;
-  onContentLayout(event: LayoutChangeEvent): void;
-}
-
 /**
- * A driver cannot scroll, so text is as large as the system asks only for as long as it all fits.
- * What fits is remembered for each number of banners, so sizes stay steady from turn to turn.
+ * Returns the points to add to the smallest text. A driver cannot scroll, so text follows the system
+ * size only as far as `content` fits in `stage`. The result is cached for each `contentKey`, which
+ * keeps sizes steady from turn to turn.
  */
-export function useFittedText(stage: Size, bannerCount: number): FittedText {
+export function useFittedText(
+  content: RefObject<View | null>,
+  stage: Size,
+  contentKey: string,
+): number {
   const scale = useTextScale();
-  const [ceilings, setCeilings] = useState<Record<string, number>>({});
-  const keyFor = (banners: number): string => `${stage.width} ${stage.height} ${banners}`;
+  const [fittedBoosts, setFittedBoosts] = useState<Record<string, number>>({});
+  const cacheKey = [stage.width, stage.height, scale, contentKey].join();
 
-  const room = Math.min(stage.width, stage.height) / SIDE_PER_POINT;
-  let boost = Math.max(0, Math.round(Math.min(room, (scale - 1) * SMALLEST_POINTS)));
-  for (let banners = 0; banners <= bannerCount; banners++) {
-    boost = Math.min(boost, ceilings[keyFor(banners)] ?? boost);
-  }
+  const maxBoost = Math.min(stage.width, stage.height) / SIDE_PER_POINT;
+  const systemBoost = Math.max(0, (scale - 1) * SMALLEST_POINTS);
+  const boost = fittedBoosts[cacheKey] ?? Math.round(Math.min(maxBoost, systemBoost));
 
-  const onContentLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
-    const overflow = Math.round(layout.height) - stage.height;
-    if (overflow <= 0 || Math.round(layout.width) !== stage.width) return;
-    const smaller = Math.max(LEAST_BOOST, boost - Math.ceil(overflow / HEIGHT_PER_POINT));
-    setCeilings((known) => ({ ...known, [keyFor(bannerCount)]: smaller }));
-  };
+  // Runs after every render and before paint, so an overflowing layout is never shown.
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- MIN_BOOST bounds the re-renders
+  useLayoutEffect(() => {
+    const overflows = (content.current?.offsetHeight ?? 0) > stage.height + 1;
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- the state depends on a measurement
+    if (overflows && boost > MIN_BOOST) setFittedBoosts({ ...fittedBoosts, [cacheKey]: boost - 1 });
+  });
 
-  return { boost, onContentLayout };
+  return boost;
 }
