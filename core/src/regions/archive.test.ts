@@ -60,6 +60,17 @@ it('reads no more than its head and the cell asked for', async () => {
   expect(bytesRead).toBeLessThan(file.length / 10);
 });
 
+it('reads a large road cell in chunks, with multi-byte characters intact', async () => {
+  const names = fc.sample(fc.string({ unit: 'grapheme' }), { seed: 2, numRuns: 3000 });
+  const roads = names.map((name) => ({ ...lane, name }));
+  const archive = await RegionArchive.open(
+    sourceOf(packRegion(info, { tiles: [], roads: [[roadCell, roads]] })),
+  );
+  const onChunk = jest.fn();
+  expect(await archive.roads(roadCell, onChunk)).toEqual(roads);
+  expect(onChunk.mock.calls.length).toBeGreaterThan(10);
+});
+
 it('verifies a whole file and reports progress up to 1', async () => {
   const shares = [];
   await (await RegionArchive.open(sourceOf(file))).verify((share) => void shares.push(share));

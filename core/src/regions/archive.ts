@@ -1,12 +1,13 @@
-import { gunzipSync, strFromU8 } from 'fflate';
+import { DecodeUTF8, Gunzip, gunzipSync } from 'fflate';
 
 import type { Cell } from '../geo';
 import type { RoadSegment } from '../model';
 import { type CellKind, crc32, indexKey, type RegionInfo } from './format';
 import { type ArchiveHead, assertIntact, type ByteSource, readExactly, readHead } from './head';
 
-// Small enough for a phone to check between two frames.
+// Small enough for a phone to process between two frames.
 const VERIFY_CHUNK_BYTES = 64 * 1024;
+const GUNZIP_CHUNK_BYTES = 2 * 1024;
 
 /**
  * Reads a downloaded region, holding only its index in memory. Whatever is read is checked, and
@@ -32,14 +33,28 @@ export class RegionArchive {
   }
 
   /** An uncompressed vector tile, or null where the map has none. */
-  tile(cell: Cell): Promise<Uint8Array | null> {
-    return this.unpack('tile', cell);
+  async tile(cell: Cell): Promise<Uint8Array | null> {
+    const gzipped = await this.readGzipped('tile', cell);
+    return gzipped && gunzipSync(gzipped);
   }
 
-  /** The roads of a cell at either zoom of `ROAD_CELL_ZOOM`, as `/roads` gives them. */
-  async roads(cell: Cell): Promise<RoadSegment[]> {
-    const json = await this.unpack('roads', cell);
-    return json ? (JSON.parse(strFromU8(json)) as RoadSegment[]) : [];
+  /**
+   * The roads of a cell at either zoom of `ROAD_CELL_ZOOM`, as `/roads` gives them. `onChunk` is
+   * awaited after each chunk is decompressed, so it can yield to the event loop.
+   */
+  async roads(cell: Cell, onChunk?: () => Promise<void>): Promise<RoadSegment[]> {
+    const gzipped = await this.readGzipped('roads', cell);
+    if (!gzipped) return [];
+
+    let json = '';
+    const decoder = new DecodeUTF8((text) => (json += text));
+    const gunzip = new Gunzip((bytes, isFinal) => decoder.push(bytes, isFinal));
+    for (let start = 0; start < gzipped.length; start += GUNZIP_CHUNK_BYTES) {
+      const end = start + GUNZIP_CHUNK_BYTES;
+      gunzip.push(gzipped.subarray(start, end), end >= gzipped.length);
+      await onChunk?.();
+    }
+    return JSON.parse(json) as RoadSegment[];
   }
 
   /** Checks every byte. `onProgress` is awaited after each chunk, so it can yield or throw to stop. */
@@ -60,12 +75,12 @@ export class RegionArchive {
     }
   }
 
-  private async unpack(kind: CellKind, cell: Cell): Promise<Uint8Array | null> {
+  private async readGzipped(kind: CellKind, cell: Cell): Promise<Uint8Array | null> {
     const { keys, offsets, checksums } = this.head;
     const i = keys.indexOf(indexKey(kind, cell));
     if (i < 0) return null;
     const gzipped = await readExactly(this.read, offsets[i], offsets[i + 1] - offsets[i]);
     assertIntact(crc32(gzipped) === checksums[i]);
-    return gunzipSync(gzipped);
+    return gzipped;
   }
 }

@@ -8,6 +8,8 @@ export interface RoadLine {
 
 export interface StatusLine extends RoadLine {
   status: RoadStatus;
+  /** A driveway, alley or car park aisle. It is drawn thinner when its status is unknown. */
+  isService?: boolean;
 }
 
 export interface RouteLine {

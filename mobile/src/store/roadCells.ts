@@ -1,25 +1,12 @@
-import {
-  cellBbox,
-  cellKey,
-  ROAD_CELL_ZOOM,
-  type Cell,
-  type RoadSegment,
-  type SpeedCamera,
-} from '@wide-berth/core';
+import { cellBbox, cellKey, ROAD_CELL_ZOOM, type Cell } from '@wide-berth/core';
 
 import { BackendError, failureOf, type Backend } from '../services/backend';
 import { pause } from '../utils/pause';
 import { backendApi } from './backendApi';
 import { readKeptRoads, selectCopiesHolding } from './regions/archives';
+import type { RoadCell } from './roadCellTypes';
 import { selectOnline } from './slices/lifecycle';
 import type { AppDispatch, AppThunk, StartListening } from './types';
-
-export interface RoadCell {
-  roads: RoadSegment[];
-  cameras: SpeedCamera[];
-  /** Read from a downloaded region, which may be out of date and holds no cameras. */
-  isFromRegion?: true;
-}
 
 /** How long the backend has to answer before a downloaded region answers for it. */
 const REGION_FALLBACK_DELAY_MS = 2000;

@@ -1,7 +1,15 @@
 import type { LineLayerSpecification } from '@maplibre/maplibre-gl-style-spec';
 
 import { STATUS_PATTERNS } from '../../../src/components/map/statusPatterns';
-import { by, is, lineWidth, ROUND, type Expression, type Stops } from '../style/expressions';
+import {
+  by,
+  byZoom,
+  is,
+  lineWidth,
+  ROUND,
+  type Expression,
+  type Stops,
+} from '../style/expressions';
 import type { Palette } from '../style/palette';
 import type { OverlayLayer, OverlaySourceId } from './sources';
 
@@ -27,8 +35,24 @@ const ARROW: Stops<number> = [
 
 const { clear, narrow, restricted } = STATUS_PATTERNS;
 
-/** Most lanes are unknown, so at full width they would drown the known trouble. */
-const UNKNOWN_ROAD_SHARE = 0.8;
+/** Most streets are unknown, so at the full width they would obscure the other statuses. */
+const UNKNOWN_ROAD: Stops<number> = [
+  [8, 1.4],
+  [12, 1.6],
+  [14, 3.2],
+  [16, 6],
+  [19, 13],
+];
+const SERVICE_ROAD_SCALE = 0.55;
+const HATCHING_SCALE = 0.82;
+
+const getUnknownRoadWidth = (scale: number): Expression =>
+  byZoom(
+    UNKNOWN_ROAD.map(([zoom, width]) => [
+      zoom,
+      ['case', ['has', 'isService'], width * scale * SERVICE_ROAD_SCALE, width * scale],
+    ]),
+  );
 
 interface Extras {
   filter?: Expression;
@@ -57,14 +81,16 @@ const stroke = (
 function statusLayers(source: 'roads' | 'flagged', palette: Palette): OverlayLayer[] {
   const colours = palette.theme.statuses;
   const stops = source === 'roads' ? ROAD : FLAGGED;
-  const unknownShare = source === 'roads' ? UNKNOWN_ROAD_SHARE : 1;
+  const getUnknownWidth = (scale: number): Expression =>
+    source === 'roads' ? getUnknownRoadWidth(scale) : lineWidth(stops, { times: scale });
   const band = (status: keyof typeof colours, times: number): OverlayLayer =>
     stroke(source, status, colours[status], lineWidth(stops, { times }), {
       filter: is('status', status),
     });
   return [
-    band('clear', clear.width),
-    band('unknown', unknownShare),
+    stroke(source, 'unknown', colours.unknown, getUnknownWidth(1), {
+      filter: is('status', 'unknown'),
+    }),
     {
       id: `${source}-hatching`,
       source,
@@ -73,9 +99,10 @@ function statusLayers(source: 'roads' | 'flagged', palette: Palette): OverlayLay
       layout: BUTT,
       paint: {
         'line-pattern': `hatch-${palette.scheme}`,
-        'line-width': lineWidth(stops, { times: unknownShare * 0.82 }),
+        'line-width': getUnknownWidth(HATCHING_SCALE),
       },
     },
+    band('clear', clear.width),
     band('narrow', 1),
     stroke(source, 'dashes', narrow.colour, lineWidth(stops, { times: narrow.width }), {
       filter: is('status', 'narrow'),

@@ -38,8 +38,8 @@ const line = (coordinates: LonLat[] | null | undefined, properties: Properties =
     ? [{ type: 'Feature', properties, geometry: { type: 'LineString', coordinates } }]
     : [];
 
-const statusLine = oncePer(({ geometry, osmWayId, status }: StatusLine) =>
-  line(geometry, { osmWayId, status }),
+const statusLine = oncePer(({ geometry, osmWayId, status, isService }: StatusLine) =>
+  line(geometry, { osmWayId, status, ...(isService && { isService }) }),
 );
 
 const sign = ({ at, osmWayId, kind, text, breached }: LimitSign): Feature =>

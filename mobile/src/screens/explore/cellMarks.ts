@@ -10,7 +10,7 @@ import {
 
 import { middleOf, signFace, type SignFace } from '../../components/signs/signMarks';
 import type { CameraMark, LimitSign, StatusLine } from '../../services/map';
-import type { RoadCell } from '../../store/roadCells';
+import type { RoadCell } from '../../store/roadCellTypes';
 
 interface JudgedRoad {
   /** A way with gaps in the map comes in pieces that share an id. */
@@ -54,10 +54,10 @@ function judgeCell(cell: RoadCell, vehicle: Vehicle): JudgedRoad[] {
   if (cached?.vehicle === vehicle) return cached.roads;
   const roads: JudgedRoad[] = [];
   for (const road of cell.roads) {
-    const { osmWayId, geometry } = road;
+    const { osmWayId, geometry, highwayClass } = road;
     const status = judgeRoad(road, vehicle)?.status;
     if (!status) continue;
-    const line = { osmWayId, geometry, status };
+    const line = { osmWayId, geometry, status, isService: highwayClass === 'service' };
     roads.push({ pieceId: `${osmWayId} ${geometry[0][0]}`, line, signs: signsOn(road, vehicle) });
   }
   judgedCells.set(cell, { vehicle, roads });

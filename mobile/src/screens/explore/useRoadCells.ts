@@ -1,7 +1,10 @@
 import {
+  boundsOf,
+  cellBbox,
   cellKey,
   cellRange,
   cellsCovering,
+  centreOf,
   ROAD_CELL_ZOOM,
   type Bbox,
   type Cell,
@@ -10,7 +13,8 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { useStoreDispatch, useStoreValue } from '../../store/hooks';
-import { roadCell, type RoadCell } from '../../store/roadCells';
+import { roadCell } from '../../store/roadCells';
+import type { RoadCell } from '../../store/roadCellTypes';
 import { selectOnline } from '../../store/slices/lifecycle';
 
 /** A view that needs more cells than this takes the overview, or else goes uncoloured. */
@@ -18,6 +22,11 @@ const MAX_CELLS = [
   [ROAD_CELL_ZOOM.full, 20],
   [ROAD_CELL_ZOOM.overview, 30],
 ] as const;
+
+/** Above this, a view takes the overview, because iOS parses all its roads on the UI thread. */
+export const MAX_ROADS_IN_VIEW = 8000;
+/** Even the closest view can touch this many cells, so zooming in would not help. */
+const CELLS_AT_A_CORNER = 4;
 
 /** How far the road colours on show can be trusted. */
 export type Coverage = 'complete' | 'overview' | 'tooFar' | 'loading' | 'offline' | 'failed';
@@ -37,21 +46,34 @@ function cellsFor(bbox: Bbox): Cell[] {
   return [];
 }
 
+const isTooDense = (cells: Cell[], loaded: RoadCell[]): boolean =>
+  cells.length > CELLS_AT_A_CORNER &&
+  cells[0].z === ROAD_CELL_ZOOM.full &&
+  loaded.reduce((count, { roads }) => count + roads.length, 0) > MAX_ROADS_IN_VIEW;
+
+function getOverviewCells(fullCells: Cell[]): Cell[] {
+  const centres = fullCells.map((cell) => centreOf(cellBbox(cell)));
+  return cellsCovering(boundsOf(centres), ROAD_CELL_ZOOM.overview);
+}
+
 const sameCells = (a: Cell[], b: Cell[]): boolean => shallowEqual(a.map(cellKey), b.map(cellKey));
 
 /** Loads the grid cells under the map. The store caches them, so panning back costs nothing. */
 export function useRoadCells(): RoadCells {
   const dispatch = useStoreDispatch();
   const online = useStoreValue(selectOnline);
-  const [wanted, setWanted] = useState<Cell[]>([]);
+  const [requestedCells, setRequestedCells] = useState<Cell[]>([]);
 
   // Subscribing again, as on reconnecting, asks only for the cells that failed.
   useEffect(() => {
-    const subscriptions = wanted.map((cell) => dispatch(roadCell.initiate(cell)));
+    const subscriptions = requestedCells.map((cell) => dispatch(roadCell.initiate(cell)));
     return () => subscriptions.forEach((subscription) => subscription.unsubscribe());
-  }, [dispatch, wanted, online]);
+  }, [dispatch, requestedCells, online]);
 
-  const selectors = useMemo(() => wanted.map((cell) => roadCell.select(cell)), [wanted]);
+  const selectors = useMemo(
+    () => requestedCells.map((cell) => roadCell.select(cell)),
+    [requestedCells],
+  );
   const loaded = useStoreValue(
     (state) => selectors.flatMap((select) => select(state).data ?? []),
     shallowEqual,
@@ -63,18 +85,19 @@ export function useRoadCells(): RoadCells {
     if (results.some(({ isError, error }) => isError && error !== 'outside_uk')) {
       return online ? 'failed' : 'offline';
     }
-    return wanted[0].z === ROAD_CELL_ZOOM.full ? 'complete' : 'overview';
+    return requestedCells[0].z === ROAD_CELL_ZOOM.full ? 'complete' : 'overview';
   });
 
   // The map is redrawn once, when every cell has answered, and keeps its colours meanwhile.
   const [cells, setCells] = useState(loaded);
-  if (coverage !== 'loading' && !shallowEqual(cells, loaded)) setCells(loaded);
+  if (isTooDense(requestedCells, loaded)) setRequestedCells(getOverviewCells(requestedCells));
+  else if (coverage !== 'loading' && !shallowEqual(cells, loaded)) setCells(loaded);
 
   const show = useCallback((bbox: Bbox) => {
     const next = cellsFor(bbox);
-    setWanted((last) => (sameCells(last, next) ? last : next));
+    setRequestedCells((last) => (sameCells(last, next) ? last : next));
   }, []);
-  const retry = useCallback(() => setWanted((last) => [...last]), []);
+  const retry = useCallback(() => setRequestedCells((last) => [...last]), []);
 
   return { cells, coverage, show, retry };
 }

@@ -7,13 +7,10 @@ import {
 } from '@wide-berth/core';
 
 import type { FileService } from '../../services/files';
-import { pause } from '../../utils/pause';
+import { yieldIfDue } from '../../utils/yieldIfDue';
 import type { AppState, AppThunk } from '../types';
 import { selectRegionCopies } from './selectors';
 import { copyFoundFaulty } from './slice';
-
-/** How long checking may hold the screen before it lets a frame through. */
-const SLICE_MS = 8;
 
 // A file's name is never used again for other contents.
 const opened = new Map<string, Promise<RegionArchive>>();
@@ -28,18 +25,6 @@ export async function openArchive(files: FileService, fileName: string): Promise
     : null;
   if (!archive || archive.sizeBytes !== size) throw new RegionArchiveError('damaged');
   return archive;
-}
-
-export function verifyArchive(
-  archive: RegionArchive,
-  yieldToUi: () => Promise<unknown>,
-): Promise<void> {
-  let sliceStart = Date.now();
-  return archive.verify(async () => {
-    if (Date.now() - sliceStart < SLICE_MS) return;
-    await yieldToUi();
-    sliceStart = Date.now();
-  });
 }
 
 /** Reads from a region's copy. Any fault in the copy marks the region, and gives null. */
@@ -67,9 +52,7 @@ export const verifyCopy =
   async (dispatch) => {
     // Discards the cached index, so that the file's head is checked too.
     closeArchive(fileName);
-    const result = await dispatch(
-      readCopy(fileName, (archive) => verifyArchive(archive, () => pause(0))),
-    );
+    const result = await dispatch(readCopy(fileName, (archive) => archive.verify(yieldIfDue)));
     return result !== null;
   };
 
@@ -86,7 +69,9 @@ export const readKeptRoads =
   (cell: Cell): AppThunk<Promise<RoadSegment[] | null>> =>
   async (dispatch, getState) => {
     for (const fileName of selectCopiesHolding(getState(), cell)) {
-      const roads = await dispatch(readCopy(fileName, (archive) => archive.roads(cell)));
+      const roads = await dispatch(
+        readCopy(fileName, (archive) => archive.roads(cell, yieldIfDue)),
+      );
       if (roads) return roads;
     }
     return null;

@@ -1,10 +1,10 @@
 import { RegionArchiveError } from '@wide-berth/core';
 
 import { failureOf } from '../../services/backend';
-import { pause } from '../../utils/pause';
+import { yieldIfDue } from '../../utils/yieldIfDue';
 import { selectOnline } from '../slices/lifecycle';
 import type { AppThunk } from '../types';
-import { openArchive, verifyArchive } from './archives';
+import { openArchive } from './archives';
 import { selectRegion, selectRegionFiles } from './selectors';
 import { lostSignal, regionChanged, type Region, type RegionFault } from './slice';
 import { LowStorageError, transferRegion } from './transfer';
@@ -33,7 +33,7 @@ export const downloadRegion =
     try {
       const fileName = await transferRegion(region, services, signal, change);
       const archive = await openArchive(services.files, fileName);
-      await verifyArchive(archive, () => pause(0).then(stopIfCancelled));
+      await archive.verify(() => yieldIfDue().then(stopIfCancelled));
       const downloadedAt = new Date().toISOString();
       change({
         status: 'ready',
