@@ -50,3 +50,12 @@ export async function tapRoadAt(app: App, point: LatLon) {
   await (await exploreAt(app, point)).tap(point);
   await expect(app.button('Close road details')).toBeInViewport();
 }
+
+/** Holds a touch on the map at `point` until the dropped pin's menu opens. */
+export async function longPressAt({ page }: App, point: LatLon) {
+  const touchPoints = [await new DrawnMap(page).pointOf(point)];
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}

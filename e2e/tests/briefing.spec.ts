@@ -1,6 +1,7 @@
 import { landmark } from '@wide-berth/dev/district/landmarks';
 import { MOTORHOME } from '@wide-berth/dev/support/sampleVehicles';
 
+import { DrawnMap } from '../support/map';
 import { plannedBy, planTo, tapRoadAt } from '../support/planning';
 import { expect, test } from '../support/test';
 
@@ -26,12 +27,18 @@ test('a route gives its tightest points as signed, and says where none is mapped
   await expect(app.text(/^Not mapped$/)).toHaveCount(2);
 });
 
-test('a barred direct route is explained, and the unmeasured bridge on the way round is shown', async ({
-  app,
-}) => {
+test('a barred direct route is drawn, and its obstacle is named', async ({ app, page }) => {
   await app.open({ vehicles: [MOTORHOME] });
   await planTo(app, 'Nether Fable');
   await expect(app.button(/^Why not the direct way/)).toContainText(`Height limit 9'9"`);
+  await expect
+    .poll(() => new DrawnMap(page).overlay('barredRoute', landmark('stationBridge')))
+    .not.toEqual([]);
+});
+
+test('a bridge with no mapped height is listed for a tall vehicle', async ({ app }) => {
+  await app.open({ vehicles: [MOTORHOME] });
+  await planTo(app, 'Nether Fable');
   await app.button(/^Railway bridge, height not mapped/).click();
   await expect(app.text('Look for a height sign before you go under.')).toBeVisible();
 });

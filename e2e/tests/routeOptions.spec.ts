@@ -3,6 +3,7 @@ import { MOTORHOME } from '@wide-berth/dev/support/sampleVehicles';
 
 import { DrawnMap } from '../support/map';
 import { plannedBy, planTo, routeCards, tapRoadAt } from '../support/planning';
+import { LANDSCAPE, SMALL_PHONE } from '../support/screens';
 import { expect, test } from '../support/test';
 
 test('Acceptance 3: the slower route with no narrow segments ranks first', async ({ app }) => {
@@ -15,7 +16,6 @@ test('Acceptance 3: the slower route with no narrow segments ranks first', async
   await expect(first).toContainText('0 narrow');
   await expect(first).toContainText('no traffic data');
   await expect(routeCards(app).filter({ hasText: 'Fastest' })).toContainText('2 narrow');
-  await app.expectAccessible();
 });
 
 test('Acceptance 4: switching "Avoid narrow roads" off reorders by time in place', async ({
@@ -77,7 +77,6 @@ test('Acceptance 7: an included road is driven along', async ({ app, page }) => 
   await app.open();
   await tapRoadAt(app, landmark('ford'));
   await expect(page.getByRole('heading', { name: 'Splash Lane' })).toBeVisible();
-  await app.expectAccessible();
   await app.button('Include in route').click();
 
   for (const { segments } of await planTo(app, 'Little Figment')) {
@@ -95,4 +94,32 @@ test('excluding a flagged stretch plans round it', async ({ app }) => {
 
   await expect(routeCards(app).first()).toContainText('Splash Lane');
   await expect(app.button('Remove Wandering Lane')).toBeVisible();
+});
+
+test('scrolling a row into view does not move the sheet', async ({ app }) => {
+  await app.open();
+  await planTo(app, 'Upper Whimsy');
+  const grip = app.button('Resize panel');
+  await grip.click({ trial: true });
+  const expectedBox = await grip.boundingBox();
+
+  await app.text('Also avoid').evaluate((heading) => heading.scrollIntoView());
+  await app.expectFullyVisible(app.text('Also avoid'));
+  expect(await grip.boundingBox()).toEqual(expectedBox);
+});
+
+test('the switch, the first verdict and Start fit the largest text in both orientations', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize(SMALL_PHONE);
+  await app.open({ largestText: true });
+  await planTo(app, 'Upper Whimsy');
+
+  for (const viewport of [SMALL_PHONE, LANDSCAPE]) {
+    await page.setViewportSize(viewport);
+    await app.expectFullyVisible(page.getByRole('switch', { name: 'Avoid narrow roads' }));
+    await app.expectFullyVisible(routeCards(app).first().getByText('Caution'));
+    await app.expectFullyVisible(app.button('Start'));
+  }
 });

@@ -9,6 +9,7 @@ import CrashBoundary from './components/CrashBoundary';
 import PromptHost from './components/prompts/PromptHost';
 import RestoreGate from './components/RestoreGate';
 import TextScaleProvider from './components/TextScaleProvider';
+import ThemeProvider from './components/ThemeProvider';
 import ToastHost from './components/ToastHost';
 import { startI18n } from './i18n';
 import AppStack from './navigators/AppStack';
@@ -25,21 +26,23 @@ export function createApp(services: Services, Companion?: ComponentType): Compon
     return (
       <Provider store={store}>
         <ServicesContext value={services}>
-          <GestureHandlerRootView style={styles.fill}>
-            <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.fill}>
-              <TextScaleProvider>
-                <CrashBoundary>
-                  <RestoreGate>
-                    <PromptHost>
-                      <AppStack />
-                    </PromptHost>
-                  </RestoreGate>
-                </CrashBoundary>
-              </TextScaleProvider>
-              <ToastHost />
-            </SafeAreaProvider>
-            {Companion && <Companion />}
-          </GestureHandlerRootView>
+          <ThemeProvider>
+            <GestureHandlerRootView style={styles.fill}>
+              <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.fill}>
+                <TextScaleProvider>
+                  <CrashBoundary>
+                    <RestoreGate>
+                      <PromptHost>
+                        <AppStack />
+                      </PromptHost>
+                    </RestoreGate>
+                  </CrashBoundary>
+                  <ToastHost />
+                </TextScaleProvider>
+              </SafeAreaProvider>
+              {Companion && <Companion />}
+            </GestureHandlerRootView>
+          </ThemeProvider>
         </ServicesContext>
       </Provider>
     );

@@ -1,7 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { typeScale, UNSCALED, useTheme } from '../theme';
+import { useCappedTextScale } from '../hooks/useTextScale';
+import { getTextScaleStyle, typeScale, UNSCALED, useTheme } from '../theme';
 import { inkColour, type Ink } from './ink';
 
 interface Props extends TextProps {
@@ -22,13 +23,16 @@ const Copy = ({
   ...rest
 }: Props): ReactElement => {
   const color = inkColour(useTheme(), ink);
+  const cappedScale = useCappedTextScale();
   return (
     <Text
       allowFontScaling={!fixedSize}
+      maxFontSizeMultiplier={cappedScale}
       style={[
         typeScale[variant],
         { color, maxWidth: '100%', userSelect: 'none' },
         centred && { textAlign: 'center' },
+        getTextScaleStyle(cappedScale),
         fixedSize && UNSCALED,
         style,
       ]}

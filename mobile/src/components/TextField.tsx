@@ -1,7 +1,8 @@
 import { memo, useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { corner, space, themedStyles, useTheme } from '../theme';
+import { useCappedTextScale } from '../hooks/useTextScale';
+import { corner, getTextScaleStyle, space, themedStyles, useTheme } from '../theme';
 import Copy from './Copy';
 
 interface Props extends TextInputProps {
@@ -24,6 +25,7 @@ const TextField = ({
 }: Props): ReactElement => {
   const styles = useStyles();
   const { colours } = useTheme();
+  const cappedScale = useCappedTextScale();
   const [focused, setFocused] = useState(false);
   return (
     <View style={styles.field}>
@@ -33,7 +35,8 @@ const TextField = ({
           aria-label={label}
           accessibilityHint={error || hint}
           placeholderTextColor={colours.muted}
-          style={styles.input}
+          maxFontSizeMultiplier={cappedScale}
+          style={[styles.input, getTextScaleStyle(cappedScale)]}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);

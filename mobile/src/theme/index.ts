@@ -1,5 +1,6 @@
 import type { RoadStatus } from '@wide-berth/core';
-import { StyleSheet, useColorScheme, type TextStyle, type ViewStyle } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 
 export type Tone = 'neutral' | 'brand' | 'good' | 'caution' | 'danger';
 
@@ -124,12 +125,24 @@ export const lift = {
   high: { boxShadow: `0 3px 14px rgba(15, 23, 42, 0.2), ${EDGE}` },
 } as const satisfies Record<string, ViewStyle>;
 
+/** Text that shares the screen with a map stops growing here. 2 is the 200% that WCAG requires. */
+export const MAX_TEXT_SCALE = { content: 2, controls: 1.5 } as const;
+
+/** The browser's counterpart of `maxFontSizeMultiplier`, which react-native-web ignores. */
+export const getTextScaleStyle = (scale: number | undefined): TextStyle | undefined =>
+  scale === undefined ? undefined : ({ textSizeAdjust: `${scale * 100}%` } as TextStyle);
+
 /** The browser's counterpart of `allowFontScaling={false}`, for glyphs and signs of a fixed size. */
 export const UNSCALED = { textSizeAdjust: '100%' } as TextStyle;
 
+/** Browsers scroll an `overflow: hidden` view to reveal a focused child. Phones do not. */
+export const UNSCROLLABLE = { overflowX: 'clip', overflowY: 'clip' } as ViewStyle;
+
 export const PRESSED: ViewStyle = { opacity: 0.7 };
 
-export const useTheme = (): Theme => (useColorScheme() === 'dark' ? darkTheme : lightTheme);
+export const ThemeContext = createContext(lightTheme);
+
+export const useTheme = (): Theme => useContext(ThemeContext);
 
 /** Builds a style sheet once for each theme, and gives the hook that picks between them. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(

@@ -1,4 +1,4 @@
-import { formatMargin, formatMetres, type Hazard } from '@wide-berth/core';
+import { formatMargin, formatMetres, type Hazard, type HazardKind } from '@wide-berth/core';
 import { t } from 'i18next';
 
 import { banName, limitName, unitsOn } from './signs';
@@ -53,4 +53,11 @@ export function hazardWording(hazard: Hazard, roadWidthM: number | null): Wordin
     default:
       return t(`roads:hazard.${hazard.kind}`, { returnObjects: true });
   }
+}
+
+/** One phrase per hazard kind, such as `one ford` or `2 hairpins`. */
+export function describeHazardCounts(hazards: readonly Hazard[]): string[] {
+  const counts = new Map<HazardKind, number>();
+  for (const { kind } of hazards) counts.set(kind, (counts.get(kind) ?? 0) + 1);
+  return [...counts].map(([kind, count]) => t(`routes:hazardCount.${kind}`, { count }));
 }

@@ -1,13 +1,16 @@
 import {
+  MILD_STUB_MAX_M,
   roundDistance,
   type Burden,
-  type HazardKind,
   type LastMile,
+  type PlannedRoute,
   type Units,
 } from '@wide-berth/core';
 import { t } from 'i18next';
 
+import { describeHazardCounts } from './hazards';
 import { burdenInWords, distanceInWords } from './quantities';
+import { roadInSentence, spaced } from './roadNames';
 
 function widthFacts({ lengthM, mileage, passingPlaceCount }: LastMile, units: Units): string[] {
   const { singleTrack, narrow, unknown, restricted } = mileage;
@@ -19,33 +22,34 @@ function widthFacts({ lengthM, mileage, passingPlaceCount }: LastMile, units: Un
     isAll(singleTrack)
       ? t('routes:briefing.lastMile.allSingleTrack')
       : part('singleTrack', singleTrack),
-    singleTrack > 0 && t('routes:briefing.lastMile.passingPlaces', { count: passingPlaceCount }),
+    singleTrack >= MILD_STUB_MAX_M &&
+      t('routes:briefing.lastMile.passingPlaces', { count: passingPlaceCount }),
     part('narrow', narrow - singleTrack),
     isAll(unknown) ? t('routes:briefing.lastMile.allUnknown') : part('unknown', unknown),
   ].filter((fact) => fact !== false);
 }
 
-function hazardFacts({ hazards }: LastMile): string[] {
-  const counts = new Map<HazardKind, number>();
-  for (const { kind } of hazards) counts.set(kind, (counts.get(kind) ?? 0) + 1);
-  return [...counts].map(([kind, count]) =>
-    t(`routes:briefing.lastMile.hazards.${kind}`, { count }),
-  );
+/** A main road may be single track, so the sentence gives its name instead of its class. */
+function describeArrival({ roads, lastSegment }: LastMile, route: PlannedRoute): string | null {
+  const road = route.segments[lastSegment];
+  if (roads !== 'mainRoad' || !(road.name || road.ref)) return null;
+  return t('routes:briefing.lastMile.arrival', { road: roadInSentence(road) });
 }
 
 /** `The last 1.2 miles are lanes: 0.4 miles of single track, 3 passing places mapped, one ford.` */
-export function lastMileSentence(lastMile: LastMile, units: Units): string {
+export function describeLastMile(lastMile: LastMile, route: PlannedRoute, units: Units): string {
   const { value, unit } = roundDistance(lastMile.lengthM, units);
-  const { roads } = lastMile;
-  const opening =
-    value === 1
-      ? t(`routes:briefing.lastMile.${roads}.${unit === 'mi' ? 'mile' : 'kilometre'}`)
-      : t(`routes:briefing.lastMile.${roads}.several`, {
-          distance: distanceInWords(lastMile.lengthM, units),
-        });
-  const facts = [...widthFacts(lastMile, units), ...hazardFacts(lastMile)].join(', ');
-  return t('routes:briefing.lastMile.sentence', {
+  const singularKey = unit === 'mi' ? 'mile' : 'kilometre';
+  const distanceKey = value === 1 ? singularKey : 'several';
+  const opening = t(`routes:briefing.lastMile.${lastMile.roads}.${distanceKey}`, {
+    distance: distanceInWords(lastMile.lengthM, units),
+  });
+  const facts = [...widthFacts(lastMile, units), ...describeHazardCounts(lastMile.hazards)].join(
+    ', ',
+  );
+  const summary = t('routes:briefing.lastMile.sentence', {
     opening,
     facts: facts || t('routes:briefing.lastMile.nothing'),
   });
+  return spaced(describeArrival(lastMile, route), summary);
 }

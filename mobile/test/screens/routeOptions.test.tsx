@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { LANE, routeAlong, SINGLE_TRACK } from '../../../core/test/roads';
 import { CARAVAN, HGV } from '../../../dev/support/sampleVehicles';
-import { launchApp, press } from '../launchApp';
+import { launchApp, openTab, press } from '../launchApp';
 import { memoryServices } from '../memoryServices';
 import { asked, HOME, launchHere, routeCards } from '../planning';
 
@@ -31,6 +31,14 @@ test('the cards give the trade, and the switch re-sorts them without asking agai
   expect((await routeCards())[0]).toHaveTextContent(/^10 min/);
   expect(asked(services, 'routes')).toHaveLength(1);
   expect(JSON.stringify(asked(services, 'routes'))).not.toContain(CARAVAN.name);
+});
+
+test('a card names a serious hazard without changing its verdict', async () => {
+  await launchWith([
+    routeAlong([[4900], [100, { features: [{ kind: 'ford' }, { kind: 'hairpin' }] }]]),
+  ]);
+  await press('Home');
+  expect((await routeCards())[0]).toHaveTextContent(/OK.*Watch for one ford0 narrow/);
 });
 
 test('a traffic delay is part of the time, and is named', async () => {
@@ -130,6 +138,37 @@ test('a way in is asked for, less any road since avoided, and a dropped road is 
     excludeWayIds: ['8'],
   });
   expect(screen.getByText('Back Lane was left out')).toBeOnTheScreen();
+});
+
+test('a road removed from the avoided list is no longer excluded', async () => {
+  const avoidedRoads = ['Mill Lane', 'Ford Lane'].map((label, index) => ({
+    osmWayId: String(index + 1),
+    label,
+    geometry: lanes.geometry,
+  }));
+  const services = await launchWith([mainRoad], { avoidedRoads });
+  await openTab('Settings');
+  await press(/Roads you always avoid/);
+  await press('Stop avoiding Mill Lane');
+  await press('Stop avoiding');
+  await press('Back');
+  await openTab('Map');
+  await press('Home');
+  expect(asked(services, 'routes')[0].plan.excludeWayIds).toEqual(['2']);
+});
+
+test('a last mile on a single-track main road names that road', async () => {
+  await launchWith([
+    routeAlong([
+      [2100, { ref: 'A894' }],
+      [1800, { ref: 'A838' }],
+      [1100, { ref: 'A838', singleTrack: 'one_lane' }],
+    ]),
+  ]);
+  await press('Home');
+  expect(await screen.findByRole('button', { name: /^The last mile/ })).toHaveTextContent(
+    /You arrive on the A838\. In the last 1\.8 miles: 0\.7 miles of single track, passing places not mapped\./,
+  );
 });
 
 test('the gap between the road and the destination is stated', async () => {

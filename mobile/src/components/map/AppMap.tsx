@@ -15,10 +15,18 @@ interface Props extends Omit<MapViewProps, 'scheme' | 'archives' | 'offline'> {
   scheme?: MapViewProps['scheme'];
   /** Says why the map is empty where there is neither a connection nor a downloaded region. */
   explainsGaps?: boolean;
+  /** Shown opposite the credit, inside the margin that `fitBounds` keeps free. */
+  caption?: string;
 }
 
 /** The map as screens use it: themed, credited, and drawn from downloaded regions where it can be. */
-const AppMap = ({ scheme, explainsGaps, onViewportChange, ...rest }: Props): ReactElement => {
+const AppMap = ({
+  scheme,
+  explainsGaps,
+  caption,
+  onViewportChange,
+  ...rest
+}: Props): ReactElement => {
   const { t } = useTranslation('map');
   const styles = useStyles();
   const { dark } = useTheme();
@@ -53,9 +61,16 @@ const AppMap = ({ scheme, explainsGaps, onViewportChange, ...rest }: Props): Rea
             </Copy>
           </View>
         )}
-        <Copy ink="muted" fixedSize style={styles.credit}>
-          {t('credit')}
-        </Copy>
+        <View style={styles.footer}>
+          <Copy ink="muted" fixedSize style={styles.footnote}>
+            {t('credit')}
+          </Copy>
+          {!!caption && (
+            <Copy variant="label" fixedSize style={styles.footnote}>
+              {caption}
+            </Copy>
+          )}
+        </View>
       </View>
     </View>
   );
@@ -70,10 +85,17 @@ const useStyles = themedStyles(({ colours }) => ({
     backgroundColor: colours.card,
     ...lift.mid,
   },
-  credit: {
+  footer: {
     position: 'absolute',
     left: space.s,
+    right: space.s,
     bottom: 2,
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    justifyContent: 'space-between',
+    gap: 2,
+  },
+  footnote: {
     paddingHorizontal: space.xs,
     borderRadius: space.xs,
     overflow: 'hidden',

@@ -2,7 +2,8 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { lift, space, themedStyles } from '../../theme';
+import { lift, MAX_TEXT_SCALE, space, themedStyles } from '../../theme';
+import TextScaleLimit from '../TextScaleLimit';
 import PanelSheet from './PanelSheet';
 import type { PanelLayout } from './usePanelLayout';
 
@@ -27,7 +28,7 @@ const MapPanel = ({ layout, children, footer, detail }: Props): ReactElement => 
   ];
 
   const content = (
-    <>
+    <TextScaleLimit maxScale={MAX_TEXT_SCALE.content}>
       {!!children && (
         <ScrollView style={detail && styles.hidden} contentContainerStyle={padding}>
           {children}
@@ -38,14 +39,14 @@ const MapPanel = ({ layout, children, footer, detail }: Props): ReactElement => 
           {detail}
         </ScrollView>
       )}
-    </>
+    </TextScaleLimit>
   );
   const foot = showsFooter && (
     <View
       onLayout={layout.onFooterLayout}
       style={[styles.footer, !layout.beside && styles.pinned, { paddingBottom: safe.bottom }]}
     >
-      {footer}
+      <TextScaleLimit maxScale={MAX_TEXT_SCALE.controls}>{footer}</TextScaleLimit>
     </View>
   );
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
-import { corner, lift, themedStyles, TOUCH_TARGET } from '../../theme';
+import { corner, lift, themedStyles, TOUCH_TARGET, UNSCROLLABLE } from '../../theme';
 import { GRIP_OVERHANG, STOPS, type PanelLayout } from './usePanelLayout';
 
 interface Props {
@@ -43,6 +43,7 @@ const PanelSheet = ({ layout, coveredBelow, children }: Props): ReactElement => 
       snapPoints={snapPoints}
       onChange={setStop}
       animatedPosition={position}
+      containerStyle={UNSCROLLABLE}
       enableDynamicSizing={false}
       enableContentPanningGesture={false}
       handleComponent={Grip}

@@ -3,6 +3,7 @@ import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useLargeText } from '../../hooks/useTextScale';
 import { TOUCH_TARGET } from '../../theme';
 
 /** The grip is a full-size target, and this much of it stands clear above the sheet's edge. */
@@ -33,13 +34,13 @@ export interface PanelLayout {
 
 /**
  * Where a map screen's panel rests. The screen needs this too, to keep the camera clear of it.
- * At its highest, the sheet leaves `headroom` free for the screen's own header.
+ * At its highest, where it opens with large text, the sheet leaves `headroom` free for a header.
  */
 export function usePanelLayout(headroom = 0): PanelLayout {
   const safe = useSafeAreaInsets();
   const [stage, onStageLayout] = useLayoutSize(useWindowDimensions());
   const [footer, onFooterLayout] = useLayoutSize({ width: 0, height: 0 });
-  const [stop, setStop] = useState<number>(STOPS.middle);
+  const [stop, setStop] = useState<number>(useLargeText() ? STOPS.high : STOPS.middle);
 
   return useMemo(() => {
     const beside = stage.width > stage.height;

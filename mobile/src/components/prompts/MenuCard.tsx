@@ -59,7 +59,7 @@ const useStyles = themedStyles(({ colours }) => ({
   divided: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colours.line },
   item: { flexDirection: 'row', alignItems: 'center', gap: space.m, padding: space.l },
   pressed: { backgroundColor: colours.well },
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: 0 },
 }));
 
 export default memo(MenuCard);

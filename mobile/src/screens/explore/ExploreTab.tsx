@@ -8,11 +8,12 @@ import AppMap from '../../components/map/AppMap';
 import MapPanel from '../../components/map/MapPanel';
 import { usePanelLayout } from '../../components/map/usePanelLayout';
 import RoundButton from '../../components/RoundButton';
+import TextScaleLimit from '../../components/TextScaleLimit';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useLargeText } from '../../hooks/useTextScale';
 import type { TabProps } from '../../navigators/routes';
 import type { MapHandle } from '../../services/map';
-import { space, TOUCH_TARGET } from '../../theme';
+import { MAX_TEXT_SCALE, space, TOUCH_TARGET } from '../../theme';
 import RoadDetail from '../road/RoadDetail';
 import JourneyCard from './JourneyCard';
 import Legend from './Legend';
@@ -72,8 +73,10 @@ const ExploreTab = ({ route }: TabProps<'Explore'>): ReactElement => {
             onLayout={onHeadLayout}
             style={[styles.head, beside && { width: sideWidth - safe.left }]}
           >
-            <SearchBar />
-            <PlaceShortcuts />
+            <TextScaleLimit maxScale={MAX_TEXT_SCALE.content}>
+              <SearchBar />
+              <PlaceShortcuts />
+            </TextScaleLimit>
           </View>
           <View style={styles.rest}>
             {!beside && recentreButton}
@@ -83,9 +86,11 @@ const ExploreTab = ({ route }: TabProps<'Explore'>): ReactElement => {
               style={styles.foot}
               contentContainerStyle={styles.cards}
             >
-              <JourneyCard />
-              <LocationPrompt />
-              <Legend coverage={coverage} onRetry={retryRoads} />
+              <TextScaleLimit maxScale={MAX_TEXT_SCALE.controls}>
+                <JourneyCard />
+                <LocationPrompt />
+                <Legend coverage={coverage} onRetry={retryRoads} />
+              </TextScaleLimit>
             </ScrollView>
             {beside && recentreButton}
           </View>

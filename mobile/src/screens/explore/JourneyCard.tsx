@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import Button from '../../components/Button';
-import MapCopy from '../../components/map/MapCopy';
+import Copy from '../../components/Copy';
 import RoundButton from '../../components/RoundButton';
 import { useLargeText } from '../../hooks/useTextScale';
 import { useStoreDispatch, useStoreValue } from '../../store/hooks';
@@ -36,12 +36,12 @@ const JourneyCard = (): ReactElement | null => {
   return (
     <View style={styles.card}>
       <View style={styles.words}>
-        <MapCopy variant="strong">
+        <Copy variant="strong">
           {destination ? t('journey.to', { name: destination.label }) : t('journey.next')}
-        </MapCopy>
-        <MapCopy variant="caption" ink="muted">
+        </Copy>
+        <Copy variant="caption" ink="muted">
           {choices || t('journey.hint')}
-        </MapCopy>
+        </Copy>
       </View>
       {largeText ? (
         <RoundButton icon="arrow-forward-circle" ink="brand" {...next} />

@@ -3,13 +3,11 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import MapCopy from '../../components/map/MapCopy';
+import Copy from '../../components/Copy';
 import StatusSwatch from '../../components/map/StatusSwatch';
 import { useLargeText } from '../../hooks/useTextScale';
 import { corner, lift, PRESSED, space, themedStyles, TOUCH_TARGET } from '../../theme';
 import type { Coverage } from './useRoadCells';
-
-const TEXT_SIZE = 12;
 
 interface Props {
   coverage: Coverage;
@@ -23,15 +21,15 @@ const Legend = ({ coverage, onRetry }: Props): ReactElement => {
   const largeText = useLargeText();
   const amiss = coverage === 'failed' || coverage === 'offline';
   const note = coverage !== 'complete' && (
-    <MapCopy
+    <Copy
       aria-live="polite"
       variant="label"
       ink={amiss ? 'caution' : 'brand'}
       centred
-      size={TEXT_SIZE}
+      style={styles.text}
     >
       {t(`coverage.${coverage}`)}
-    </MapCopy>
+    </Copy>
   );
   return (
     <View role="group" aria-label={t('legend')} style={styles.legend}>
@@ -50,9 +48,9 @@ const Legend = ({ coverage, onRetry }: Props): ReactElement => {
         {ROAD_STATUSES.map((status) => (
           <View key={status} style={[styles.key, largeText && styles.half]}>
             <StatusSwatch status={status} />
-            <MapCopy variant="label" size={TEXT_SIZE}>
+            <Copy variant="label" style={styles.text}>
               {t(`roads:status.${status}`)}
-            </MapCopy>
+            </Copy>
           </View>
         ))}
       </View>
@@ -69,9 +67,10 @@ const useStyles = themedStyles(({ colours }) => ({
     backgroundColor: colours.card,
     ...lift.mid,
   },
+  text: { fontSize: 12 },
   retry: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
   keys: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.xs },
-  half: { flexGrow: 1, minWidth: '45%' },
+  half: { minWidth: '48%' },
   key: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 }));
 

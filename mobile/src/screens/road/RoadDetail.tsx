@@ -25,6 +25,7 @@ import { dotted, roadName, roadTraits } from '../../wording/roadNames';
 import { verdictWording } from '../../wording/verdicts';
 import PassingDrawing from './PassingDrawing';
 import RoadFactTiles from './RoadFactTiles';
+import RoadHazardList from './RoadHazardList';
 import RoadNotes from './RoadNotes';
 import { useRoadChoice } from './useRoadChoice';
 import VerdictPicture from './VerdictPicture';
@@ -85,6 +86,7 @@ const RoadDetail = ({ road, run, when, vehicle, onClose }: Props): ReactElement 
         </View>
       </View>
 
+      <RoadHazardList hazards={roadHazards(road, vehicle, run, when)} roadWidthM={road.widthM} />
       <RoadFactTiles road={road} vehicle={vehicle} run={run} when={when} />
 
       <View style={styles.actions}>
@@ -104,7 +106,7 @@ const RoadDetail = ({ road, run, when, vehicle, onClose }: Props): ReactElement 
         />
       </View>
 
-      <RoadNotes road={road} verdict={verdict} hazards={roadHazards(road, vehicle, run, when)} />
+      <RoadNotes road={road} verdict={verdict} />
       {road.widthM !== null && !isFerry(road) && (
         <PassingDrawing
           roadWidthM={road.widthM}

@@ -1,37 +1,24 @@
-import {
-  isMeasured,
-  limitsOf,
-  type Hazard,
-  type RoadFacts,
-  type RoadVerdict,
-} from '@wide-berth/core';
+import { isMeasured, limitsOf, type RoadFacts, type RoadVerdict } from '@wide-berth/core';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import IconDisc from '../../components/IconDisc';
 import RowGroup from '../../components/RowGroup';
 import SignRow from '../../components/SignRow';
-import HazardTriangle from '../../components/signs/HazardTriangle';
 import LimitRoundel from '../../components/signs/LimitRoundel';
-import { hazardSymbol, signFace } from '../../components/signs/signMarks';
-import { hazardWording } from '../../wording/hazards';
+import { signFace } from '../../components/signs/signMarks';
 import { banName, banPlate, limitName, signPlate } from '../../wording/signs';
 
 interface Props {
   road: RoadFacts;
   verdict: RoadVerdict | null;
-  hazards: Hazard[];
 }
 
-/** Hazards, and the small print of any sign that the verdict has not already given. */
-const RoadNotes = ({ road, verdict, hazards }: Props): ReactElement | null => {
+/** The qualifiers of each sign that the verdict does not describe, and the passing places. */
+const RoadNotes = ({ road, verdict }: Props): ReactElement | null => {
   const { t } = useTranslation('roads');
   const told = Object.values(verdict ?? {});
   const notes = [
-    ...hazards.map((hazard) => ({
-      ...hazardWording(hazard, road.widthM),
-      picture: <HazardTriangle symbol={hazardSymbol(hazard)} />,
-    })),
     ...limitsOf(road)
       .filter(isMeasured)
       .filter((limit) => signPlate(limit) !== '' && !told.includes(limit))

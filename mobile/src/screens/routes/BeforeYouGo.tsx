@@ -10,7 +10,7 @@ import { signFace } from '../../components/signs/signMarks';
 import { useStoreValue } from '../../store/hooks';
 import { selectUnits } from '../../store/slices/settings';
 import { obstacleName } from '../../wording/obstacles';
-import { lastMileSentence } from '../../wording/lastMile';
+import { describeLastMile } from '../../wording/lastMile';
 import { distanceInWords } from '../../wording/quantities';
 import type { BriefedRoute } from './briefedRoute';
 import { barredNoticeOf } from './routeMarks';
@@ -22,11 +22,12 @@ interface Props {
 }
 
 /** The last mile, the passing places and why the direct way is out. Each shows itself on the map. */
-const BeforeYouGo = ({ briefed, lens }: Props): ReactElement => {
+const BeforeYouGo = ({ briefed, lens }: Props): ReactElement | null => {
   const { t } = useTranslation('routes');
   const units = useStoreValue(selectUnits);
   const { route, lastMile, passingGap } = briefed;
   const barred = barredNoticeOf(briefed);
+  if (!lastMile && !passingGap && !barred) return null;
 
   return (
     <RowGroup title={t('briefing.title')}>
@@ -36,7 +37,7 @@ const BeforeYouGo = ({ briefed, lens }: Props): ReactElement => {
             <IconDisc icon="flag" tone={lastMile.mileage.narrow > 0 ? 'caution' : 'brand'} />
           }
           title={t('briefing.lastMile.title')}
-          detail={lastMileSentence(lastMile, units)}
+          detail={describeLastMile(lastMile, route, units)}
           onPress={() => lens.showLine(lineOf(route, lastMile.firstSegment, lastMile.lastSegment))}
         />
       )}

@@ -5,12 +5,12 @@ import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import Card from '../../components/Card';
 import SwitchRow from '../../components/SwitchRow';
-import { useLargeText } from '../../hooks/useTextScale';
+import TextScaleLimit from '../../components/TextScaleLimit';
 import { useStoreDispatch, useStoreValue } from '../../store/hooks';
 import { selectAvoidNarrow } from '../../store/planning/selectors';
 import { avoidNarrowSwitched } from '../../store/slices/journey';
 import { candidateSelected } from '../../store/slices/routeOffer';
-import { PRESSED, space, TOUCH_TARGET } from '../../theme';
+import { MAX_TEXT_SCALE, PRESSED, space, TOUCH_TARGET } from '../../theme';
 import { selectChosenRoute, selectRankedRoutes } from './briefedRoute';
 import CandidateSummary from './CandidateSummary';
 
@@ -22,19 +22,16 @@ const CandidateList = (): ReactElement => {
   const avoidNarrow = useStoreValue(selectAvoidNarrow);
   const ranked = useStoreValue(selectRankedRoutes);
   const chosen = useStoreValue(selectChosenRoute);
-  // With large text the switch alone would fill the sheet.
-  const verdictFirst = useLargeText();
-  const toggle = (
-    <SwitchRow
-      label={t('avoidNarrow')}
-      value={avoidNarrow}
-      onChange={(on) => dispatch(avoidNarrowSwitched(on))}
-      style={styles.toggle}
-    />
-  );
   return (
-    <View style={verdictFirst && styles.cards}>
-      {!verdictFirst && toggle}
+    <View>
+      <TextScaleLimit maxScale={MAX_TEXT_SCALE.controls}>
+        <SwitchRow
+          label={t('avoidNarrow')}
+          value={avoidNarrow}
+          onChange={(on) => dispatch(avoidNarrowSwitched(on))}
+          style={styles.toggle}
+        />
+      </TextScaleLimit>
       <View role="radiogroup" aria-label={t('candidates')} style={styles.cards}>
         {ranked.map((briefed) => (
           <Animated.View key={briefed.route.id} layout={REORDER}>
@@ -51,7 +48,6 @@ const CandidateList = (): ReactElement => {
           </Animated.View>
         ))}
       </View>
-      {verdictFirst && toggle}
     </View>
   );
 };

@@ -24,9 +24,11 @@ import {
   trafficNote,
   viaRoads,
 } from '../../wording/candidates';
+import { describeHazardCounts } from '../../wording/hazards';
 import { stretchAsObstacle } from '../../wording/obstacles';
 import { dotted } from '../../wording/roadNames';
 import type { BriefedRoute } from './briefedRoute';
+import { isSeriousHazard } from './flags';
 import MileageBar from './MileageBar';
 
 const BADGES: Record<CandidateVerdict, { tone: Tone; icon: IconName }> = {
@@ -43,6 +45,7 @@ const CandidateSummary = ({ briefed }: { briefed: BriefedRoute }): ReactElement 
   const { route, offer } = briefed;
   const [obstacle] = obstaclesAmong(briefed.stretches);
   const excluded = excludedRoadsUsed(route, offer.plan.excludeWayIds);
+  const hazards = describeHazardCounts(briefed.hazards.filter(isSeriousHazard)).join(', ');
   const via = viaRoads(route);
   const largeText = useLargeText();
   const badge = <Badge label={t(`verdict.${route.verdict}`)} {...BADGES[route.verdict]} />;
@@ -86,6 +89,11 @@ const CandidateSummary = ({ briefed }: { briefed: BriefedRoute }): ReactElement 
           ? stretchAsObstacle(obstacle, route, offer.vehicle)
           : tradeSentence(briefed.trade, units)}
       </Copy>
+      {hazards !== '' && (
+        <Copy variant="label" ink="caution">
+          {t('card.hazards', { hazards })}
+        </Copy>
+      )}
       {excluded !== null && (
         <Copy variant="label" ink="caution">
           {excluded}

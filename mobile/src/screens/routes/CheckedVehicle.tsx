@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import MapCopy from '../../components/map/MapCopy';
+import Copy from '../../components/Copy';
 import Icon from '../../components/Icon';
 import { useVehicleMenu } from '../../hooks/useVehicleMenu';
 import { useStoreValue } from '../../store/hooks';
@@ -26,19 +26,19 @@ const CheckedVehicle = ({ named }: { named: boolean }): ReactElement | null => {
     >
       {named && (
         <View style={styles.name}>
-          <MapCopy variant="strong" style={styles.shrink}>
+          <Copy variant="strong" style={styles.shrink}>
             {vehicle.name}
-          </MapCopy>
+          </Copy>
           <Icon name="chevron-down" size={16} ink="muted" />
         </View>
       )}
-      <MapCopy variant="caption" ink="muted">
+      <Copy variant="caption" ink="muted">
         {t('start.size', {
           width: formatLength(vehicle.widthM, units, 'up'),
           height: formatLength(vehicle.heightM, units, 'up'),
           weight: formatWeight(vehicle.weightT),
         })}
-      </MapCopy>
+      </Copy>
     </Pressable>
   );
 };

@@ -1,10 +1,9 @@
 import { toLonLat } from '@wide-berth/core';
 import { memo, useCallback, useDeferredValue, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import MapCopy from '../../components/map/MapCopy';
 import AppMap from '../../components/map/AppMap';
 import MapPanel from '../../components/map/MapPanel';
 import { usePanelLayout } from '../../components/map/usePanelLayout';
@@ -14,7 +13,7 @@ import { useLargeText } from '../../hooks/useTextScale';
 import type { StackProps } from '../../navigators/routes';
 import type { MapHandle } from '../../services/map';
 import { useStoreValue } from '../../store/hooks';
-import { corner, lift, space, themedStyles, TOUCH_TARGET } from '../../theme';
+import { space, TOUCH_TARGET } from '../../theme';
 import KeepOfflineRow from '../regions/KeepOfflineRow';
 import RoadDetail from '../road/RoadDetail';
 import AlongTheWay from './AlongTheWay';
@@ -32,20 +31,19 @@ import { useRouteOptions } from './useRouteOptions';
 const OPENING_ZOOM = 12;
 
 const RouteOptionsScreen = ({ navigation, route }: StackProps<'RouteOptions'>): ReactElement => {
-  const styles = useStyles();
   const { t } = useTranslation(['routes', 'common']);
   const safe = useSafeAreaInsets();
   const mode = route.params?.mode ?? 'pretrip';
   const destination = useStoreValue((state) => state.journey.destination);
   const map = useRef<MapHandle>(null);
-  const [head, onHeadLayout] = useLayoutSize({ width: 0, height: 0 });
+  const [header, onHeaderLayout] = useLayoutSize({ width: 0, height: TOUCH_TARGET });
   // Large text moves the journey's ends into the list, where they can scroll.
   const largeText = useLargeText();
-  const panel = usePanelLayout(largeText ? TOUCH_TARGET : head.height);
+  const panel = usePanelLayout(header.height);
   const endsFloat = !panel.beside && !largeText;
 
   const { left, bottom } = panel.covers;
-  const top = safe.top + (endsFloat ? head.height + space.s : 0);
+  const top = safe.top + space.s + header.height;
   const insets = useMemo(
     () => ({ top, left, bottom, right: safe.right }),
     [top, left, bottom, safe.right],
@@ -69,16 +67,20 @@ const RouteOptionsScreen = ({ navigation, route }: StackProps<'RouteOptions'>): 
           destination ? { centre: toLonLat(destination), zoom: OPENING_ZOOM } : undefined
         }
         insets={insets}
+        caption={t('uncoloured')}
         {...options.mapEvents}
       />
-      <View style={[styles.overMap, { top: safe.top, left, right: safe.right }]}>
-        {endsFloat && (
-          <View onLayout={onHeadLayout}>
+      <View
+        style={[
+          styles.overMap,
+          !endsFloat && styles.row,
+          { top: safe.top, left, right: safe.right },
+        ]}
+      >
+        <View onLayout={onHeaderLayout} style={styles.header}>
+          {endsFloat ? (
             <JourneyEnds floating fixed={mode === 'enroute'} />
-          </View>
-        )}
-        <View style={styles.buttons}>
-          {!endsFloat && (
+          ) : (
             <RoundButton
               floating
               icon="arrow-back"
@@ -86,10 +88,9 @@ const RouteOptionsScreen = ({ navigation, route }: StackProps<'RouteOptions'>): 
               onPress={navigation.goBack}
             />
           )}
-          <MapCopy size={12} variant="caption" ink="muted" style={styles.note}>
-            {t('uncoloured')}
-          </MapCopy>
-          {options.lookingCloser && (
+        </View>
+        {options.lookingCloser && (
+          <View style={styles.overviewButton}>
             <RoundButton
               floating
               icon="scan"
@@ -97,8 +98,8 @@ const RouteOptionsScreen = ({ navigation, route }: StackProps<'RouteOptions'>): 
               label={t('showWhole')}
               onPress={showWhole}
             />
-          )}
-        </View>
+          </View>
+        )}
       </View>
 
       <MapPanel
@@ -141,7 +142,7 @@ const RouteOptionsScreen = ({ navigation, route }: StackProps<'RouteOptions'>): 
   );
 };
 
-const useStyles = themedStyles(({ colours }) => ({
+const styles = StyleSheet.create({
   stage: { flex: 1, overflow: 'hidden' },
   overMap: {
     position: 'absolute',
@@ -150,22 +151,9 @@ const useStyles = themedStyles(({ colours }) => ({
     paddingHorizontal: space.l,
     pointerEvents: 'box-none',
   },
-  buttons: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    justifyContent: 'space-between',
-    gap: space.s,
-    pointerEvents: 'box-none',
-  },
-  note: {
-    flexShrink: 1,
-    paddingHorizontal: space.s,
-    paddingVertical: 2,
-    pointerEvents: 'none',
-    borderRadius: corner.s,
-    backgroundColor: colours.card,
-    ...lift.low,
-  },
-}));
+  row: { flexDirection: 'row', justifyContent: 'space-between' },
+  header: { pointerEvents: 'box-none' },
+  overviewButton: { alignSelf: 'flex-end' },
+});
 
 export default memo(RouteOptionsScreen);

@@ -13,12 +13,12 @@ import { useConfirmedStart } from './useConfirmedStart';
 const StartBar = (): ReactElement => {
   const { t } = useTranslation('routes');
   const verdict = useStoreValue((state) => selectChosenRoute(state)?.route.verdict);
-  const stacked = useLargeText();
+  const largeText = useLargeText();
   const start = useConfirmedStart();
   return (
-    <View style={stacked ? styles.stack : styles.bar}>
-      <View style={!stacked && styles.fill}>
-        <CheckedVehicle named={!stacked} />
+    <View style={styles.bar}>
+      <View style={styles.fill}>
+        <CheckedVehicle named={!largeText} />
       </View>
       <Button
         label={t('start.label')}
@@ -40,7 +40,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.l,
     paddingVertical: space.s,
   },
-  stack: { paddingHorizontal: space.l, paddingBottom: space.s },
   fill: { flex: 1 },
   start: { paddingHorizontal: space.xl },
 });

@@ -9,10 +9,12 @@ const EVERYDAY_HAZARDS: readonly RouteHazard['kind'][] = [
   'unmeasured_bridge',
 ];
 
+export const isSeriousHazard = ({ kind }: RouteHazard): boolean => !EVERYDAY_HAZARDS.includes(kind);
+
 function gravity(flag: Flag): number {
   if ('kind' in flag) {
     if (flag.kind === 'unmeasured_bridge' && flag.under === 'road') return 0;
-    return EVERYDAY_HAZARDS.includes(flag.kind) ? 2 : 4;
+    return isSeriousHazard(flag) ? 4 : 2;
   }
   if (flag.impassable || flag.status === 'restricted') return 5;
   if (flag.status === 'unknown') return 1;

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, TextInput, View } from 'react-native';
 
 import RoundButton from '../../components/RoundButton';
-import { corner, lift, space, themedStyles, useTheme } from '../../theme';
+import { useCappedTextScale, useLargeText } from '../../hooks/useTextScale';
+import { corner, getTextScaleStyle, lift, space, themedStyles, useTheme } from '../../theme';
 
 interface Props {
   text: string;
@@ -18,6 +19,8 @@ const SearchField = ({ text, placeholder, busy, onChange, onBack }: Props): Reac
   const styles = useStyles();
   const { t } = useTranslation(['search', 'common']);
   const { colours, tones } = useTheme();
+  const largeText = useLargeText();
+  const cappedScale = useCappedTextScale();
   const input = useRef<TextInput>(null);
   const clear = (): void => {
     onChange('');
@@ -33,11 +36,12 @@ const SearchField = ({ text, placeholder, busy, onChange, onBack }: Props): Reac
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={MAX_SEARCH_LENGTH}
-        placeholder={placeholder}
+        placeholder={largeText ? t('field') : placeholder}
         placeholderTextColor={colours.muted}
         value={text}
         onChangeText={onChange}
-        style={styles.input}
+        maxFontSizeMultiplier={cappedScale}
+        style={[styles.input, getTextScaleStyle(cappedScale)]}
       />
       {busy && <ActivityIndicator aria-hidden color={tones.brand.ink} />}
       {text !== '' && (
