@@ -57,5 +57,6 @@ export async function longPressAt({ page }: App, point: LatLon) {
   const session = await page.context().newCDPSession(page);
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
   await expect(page.getByRole('dialog')).toBeVisible();
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  // Desktop Chromium would turn `touchEnd` into a click on the menu's scrim.
+  await session.send('Input.dispatchTouchEvent', { type: 'touchCancel', touchPoints: [] });
 }

@@ -3,6 +3,9 @@ import { landmark } from '@wide-berth/dev/district/landmarks';
 import { fillVehicleForm, TYPED_CARAVAN } from '../support/onboarding';
 import { expect, test } from '../support/test';
 
+// Software WebGL makes each animation frame expensive.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
 const savedPlace = (id, label, spot) => ({
   ...landmark(spot),
   id,

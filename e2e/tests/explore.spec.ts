@@ -3,6 +3,9 @@ import { landmark } from '@wide-berth/dev/district/landmarks';
 import { exploreAt, legend, longPressAt, plannedBy, searchFor } from '../support/planning';
 import { expect, test } from '../support/test';
 
+// Software WebGL makes each animation frame expensive.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
 for (const colorScheme of ['light', 'dark'] as const) {
   test(`the planning screens are accessible in the ${colorScheme} theme`, async ({ app, page }) => {
     await page.emulateMedia({ colorScheme });

@@ -31,7 +31,7 @@ export const settings = {
     count_zero: 'None yet',
     count_one: '{{count}} road',
     count_other: '{{count}} roads',
-    note: 'Every trip keeps off these roads wherever there is another way.',
+    note: 'Every trip keeps off these roads wherever there is another way. Tap one to see it on the map.',
     stretch: 'A stretch of {{distance}}',
     allow: 'Stop avoiding {{name}}',
     confirm: {

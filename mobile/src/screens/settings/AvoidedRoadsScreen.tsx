@@ -1,4 +1,4 @@
-import { formatDistance, offsetsAlong, type PickedRoad } from '@wide-berth/core';
+import { boundsOf, formatDistance, offsetsAlong, type PickedRoad } from '@wide-berth/core';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -29,6 +29,9 @@ const AvoidedRoadsScreen = ({ navigation }: StackProps<'AvoidedRoads'>): ReactEl
     if (agreed) dispatch(roadAllowedAgain(osmWayId));
   };
 
+  const showOnMap = ({ geometry }: PickedRoad): void =>
+    navigation.popTo('Tabs', { screen: 'Explore', params: { around: boundsOf(geometry) } });
+
   return (
     <Page title={t('title')} onBack={navigation.goBack}>
       {roads.length === 0 ? (
@@ -49,6 +52,7 @@ const AvoidedRoadsScreen = ({ navigation }: StackProps<'AvoidedRoads'>): ReactEl
               hint={t('stretch', {
                 distance: formatDistance(offsetsAlong(road.geometry).pop() ?? 0, units),
               })}
+              onPress={() => showOnMap(road)}
               trailing={
                 <RoundButton
                   icon="close"
