@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { configure } from '@testing-library/react-native';
+import { PixelRatio } from 'react-native';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock(
@@ -8,6 +9,9 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
+
+// React Native's preset reports a font scale of 2, which would select the large-text layouts.
+PixelRatio.getFontScale = () => 1;
 
 // The query cache keeps replies for minutes, and its timers would hold Jest open as long.
 const startTimer = setTimeout;

@@ -8,8 +8,9 @@ import type { MapViewProps, Viewport } from '../../services/map';
 import { useStoreValue } from '../../store/hooks';
 import { selectRegionCopies } from '../../store/regions/selectors';
 import { selectOnline } from '../../store/slices/lifecycle';
-import { corner, lift, space, themedStyles, useTheme } from '../../theme';
+import { corner, lift, MAX_TEXT_SCALE, space, themedStyles, useTheme } from '../../theme';
 import Copy from '../Copy';
+import TextScaleLimit from '../TextScaleLimit';
 
 interface Props extends Omit<MapViewProps, 'scheme' | 'archives' | 'offline'> {
   scheme?: MapViewProps['scheme'];
@@ -56,9 +57,11 @@ const AppMap = ({
       <View style={[StyleSheet.absoluteFill, styles.clearArea, rest.insets]}>
         {explainsGaps && inGap && (
           <View style={styles.note}>
-            <Copy variant="label" centred aria-live="polite">
-              {t('notKept')}
-            </Copy>
+            <TextScaleLimit maxScale={MAX_TEXT_SCALE.controls}>
+              <Copy variant="label" centred aria-live="polite">
+                {t('notKept')}
+              </Copy>
+            </TextScaleLimit>
           </View>
         )}
         <View style={styles.footer}>
