@@ -71,14 +71,10 @@ export class DrawnMap {
     );
   }
 
-  async tap(at: LatLon, button: 'left' | 'right' = 'left') {
+  async tap(at: LatLon) {
     await expect.poll(() => this.evaluate((map) => map.isMoving())).toBe(false);
     const { x, y } = await this.pointOf(at);
-    await this.page.mouse.click(x, y, { button });
-  }
-
-  longPress(at: LatLon) {
-    return this.tap(at, 'right');
+    await this.page.mouse.click(x, y);
   }
 
   async drag(right: number, down: number) {

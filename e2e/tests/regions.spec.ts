@@ -1,11 +1,13 @@
 import { landmark } from '@wide-berth/dev/district/landmarks';
 
 import { DrawnMap } from '../support/map';
+import { exploreAt } from '../support/planning';
 import {
+  corruptRegionFile,
+  createRegionRecords,
   dragAcross,
-  keepRegion,
   openRegionEditor,
-  orderRegion,
+  openWithRegions,
   regionCard,
   regionFiles,
   slideSizeTo,
@@ -14,13 +16,16 @@ import { LANDSCAPE } from '../support/screens';
 import { expect, test } from '../support/test';
 
 const DAY_MS = 86_400_000;
+const FAILED_REGION = { status: 'failed', fault: { cause: 'busy' } } as const;
 
 async function startStalledDownload(app, signal) {
-  await app.open();
-  await openRegionEditor(app);
-  await new DrawnMap(app.page).settled();
+  await app.open({ records: createRegionRecords([{ ...FAILED_REGION, name: 'Halfway' }]) });
+  // The map's own requests must finish first, or they would use up the bytes before the stall.
+  const map = await exploreAt(app, landmark('highStreet'));
+  await map.settled();
+  await app.openTab('Regions');
   signal.stallAfter(40_000);
-  await orderRegion(app, 'Halfway');
+  await app.button('Try again').click();
   const card = regionCard(app, 'Halfway');
   await expect(card).toContainText(/Downloading [1-9]/);
   return card;
@@ -73,29 +78,30 @@ test('a download waits through a lost connection, then resumes', async ({ app, p
   await expect(card).toContainText('Ready');
 });
 
+test('cancelling a first download leaves no region and no file', async ({ app, signal }) => {
+  await startStalledDownload(app, signal);
+  await app.button('Cancel').click();
+  await expect(app.text('No regions yet')).toBeVisible();
+  await expect.poll(() => regionFiles(app)).toEqual([]);
+});
+
 test('low storage fails a download and shows the space needed', async ({ app, page }) => {
+  const card = regionCard(app, 'Too big');
   const device = await page.context().newCDPSession(page);
-  await app.open();
-  await openRegionEditor(app);
   await device.send('Storage.overrideQuotaForOrigin', { origin: app.url, quotaSize: 30_000 });
-  await orderRegion(app, 'Too big');
-  await expect(regionCard(app, 'Too big')).toContainText(
-    /Failed.*Not enough storage\. Free 20(\.\d)? MB more/,
-  );
+  await app.open({ records: createRegionRecords([{ name: 'Too big' }]) });
+  await app.openTab('Regions');
+  await expect(card).toContainText(/Failed.*Not enough storage\. Free 20(\.\d)? MB more/);
 
   await device.send('Storage.overrideQuotaForOrigin', { origin: app.url });
   await app.button('Try again').click();
-  await expect(regionCard(app, 'Too big')).toContainText('Ready');
+  await expect(card).toContainText('Ready');
 });
 
-test('a stale region is updated, a damaged one fetched again, and a deleted one gone', async ({
-  app,
-  page,
-}) => {
+test('a stale region is replaced by an update', async ({ app, page }) => {
   const card = regionCard(app, 'Old');
-  await app.open();
-  await keepRegion(app, 'Old');
-  const [first] = await regionFiles(app);
+  await openWithRegions(app, [{ name: 'Old' }]);
+  const [oldFile] = await regionFiles(app);
 
   await page.clock.setSystemTime(Date.now() + 61 * DAY_MS);
   await app.restart();
@@ -105,42 +111,31 @@ test('a stale region is updated, a damaged one fetched again, and a deleted one 
   await expect(card).toContainText('Ready');
   await expect
     .poll(() => regionFiles(app))
-    .toEqual([{ name: expect.not.stringContaining(first.name), size: first.size }]);
-
-  await page.evaluate(async () => {
-    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('regions');
-    const [file] = await Array.fromAsync(folder.values());
-    const writable = await file.createWritable({ keepExistingData: true });
-    await writable.truncate(20_000);
-    await writable.close();
-  });
-  await app.restart();
-  await app.openTab('Regions');
-  await app.button('Download again').click();
-  await expect(card).toContainText('Ready');
-
-  await app.button('Options for Old').click();
-  await app.button('Delete').click();
-  await app.button('Delete').click();
-  await expect(app.text('No regions yet')).toBeVisible();
-  await expect.poll(() => regionFiles(app)).toEqual([]);
+    .toEqual([{ name: expect.not.stringContaining(oldFile.name), size: oldFile.size }]);
 });
 
-test('ten regions is the limit', async ({ app }) => {
-  const region = {
-    bbox: [-2.9, 52.5, -2.8, 52.6],
-    sizeBytes: 1,
-    status: 'queued',
-    progress: 0,
-    downloadedAt: null,
-  };
-  const records = Array.from({ length: 10 }, (_, i) => [
-    `wideBerth/region/${i}`,
-    JSON.stringify({ version: 1, data: { ...region, id: `${i}`, name: `Region ${i}` } }),
-  ]);
-  await app.open({ records: Object.fromEntries(records) });
+test('a region with corrupt tiles is offered for download again', async ({ app, page }) => {
+  await openWithRegions(app, [{ name: 'Corrupt' }]);
+  await corruptRegionFile(app);
+  await app.openTab('Map');
+  const map = new DrawnMap(page);
+  await map.goTo(landmark('netherFable'), 14);
+  await map.settled();
+
   await app.openTab('Regions');
-  await expect(app.text(/^Ready$/)).toHaveCount(10);
+  await app.button('Download again').click();
+  await expect(regionCard(app, 'Corrupt')).toContainText('Ready');
+});
+
+test('ten regions is the limit, until one is deleted', async ({ app }) => {
+  await app.open({ records: createRegionRecords(Array(10).fill(FAILED_REGION)) });
+  await app.openTab('Regions');
   await expect(app.text('Delete one to add another')).toBeVisible();
   await expect(app.button('Add region')).toBeDisabled();
+
+  await app.button('Options for Region 0').click();
+  await app.button('Delete').click();
+  await expect(app.text('Its map will no longer work')).toBeVisible();
+  await app.button('Delete').click();
+  await expect(app.button('Add region')).toBeEnabled();
 });
