@@ -58,3 +58,20 @@ test.each([
 ])('lanes to %s', (to, use) => {
   expect(map.route('A', to).steps[1].lanes.map((lane) => lane.use)).toEqual(use);
 });
+
+test('"keep left" marks the left lanes, even when that branch is the straighter', async () => {
+  const split = await sketch(
+    `
+    A--------B--------------------C
+                                  D`,
+    {
+      ways: {
+        AB: motorway('A1(M)', { 'turn:lanes': 'slight_left|through|through' }),
+        BC: motorway('A1(M)'),
+        BD: motorway('M1'),
+      },
+    },
+  );
+  const { turn, lanes } = split.route('A', 'C').steps[1];
+  expect([turn, lanes.map((lane) => lane.use)]).toEqual(['slight_left', [true, false, false]]);
+});

@@ -41,6 +41,18 @@ describe('traffic', () => {
     expect(map.route('A', 'D', { traffic }).trafficDurationS).toBeNull();
   });
 
+  it('reports a closure on an included road, though there is a way round', async () => {
+    const map = await shortCutMap({});
+    const { notices } = map.plan('A', 'D', { traffic: feed(map, { MC: 0 }), include: ['BMC'] });
+    expect(notices).toContainEqual({ code: 'road_closed', osmWayId: map.wayId('BMC') });
+  });
+
+  it('ignores a closure of the opposite direction of an included road', async () => {
+    const map = await shortCutMap({});
+    const { notices } = map.plan('A', 'D', { traffic: feed(map, { CM: 0 }), include: ['BMC'] });
+    expect(notices).toEqual([]);
+  });
+
   it('says so when a closed road is the only way', async () => {
     const map = await onlyWayMap({});
     const { notices } = map.plan('A', 'D', { traffic: feed(map, { MC: 0 }) });

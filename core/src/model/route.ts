@@ -157,5 +157,5 @@ export type PlanNotice<Line = LonLat[]> =
   | { code: 'direct_route_barred'; osmWayId: string; obstacle: Obstacle; geometry: Line }
   | { code: 'avoid_impossible'; avoid: Avoidable }
   | { code: 'uturn_needed' }
-  /** Live traffic marks a road closed, and there is no way round. */
+  /** Live traffic marks a road closed, and it is included or there is no way round. */
   | { code: 'road_closed'; osmWayId: string };

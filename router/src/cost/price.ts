@@ -42,6 +42,8 @@ export interface Price {
   /** Whatever the signs say. Null for a ferry. */
   widthStatus: RoadStatus | null;
   hazardous: boolean;
+  /** Most roads have nothing that tells one vehicle of a pace from another. */
+  dependsOnVehicle: boolean;
 }
 
 export interface Terms {
@@ -71,6 +73,8 @@ function breachCost({ breached, bans }: BindingSigns, vehicle: Vehicle): number 
 const widthStatusOf = (road: RoadFacts, vehicle: Vehicle): RoadStatus | null =>
   isFerry(road) ? null : judgeWidth(road, vehicle).status;
 
+const hasWidth = (road: RoadFacts): boolean => road.widthM !== null || road.estWidthM !== undefined;
+
 /** A price that so far holds only the road's zones and hazards. */
 function priceObstacles(
   road: RoadProfile,
@@ -95,6 +99,8 @@ function priceObstacles(
     breaks: breached.length + bans.length > 0,
     widthStatus: null,
     hazardous: hazards.length > 0,
+    dependsOnVehicle:
+      hasWidth(road) || hasSigns(road) || !!road.hgvSpeedLimitMph || !!road.features,
   };
 }
 
@@ -105,12 +111,10 @@ export function priceRoad(
   { vehicle, window, avoid }: Terms,
   floor: Price,
 ): Price {
-  const measured = road.widthM !== null || road.estWidthM !== undefined;
   const unwanted = avoid.some((kind) => IS_AVOIDABLE[kind](road));
-  const signed = hasSigns(road) || road.hgvSpeedLimitMph;
-  // Most roads have nothing that tells one vehicle of a pace from another.
-  if (!measured && !unwanted && !signed && !road.features) return floor;
+  if (!unwanted && !floor.dependsOnVehicle) return floor;
 
+  const measured = hasWidth(road);
   const run = { direction, forAccess: true };
   const signs = bindingSigns(road, vehicle, run, window);
   const price = priceObstacles(road, vehicle, signs, roadHazards(road, vehicle, run, window));

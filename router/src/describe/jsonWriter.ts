@@ -103,7 +103,9 @@ export class JsonWriter {
 
   /** What has been written, in a buffer of its own that can move to another thread. */
   finished(): Uint8Array {
-    return new Uint8Array(this.bytes.subarray(0, this.length));
+    const copy = Buffer.allocUnsafeSlow(this.length);
+    this.bytes.copy(copy, 0, 0, this.length);
+    return copy;
   }
 
   private digits(value: number, atLeast: number, places: number): this {

@@ -39,6 +39,21 @@ export function onwardArc(graph: RoadGraph, arc: number): number {
   return armArc[arm];
 }
 
+/** The arc, open or not, that leaves the end of `arc` with the least change of direction. */
+export function findStraightestArm(graph: RoadGraph, arc: number): number {
+  const { armArc, junctionFirstArm } = graph;
+  const junction = graph.arcHead[arc];
+  let straightest = arc ^ 1;
+  let leastSteps = Infinity;
+  for (let arm = junctionFirstArm[junction]; arm < junctionFirstArm[junction + 1]; arm++) {
+    const steps = Math.abs(turnSteps(graph, arc, armArc[arm]));
+    if (steps >= leastSteps) continue;
+    leastSteps = steps;
+    straightest = armArc[arm];
+  }
+  return straightest;
+}
+
 /** The arcs of a through road, from one of them to the next hub. */
 export function chainFrom(graph: RoadGraph, first: number): number[] {
   const chain = [first];

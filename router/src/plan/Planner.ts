@@ -10,6 +10,7 @@ import { waysWithId } from '../graph/read';
 import { LegSearch } from '../search/LegSearch';
 import type { TrafficSnapshot } from '../traffic/snapshot';
 import { chooseCandidates } from './candidates';
+import { getClosureNotices } from './closures';
 import { costOf } from './course';
 import { joinEnds } from './ends';
 import { includeRoads } from './includes';
@@ -73,7 +74,11 @@ export class Planner {
     const late = paths.find((route) => outlastsWindow(route, prices, startMs));
     if (late) return this.planLasting(travelTimeS(late), request, options);
 
-    const notices = [...dropped, ...noticesFor(trip, outline.itinerary, paths, avoid, geometry)];
+    const notices = [
+      ...dropped,
+      ...noticesFor(trip, outline.itinerary, paths, avoid, geometry),
+      ...getClosureNotices(trip, plan, paths),
+    ];
     return writePlan({ graph, request, view: prices, paths, notices, geometry });
   }
 }

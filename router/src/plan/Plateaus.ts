@@ -19,7 +19,7 @@ export interface Plateau {
 }
 
 const MAX_EXTRA_SHARE = 0.5;
-const MIN_LENGTH_SHARE = 0.06;
+const MIN_LENGTH_SHARE = 0.08;
 /** How many hubs are looked around, in all, to find where the plateaus end. */
 const SURVEY_HUBS = 250;
 

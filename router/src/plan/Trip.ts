@@ -6,7 +6,8 @@ import { type Surcharges, Weighting } from '../cost/Weighting';
 import type { Graph } from '../graph/graph';
 import { ArcFlag, type RoadGraph } from '../graph/layout';
 import { edgeOf } from '../graph/read';
-import type { LegSearch } from '../search/LegSearch';
+import type { LegSearch, SearchLimits } from '../search/LegSearch';
+import { APPROXIMATE_INFLATION } from '../search/stages';
 import { isClosed, type TrafficSnapshot } from '../traffic/snapshot';
 import { type CostedCourse, findCourse, type Itinerary } from './course';
 import { isOpenMainRoad, type Route, timeCourse } from './route';
@@ -49,11 +50,16 @@ export class Trip {
     return timeCourse(course, this.prices, this.traffic, this.excludedWays);
   }
 
-  route(preference: Preference, itinerary: Itinerary, changes?: Surcharges): Route | null {
+  route(
+    preference: Preference,
+    itinerary: Itinerary,
+    changes?: Surcharges,
+    limits?: SearchLimits,
+  ): Route | null {
     const crossedZoneEdges = new Set<number>();
     for (let attempt = 0; ; attempt++) {
       const weighting = this.weighting(preference, { crossedZoneEdges, ...changes });
-      const course = findCourse(this.search, weighting, itinerary);
+      const course = findCourse(this.search, weighting, itinerary, limits);
       if (!course) return null;
       const route = this.time(course);
       const trespassed = crossedEdges(this.graph, route, Zone.private);
@@ -62,6 +68,11 @@ export class Trip {
       if (attempt === MAX_CROSSED_ZONES) return trespassed.length > 0 ? null : route;
       for (const edge of crossed) crossedZoneEdges.add(edge);
     }
+  }
+
+  /** Null unless it costs clearly less than `maxCost`. */
+  findBalancedRoute(itinerary: Itinerary, maxCost?: number): Route | null {
+    return this.route('balanced', itinerary, {}, { maxCost, minInflation: APPROXIMATE_INFLATION });
   }
 
   /** Goes round jams and closures, but by no lane that it would not use on empty roads. */

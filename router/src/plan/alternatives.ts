@@ -8,7 +8,7 @@ import type { Plateaus } from './Plateaus';
 import type { Route } from './route';
 import type { Trip } from './Trip';
 
-const MAX_LEGS_SEARCHED = 3;
+const MAX_LEGS_SEARCHED = 2;
 /** On a route with more hubs than this, no single side road is a large part of the way. */
 const SIDE_ROAD_MAX_HUBS = 24;
 const SIDE_ROAD_MIN_SHARE = 0.2;
@@ -66,7 +66,7 @@ export function* alternatives(
     if (arc === undefined || chosen.some((route) => route.arcs.includes(arc))) continue;
     if (trip.prices.isBarred(arc) || trip.prices.tariff.priceOf(arc).zones) continue;
     const waypoints = itinerary.waypoints.toSpliced(leg, 0, [[arc]]);
-    yield trip.route('balanced', { ...itinerary, waypoints });
+    yield trip.findBalancedRoute({ ...itinerary, waypoints });
     legsSearched += itinerary.waypoints.length + 1;
     if (legsSearched >= MAX_LEGS_SEARCHED) return;
   }

@@ -1,9 +1,9 @@
 import { compareCandidates, travelTimeS } from '@wide-berth/core';
 
+import { CAUTION } from '../cost/bounds';
 import { LEAST_LAST_RESORT } from '../cost/lastResorts';
 import type { RoadGraph } from '../graph/layout';
 import { alternatives } from './alternatives';
-import { costOf } from './course';
 import type { Outline } from './ends';
 import type { Plateaus } from './Plateaus';
 import type { Route } from './route';
@@ -56,13 +56,19 @@ export function chooseCandidates(trip: Trip, plateaus: Plateaus, outline: Outlin
       travelTimeS(route) <= longestS &&
       compareCandidates(route, widest, true) >= 0 &&
       chosen.every((other) => sharedShare(graph, route, other) <= MAX_SHARED) &&
-      costOf(trip.weighting('fastest'), route) - fastest.cost < LEAST_LAST_RESORT &&
+      route.cost - CAUTION.balanced * route.exposureS - fastest.cost < LEAST_LAST_RESORT &&
       (returnsOf(graph, route) === 0 || returnsOf(graph, route) <= returnsOf(graph, fastest));
     if (isSensible) chosen.push(route);
   };
 
   // A route that is both the widest and the fastest is the best balance of the two as well.
-  if (!isOneRoute) offer(trip.route('balanced', itinerary));
+  if (!isOneRoute) {
+    const bestBalancedCost = Math.min(
+      fastest.cost + CAUTION.balanced * fastest.exposureS,
+      widest.cost - (CAUTION.widest - CAUTION.balanced) * widest.exposureS,
+    );
+    offer(trip.findBalancedRoute(itinerary, bestBalancedCost));
+  }
   if (chosen.length === MAX_CANDIDATES) return chosen;
   for (const route of alternatives(trip, plateaus, outline, chosen)) {
     offer(route);

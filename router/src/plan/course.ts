@@ -1,7 +1,6 @@
 import type { Progress, Weighting } from '../cost/Weighting';
-import type { RoadGraph } from '../graph/layout';
-import type { LegSearch } from '../search/LegSearch';
-import type { Course } from './path';
+import type { LegSearch, SearchLimits } from '../search/LegSearch';
+import { type Course, joinsAtM, leavesAtM } from './path';
 import type { Spot } from './snap';
 
 /** Something to pass on the way: any one of these sequences of arcs must be driven. */
@@ -21,12 +20,6 @@ interface Underway extends Progress {
   arcs: number[];
   startM: number;
 }
-
-/** Where the course joins and leaves the arc at a position. */
-export const joinsAtM = (course: Course, at: number): number => (at === 0 ? course.startM : 0);
-
-export const leavesAtM = (graph: RoadGraph, { arcs, endM }: Course, at: number): number =>
-  at === arcs.length - 1 ? endM : graph.edgeLengthM[arcs[at] >> 1];
 
 export function costOf(weighting: Weighting, course: Course): number {
   let progress = { state: course.arcs[0], cost: 0 };
@@ -57,6 +50,7 @@ export function findCourse(
   search: LegSearch,
   weighting: Weighting,
   itinerary: Itinerary,
+  limits: SearchLimits = {},
 ): CostedCourse | null {
   const { origin, waypoints, destination } = itinerary;
   const restOf = (arc: number, fromM: number): number =>
@@ -74,7 +68,7 @@ export function findCourse(
       arcs,
       cost: arcs.reduce((sum, arc) => sum + restOf(arc, 0), 0),
     }));
-    underway = search.findEach(weighting, starts, goals).flatMap((leg) => {
+    underway = search.findEach(weighting, starts, goals, limits).flatMap((leg) => {
       if (!leg) return [];
       const { arcs: before, startM } = starts[leg.start];
       return { state: leg.state, cost: leg.cost, arcs: before.concat(leg.arcs), startM };
@@ -88,7 +82,8 @@ export function findCourse(
     arcs: [arc],
     cost: weighting.partCost(arc, 0, atM),
   }));
-  const leg = search.find(weighting, underway, goals, best?.cost);
+  const maxCost = Math.min(best?.cost ?? Infinity, limits.maxCost ?? Infinity);
+  const leg = search.find(weighting, underway, goals, { ...limits, maxCost });
   if (!leg) return best;
   const { arcs, startM } = underway[leg.start];
   return { arcs: arcs.concat(leg.arcs), startM, endM: destination[leg.goal].atM, cost: leg.cost };

@@ -17,9 +17,9 @@ import { pathLine } from '../describe';
 import type { RoadNetwork } from '../graph/layout';
 import { parseText, roadOf, wayOf } from '../graph/read';
 import { findMove, isUturn, type SequenceRule } from '../graph/turns';
-import { isClosed } from '../traffic/snapshot';
-import { findCourse, type Itinerary, joinsAtM, leavesAtM } from './course';
-import { type GeometryForm, PathFlag } from './path';
+import { APPROXIMATE_INFLATION } from '../search/stages';
+import { findCourse, type Itinerary } from './course';
+import { type GeometryForm, joinsAtM, leavesAtM, PathFlag } from './path';
 import { breaksSign, type Route } from './route';
 import type { Trip } from './Trip';
 
@@ -56,12 +56,6 @@ function turnsRound(graph: RoadNetwork, { arcs, cost }: Route): boolean {
   });
 }
 
-function closedWays({ graph, traffic }: Trip, routes: readonly Route[]): string[] {
-  if (!traffic) return [];
-  const closed = routes.flatMap(({ arcs }) => arcs.filter((arc) => isClosed(traffic, arc)));
-  return [...new Set(closed.map((arc) => String(graph.wayOsmId[wayOf(graph, arc)])))];
-}
-
 /** Explains a detour by the first sign that keeps this vehicle off a small car's route. */
 function directRouteBarred(
   trip: Trip,
@@ -77,6 +71,7 @@ function directRouteBarred(
     search,
     new Weighting(carPrices, 'fastest', { excludedWays }),
     itinerary,
+    { minInflation: APPROXIMATE_INFLATION },
   );
   if (!direct?.arcs.some((arc) => prices.isBarred(arc))) return [];
   const obstacle = obstaclesOn(trip, [trip.time(direct)]).find(({ osmWayId }) =>
@@ -112,6 +107,5 @@ export function noticesFor(
   if (isLarge(prices.vehicle) && routes.some((route) => turnsRound(graph, route))) {
     notices.push({ code: 'uturn_needed' });
   }
-  for (const osmWayId of closedWays(trip, routes)) notices.push({ code: 'road_closed', osmWayId });
   return notices;
 }

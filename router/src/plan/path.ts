@@ -1,5 +1,7 @@
 import type { TripWindow, Vehicle } from '@wide-berth/core';
 
+import type { RoadGraph } from '../graph/layout';
+
 /** Arcs in driving order. A U-turn is an arc followed by its reverse. */
 export interface Course {
   arcs: readonly number[];
@@ -8,6 +10,12 @@ export interface Course {
   /** Metres along the last arc, as it is driven, at which the trip ends. */
   endM: number;
 }
+
+/** Where the course joins and leaves the arc at a position. */
+export const joinsAtM = (course: Course, at: number): number => (at === 0 ? course.startM : 0);
+
+export const leavesAtM = (graph: RoadGraph, { arcs, endM }: Course, at: number): number =>
+  at === arcs.length - 1 ? endM : graph.edgeLengthM[arcs[at] >> 1];
 
 export const PathFlag = {
   forAccess: 1,

@@ -6,12 +6,14 @@ import { continuesRun } from '../describe';
 import type { RoadGraph } from '../graph/layout';
 import { wayOf } from '../graph/read';
 import { delayOn, FULL_COVERAGE, type TrafficSnapshot } from '../traffic/snapshot';
-import { type CostedCourse, joinsAtM, leavesAtM } from './course';
-import { type Path, PathFlag } from './path';
+import type { CostedCourse } from './course';
+import { joinsAtM, leavesAtM, type Path, PathFlag } from './path';
 
 /** A timed path, with the figures that the device will rank it by. */
 export interface Route extends Path, CostedCourse, Rankable {
   lengthM: number;
+  /** The cost of its narrow and unknown roads, before any preference scales it. */
+  exposureS: number;
   /** For the part driven of each arc. */
   prices: Price[];
 }
@@ -57,6 +59,7 @@ function countSegments(
   let restricted = false;
   for (let at = 0; at < arcs.length; at++) {
     restricted ||= breaksSign(route, at);
+    if (!restricted && prices[at].widthStatus === 'clear') continue;
     if (at + 1 < arcs.length && continuesRun(graph, arcs[at], arcs[at + 1])) continue;
     if (restricted) counts.restrictedCount++;
     else if (prices[at].widthStatus === 'narrow') counts.narrowCount++;
@@ -79,6 +82,7 @@ export function timeCourse(
   const delays = traffic && new Float64Array(arcs.length);
   const flags = new Uint8Array(arcs.length);
   let lengthM = 0;
+  let exposureS = 0;
   let coveredM = 0;
   let durationS = 0;
   let delayS = 0;
@@ -93,6 +97,7 @@ export function timeCourse(
     prices.push(price);
     seconds[at] = share * wholeS + (at > 0 ? tariff.turnSeconds(arcs[at - 1], arc) : 0);
     lengthM += toM - fromM;
+    exposureS += (toM - fromM) * price.exposurePerM;
     durationS += seconds[at];
     if (delays) {
       delayS += delays[at] = share * delayOn(traffic, arc, wholeS);
@@ -116,6 +121,7 @@ export function timeCourse(
     seconds,
     flags,
     lengthM,
+    exposureS,
     durationS,
     delays: covered ? delays : null,
     trafficDurationS: covered ? durationS + delayS : null,

@@ -1,8 +1,9 @@
 import { type LonLat, ROAD_CLASSES, turnAngleDeg } from '@wide-berth/core';
 
+import { factsOf } from '../describe/graphTexts';
 import type { RoadNetwork } from '../graph/layout';
 import { type EdgePoint, edgesNear } from '../graph/nearby';
-import { armsOf, isOpen, reverseOf, roadOf } from '../graph/read';
+import { armsOf, isOpen, reverseOf } from '../graph/read';
 
 /** A place on an arc, measured as the arc is driven. */
 export interface Spot {
@@ -76,7 +77,7 @@ function stillSnap(
   role: Pin['role'],
 ): Omit<Snap, 'networkM'> {
   const way = graph.edgeWay[point.edge];
-  const noStopping = graph.wayClass[way] === MOTORWAY || roadOf(graph, way).tunnel;
+  const noStopping = graph.wayClass[way] === MOTORWAY || factsOf(graph, way).tunnel;
   return {
     spots: spotsAt(graph, point, role),
     misfitM: point.gapM * (noStopping ? NO_STOPPING_FACTOR : 1),

@@ -4,7 +4,7 @@ import { LEAST_LAST_RESORT } from '../cost/lastResorts';
 import { zoneEntryCost } from '../cost/Tariff';
 import type { Progress, Weighting } from '../cost/Weighting';
 import { ArcFlag, type RoadNetwork } from '../graph/layout';
-import { arcOfState, findMove, onwardArc } from '../graph/turns';
+import { arcOfState, findMove, findStraightestArm, onwardArc } from '../graph/turns';
 import { Labels, Phase } from './Labels';
 
 const { open: OPEN, inward: INWARD, endsAtHub: ENDS_AT_HUB } = ArcFlag;
@@ -23,8 +23,13 @@ export class Frontier {
   readonly labels: Labels;
   /** A gain smaller than this does not bring back a state that has been expanded. */
   reopenAbove = 0;
+  /** With an inflated guide, keys fall along a good route, so its side roads need never be tried. */
+  defersSideRoads = false;
   private readonly hubQueue = new FlatQueue<number>();
   private readonly localQueue = new FlatQueue<number>();
+  /** Expanded labels whose U-turn is not queued yet, since few searches ever need one. */
+  private deferredUturns: number[] = [];
+  private leastUturnKey = Infinity;
   private localBranches: readonly number[] = [];
   private guide: Guide | null = null;
   /** The least remaining cost of any label queued so far, and that label's key. */
@@ -43,8 +48,9 @@ export class Frontier {
     this.localBranches = localBranches;
     this.guide = null;
     this.reopenAbove = 0;
+    this.defersSideRoads = false;
     this.labels.count = 0;
-    this.hubQueue.clear();
+    this.clearHubQueue();
     this.localQueue.clear();
     starts.forEach(({ state, cost }, index) => this.offer(state, cost, ~index));
   }
@@ -53,7 +59,7 @@ export class Frontier {
   follow(guide: Guide): void {
     this.guide = guide;
     this.nearest.remaining = Infinity;
-    this.hubQueue.clear();
+    this.clearHubQueue();
     for (let label = 0; label < this.labels.count; label++) {
       if (this.labels.phase[label] !== Phase.finished && this.isAtHub(label)) this.enqueue(label);
     }
@@ -61,7 +67,8 @@ export class Frontier {
 
   /** No route through what is still waiting costs less than this. */
   get leastKey(): number {
-    return this.localQueue.length > 0 ? -Infinity : (this.hubQueue.peekValue() ?? Infinity);
+    if (this.localQueue.length > 0) return -Infinity;
+    return Math.min(this.hubQueue.peekValue() ?? Infinity, this.leastUturnKey);
   }
 
   /** The way that has come nearest the goal took a last resort, and no other is catching up. */
@@ -88,13 +95,14 @@ export class Frontier {
   /** The least that a label has cost by the time it leaves its junction in a way not yet tried. */
   waitingCost(label: number): number {
     const { cost, phase } = this.labels;
-    return cost[label] + (phase[label] === Phase.open ? 0 : this.weighting.tariff.leastUturnCost);
+    return cost[label] + (phase[label] < Phase.expanded ? 0 : this.weighting.tariff.leastUturnCost);
   }
 
-  /** Takes the next label in order. Gives it if this is its first turn, or else -1. */
+  /** Takes the next label in order. Gives it, or -1 if it is stale or only its U-turn was left. */
   advance(): number {
     const { labels, localQueue, hubQueue } = this;
     const isLocal = localQueue.length > 0;
+    if (this.leastKey === this.leastUturnKey) this.enqueueUturns();
     const key = hubQueue.peekValue();
     const label = (isLocal ? localQueue : hubQueue).pop()!;
     const phase = labels.phase[label];
@@ -106,10 +114,17 @@ export class Frontier {
       this.drive(label, arc, arc ^ 1);
       return -1;
     }
+    if (!isLocal && this.defersSideRoads && phase === Phase.open) {
+      labels.phase[label] = Phase.partlyExpanded;
+      hubQueue.push(label, key!);
+      this.drive(label, arc, findStraightestArm(this.graph, arc));
+      return label;
+    }
     if (!isLocal) {
-      // Few searches ever need a U-turn, so it waits in the queue untried.
       labels.phase[label] = Phase.expanded;
-      hubQueue.push(label, key! + this.weighting.tariff.leastUturnCost);
+      this.deferredUturns.push(label);
+      const uturnKey = key! + this.weighting.tariff.leastUturnCost;
+      if (uturnKey < this.leastUturnKey) this.leastUturnKey = uturnKey;
     }
     const { junctionFirstArm, armArc, arcHead } = this.graph;
     const end = junctionFirstArm[arcHead[arc] + 1];
@@ -190,6 +205,18 @@ export class Frontier {
     const label = labels.add(state, cost, parent);
     if (this.isAtHub(label)) this.enqueue(label);
     else this.localQueue.push(label, cost);
+  }
+
+  private clearHubQueue(): void {
+    this.hubQueue.clear();
+    this.deferredUturns = [];
+    this.leastUturnKey = Infinity;
+  }
+
+  private enqueueUturns(): void {
+    for (const label of this.deferredUturns) this.enqueue(label);
+    this.deferredUturns = [];
+    this.leastUturnKey = Infinity;
   }
 
   private enqueue(label: number): void {

@@ -2,9 +2,11 @@ import { grown } from '../graph/arrays';
 
 export const Phase = {
   open: 0,
+  /** Only its straightest arm has been tried. */
+  partlyExpanded: 1,
   /** Only its U-turn is left to try. */
-  expanded: 1,
-  finished: 2,
+  expanded: 2,
+  finished: 3,
 } as const;
 
 const USUAL_CAPACITY = 1 << 14;

@@ -22,6 +22,13 @@ export interface Leg extends Progress {
   arcs: number[];
 }
 
+export interface SearchLimits {
+  /** Legs that cost this much or more are not searched for. */
+  maxCost?: number;
+  /** Above 1, the search is quicker, and its result may cost up to this factor too much. */
+  minInflation?: number;
+}
+
 /** Finds cheapest ways by A*. It holds scratch memory, so reuse one for all of a thread's plans. */
 export class LegSearch {
   private readonly frontier: Frontier;
@@ -32,6 +39,8 @@ export class LegSearch {
   /** The goal that took most steps to get out from, so that later searches take them at once. */
   private wall: { tariff: Tariff; goalArc: number; steps: number } | null = null;
   private stepsLeft = 0;
+  private maxStalledSteps = Infinity;
+  private minInflation = 1;
 
   constructor(
     private readonly graph: Graph,
@@ -48,14 +57,15 @@ export class LegSearch {
     this.wall = null;
   }
 
-  /** The cheapest way from any start to any goal, if one costs less than `under`. */
+  /** The cheapest way from any start to any goal, if one is within the limits. */
   find(
     weighting: Weighting,
     starts: readonly Progress[],
     goals: readonly Goal[],
-    under = Infinity,
+    { maxCost = Infinity, minInflation = 1 }: SearchLimits = {},
   ): Leg | null {
-    return this.reach(weighting, this.setOut(weighting, starts, goals), goals, under);
+    this.minInflation = minInflation;
+    return this.reach(weighting, this.setOut(weighting, starts, goals), goals, maxCost);
   }
 
   /** The cheapest way to each goal. All that is learnt on the way to one serves for the next. */
@@ -63,7 +73,9 @@ export class LegSearch {
     weighting: Weighting,
     starts: readonly Progress[],
     goals: readonly Goal[],
+    { minInflation = 1 }: SearchLimits = {},
   ): (Leg | null)[] {
+    this.minInflation = minInflation;
     const localBranches = this.setOut(weighting, starts, goals);
     return goals.map((goal) => this.reach(weighting, localBranches, [goal], Infinity));
   }
@@ -137,7 +149,10 @@ export class LegSearch {
   /** The next label at one of these junctions, or -1 when the stage or the search is over. */
   private advanceTo(junctions: readonly number[], under: number): number {
     const { frontier } = this;
+    let stalledSteps = 0;
     while (this.stepsLeft-- > 0 && frontier.leastKey < under) {
+      stalledSteps = frontier.isStalled ? stalledSteps + 1 : 0;
+      if (stalledSteps > this.maxStalledSteps) break;
       const label = frontier.advance();
       if (label >= 0 && junctions.includes(frontier.junctionOf(label))) return label;
     }
@@ -148,13 +163,16 @@ export class LegSearch {
   private beginStage(stage: number, leastSteps: number): void {
     const { stages, approach, frontier } = this;
     const listed = Math.min(stage, stages.length - 1);
-    const { steps, approachSteps, inflation } = stages[listed];
+    const { steps, approachSteps, maxStalledSteps = Infinity } = stages[listed];
+    const inflation = Math.max(stages[listed].inflation, this.minInflation);
     this.checkpoint?.();
     this.stepsLeft = steps;
-    if (inflation > 1) this.secondStage = listed;
+    this.maxStalledSteps = maxStalledSteps;
+    if (stages[listed].inflation > 1) this.secondStage = listed;
     approach.inflation = inflation;
     approach.widen(leastSteps + approachSteps + steps * (stage - listed));
     frontier.reopenAbove = inflation > 1 ? LEAST_LAST_RESORT : 0;
+    frontier.defersSideRoads = inflation > 1;
     frontier.follow(approach);
   }
 }

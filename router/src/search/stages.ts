@@ -3,6 +3,8 @@ export interface Stage {
   steps: number;
   approachSteps: number;
   inflation: number;
+  /** Ends the stage early once the search has been stalled for this many steps in a row. */
+  maxStalledSteps?: number;
 }
 
 /**
@@ -10,7 +12,7 @@ export interface Stage {
  * avoiding motorways across the country, goes on to trade a little exactness for time.
  */
 export const STAGES: readonly Stage[] = [
-  { steps: 2000, approachSteps: 30, inflation: 1 },
+  { steps: 2500, approachSteps: 12, inflation: 1, maxStalledSteps: 300 },
   { steps: 6000, approachSteps: 400, inflation: 1 },
   { steps: 12000, approachSteps: 2500, inflation: 1 },
   { steps: 6000, approachSteps: 2500, inflation: 1.03 },
@@ -20,4 +22,7 @@ export const STAGES: readonly Stage[] = [
 ];
 
 /** While a search is stalled at an obstacle, the exact search grows by these steps to get past it. */
-export const WALLED_IN = { leastSteps: 2000, growth: 3, mostSteps: 60_000 };
+export const WALLED_IN = { leastSteps: 250, growth: 3, mostSteps: 60_000 };
+
+/** For routes that need only be close to the cheapest. The widest and the fastest are exact. */
+export const APPROXIMATE_INFLATION = 1.02;

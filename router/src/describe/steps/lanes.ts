@@ -36,14 +36,23 @@ function arrowsBefore({ graph, arcs, atM }: Drive, at: number): TurnDirection[][
   return undefined;
 }
 
+/** At a fork, the arrow furthest to the other side belongs to the other branch. */
+function getEligibleArrows(arrows: TurnDirection[], { type, turn }: Move): TurnDirection[] {
+  if (type !== 'fork') return arrows;
+  const anglesDeg = arrows.map((arrow) => ARROW_DEG[arrow]);
+  const otherBranchDeg = turn === 'slight_left' ? Math.max(...anglesDeg) : Math.min(...anglesDeg);
+  return arrows.filter((arrow) => ARROW_DEG[arrow] !== otherBranchDeg);
+}
+
 /** Nothing where no arrow fits the manoeuvre, since a wrong lane is worse than none. */
-export function lanesFor(drive: Drive, { at, angleDeg }: Move): Lane[] | undefined {
+export function lanesFor(drive: Drive, move: Move): Lane[] | undefined {
+  const { at, angleDeg } = move;
   if (angleDeg === undefined) return undefined;
   const lanes = arrowsBefore(drive, at);
   if (!lanes || lanes.length < 2) return undefined;
   const mismatch = (arrow: TurnDirection): number =>
     Math.abs(ARROW_DEG[arrow] - Math.min(angleDeg, 140));
-  const [best] = lanes.flat().sort((a, b) => mismatch(a) - mismatch(b));
+  const [best] = getEligibleArrows(lanes.flat(), move).sort((a, b) => mismatch(a) - mismatch(b));
   if (!best || mismatch(best) > MAX_MISMATCH_DEG) return undefined;
   return lanes.map((turns) => ({ turns, use: turns.includes(best) }));
 }
