@@ -5,7 +5,7 @@ import { useLocationPermission } from '../hooks/useLocation';
 import Notice from './Notice';
 
 /** Says why there is no position and offers the way to fix it. Draws nothing once it is allowed. */
-const LocationPrompt = (): ReactElement | null => {
+const LocationPrompt = ({ onDismiss }: { onDismiss?: () => void }): ReactElement | null => {
   const { t } = useTranslation('location');
   const { permission, request, openSettings } = useLocationPermission();
   if (permission === 'granted') return null;
@@ -16,6 +16,7 @@ const LocationPrompt = (): ReactElement | null => {
       tone={unasked ? 'brand' : 'caution'}
       title={t(`${permission}.title`)}
       message={t(`${permission}.message`)}
+      onDismiss={onDismiss}
       action={
         unasked
           ? { label: t('allow'), onPress: request }

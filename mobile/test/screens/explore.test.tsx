@@ -82,3 +82,14 @@ test('of including and excluding a road, the later choice wins', async () => {
     excludeWayIds: ['1'],
   });
 });
+
+test('the location prompt can be dismissed, and Recentre still links to Settings', async () => {
+  const services = memoryServices();
+  Object.assign(services.location, { permission: 'denied', answer: 'denied' });
+  await launchApp(services);
+  await press('Dismiss');
+  expect(screen.queryByText('Open settings')).toBeNull();
+
+  await press('Recentre');
+  expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+});

@@ -1,6 +1,7 @@
 export const common = {
   appName: 'Wide Berth',
   back: 'Back',
+  dismiss: 'Dismiss',
   cancel: 'Cancel',
   close: 'Close',
   delete: 'Delete',

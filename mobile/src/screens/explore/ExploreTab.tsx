@@ -1,4 +1,4 @@
-import { memo, useMemo, useRef, type ReactElement } from 'react';
+import { memo, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -31,6 +31,7 @@ const ExploreTab = ({ route }: TabProps<'Explore'>): ReactElement => {
     panel,
     route.params?.around,
   );
+  const [promptDismissed, setPromptDismissed] = useState(false);
   const [head, onHeadLayout] = useLayoutSize({ width: 0, height: 112 });
   const [foot, onFootLayout] = useLayoutSize({ width: 0, height: 52 });
 
@@ -88,7 +89,7 @@ const ExploreTab = ({ route }: TabProps<'Explore'>): ReactElement => {
             >
               <TextScaleLimit maxScale={MAX_TEXT_SCALE.controls}>
                 <JourneyCard />
-                <LocationPrompt />
+                {!promptDismissed && <LocationPrompt onDismiss={() => setPromptDismissed(true)} />}
                 <Legend coverage={coverage} onRetry={retryRoads} />
               </TextScaleLimit>
             </ScrollView>
