@@ -8,11 +8,13 @@ import {
   type RoutesResponse,
   toLonLat,
 } from '@wide-berth/core';
-import { driveRoute, exactFix, type Pose } from '@wide-berth/dev/support/driving';
+import { landmark } from '@wide-berth/dev/district/landmarks';
+import { driveRoute, exactFix, type Pose, standStill } from '@wide-berth/dev/support/driving';
 import { planBetween } from '@wide-berth/dev/support/samplePlan';
 import { CAR } from '@wide-berth/dev/support/sampleVehicles';
 
-import type { App } from './App';
+import type { App, OpenOptions } from './App';
+import { plannedBy } from './planning';
 
 declare function sendFixes(fixes: Fix[]): Promise<void>;
 
@@ -34,22 +36,29 @@ function tapGeolocation() {
     watchers.delete(id);
     clear(id);
   };
+  const emitFix = ({ lat, lon, accuracyM, headingDeg, speedMps, timeMs }: Fix) => {
+    const coords = {
+      latitude: lat,
+      longitude: lon,
+      accuracy: accuracyM,
+      heading: headingDeg,
+      speed: speedMps,
+    };
+    watchers.forEach((onPosition) => onPosition({ coords, timestamp: timeMs }));
+  };
+  let parkedTimer: ReturnType<typeof setInterval> | undefined;
   Object.assign(window, {
     async sendFixes(fixes: Fix[]) {
       sessionStorage.driven = 'yes';
+      clearInterval(parkedTimer);
       for (const fix of fixes) {
-        const {
-          lat: latitude,
-          lon: longitude,
-          accuracyM: accuracy,
-          headingDeg: heading,
-          speedMps: speed,
-        } = fix;
-        const coords = { latitude, longitude, accuracy, heading, speed };
-        watchers.forEach((onPosition) => onPosition({ coords, timestamp: fix.timeMs }));
+        emitFix(fix);
         await Promise.resolve();
         while (speechSynthesis.speaking) await new Promise((resolve) => setTimeout(resolve, 5));
       }
+      // A parked phone keeps reporting, so the app does not treat a slow test as a lost signal.
+      const lastFix = fixes.at(-1);
+      if (lastFix?.speedMps === 0) parkedTimer = setInterval(() => emitFix(lastFix), 5000);
     },
   });
 }
@@ -120,4 +129,34 @@ export class Driver {
   along(route: PlannedRoute, fromM?: number, toM?: number) {
     return this.drive(driveRoute(route, fromM, toM));
   }
+
+  /** Like `along`, but then stops, so that dead reckoning cannot move the vehicle during assertions. */
+  driveAndPark(route: PlannedRoute, fromM: number, toM: number) {
+    const poses = [...driveRoute(route, fromM, toM)];
+    return this.drive([...poses, ...standStill(poses.at(-1)!, 1)]);
+  }
+}
+
+/** Opens the app in the sample district, with Home at the named landmark. */
+export async function openWithHome(
+  app: App,
+  home: Parameters<typeof landmark>[0],
+  options: OpenOptions = {},
+) {
+  const driver = await Driver.of(app);
+  const place = {
+    id: 'home',
+    kind: 'home',
+    label: 'Home',
+    address: '',
+    createdAt: '2027-01-01T09:00:00.000Z',
+  } as const;
+  await app.open({ ...options, places: [{ ...place, ...landmark(home) }] });
+  return driver;
+}
+
+/** From Map Explore, starts the first-ranked route to Home and returns it. */
+export async function startTripHome(app: App, driver: Driver) {
+  await plannedBy(app, () => app.button('Home').click());
+  return driver.start();
 }

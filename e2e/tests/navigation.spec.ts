@@ -1,18 +1,16 @@
 import { distanceM, measureRoute, pointOnLine } from '@wide-berth/core';
 import { driveRoute } from '@wide-berth/dev/support/driving';
 
-import { banner, Driver, nextTurn, warningStrip } from '../support/drive';
-import { plannedBy, planTo, routeCards, searchFor } from '../support/planning';
+import { banner, nextTurn, openWithHome, startTripHome, warningStrip } from '../support/drive';
+import { plannedBy, routeCards, searchFor } from '../support/planning';
 import { expect, test } from '../support/test';
 
 const saidOf = (app, pattern: RegExp) => app.spoken.filter((words) => pattern.test(words));
 
 test('Acceptance 9: Routes offers checked routes from the current position', async ({ app }) => {
-  const driver = await Driver.of(app);
-  await app.open();
-  await planTo(app, 'Little Figment');
-  const route = await driver.start();
-  await driver.along(route, 0, 600);
+  const driver = await openWithHome(app, 'littleFigment');
+  const route = await startTripHome(app, driver);
+  await driver.driveAndPark(route, 0, 600);
 
   const request = app.page.waitForRequest((sent) => sent.method() === 'POST');
   await plannedBy(app, () => app.button('Routes').click());
@@ -32,16 +30,14 @@ test('Acceptance 9: Routes offers checked routes from the current position', asy
 });
 
 test('Acceptance 10: a camera gives one banner and one voice alert at 400 m', async ({ app }) => {
-  const driver = await Driver.of(app);
-  await app.open();
-  await planTo(app, 'Little Figment');
-  const route = await driver.start();
+  const driver = await openWithHome(app, 'littleFigment');
+  const route = await startTripHome(app, driver);
   const [{ atM }] = route.cameras;
 
-  await driver.along(route, 0, atM - 405);
+  await driver.driveAndPark(route, 0, atM - 405);
   await expect(banner(app, 'Speed camera')).toBeHidden();
   expect(saidOf(app, /camera/)).toEqual([]);
-  await driver.along(route, atM - 405, atM - 380);
+  await driver.driveAndPark(route, atM - 405, atM - 380);
   await expect(banner(app, 'Speed camera')).toBeVisible();
   expect(saidOf(app, /camera/)).toHaveLength(1);
   await app.expectAccessible();
@@ -57,10 +53,8 @@ test('the browser’s own position drives guidance, with mute, repeat, overview 
   app,
   page,
 }) => {
-  const driver = await Driver.of(app);
-  await app.open();
-  await planTo(app, 'Little Figment');
-  const route = await driver.start();
+  const driver = await openWithHome(app, 'littleFigment');
+  const route = await startTripHome(app, driver);
 
   const devTools = await page.context().newCDPSession(page);
   for (const { at, headingDeg } of [...driveRoute(route, 0, 100)].filter((_, i) => i % 3 === 0)) {
@@ -79,7 +73,7 @@ test('the browser’s own position drives guidance, with mute, repeat, overview 
 
   await app.button('Mute voice').click();
   app.spoken.length = 0;
-  await driver.along(route, 100, 1000);
+  await driver.driveAndPark(route, 100, 1000);
   await app.button('Repeat instruction').click();
   await expect
     .poll(() => app.spoken)
@@ -92,16 +86,14 @@ test('the browser’s own position drives guidance, with mute, repeat, overview 
 });
 
 test('killed mid-trip and reopened with no signal, the app carries on', async ({ app, signal }) => {
-  const driver = await Driver.of(app);
-  await app.open();
-  await planTo(app, 'Little Figment');
-  const route = await driver.start();
+  const driver = await openWithHome(app, 'littleFigment');
+  const route = await startTripHome(app, driver);
   const killedAtM = route.cameras[0].atM - 300;
   await driver.along(route, 0, killedAtM);
 
   signal.cut();
   await app.restart();
-  await expect(app.text('You were on your way to Little Figment')).toBeVisible();
+  await expect(app.text('You were on your way to Home')).toBeVisible();
   await app.button('Carry on').click();
   await expect(app.button('Routes')).toBeDisabled();
   await expect(app.text('Routes needs a connection')).toBeVisible();

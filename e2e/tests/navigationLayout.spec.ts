@@ -1,12 +1,10 @@
-import { banner, Driver, nextTurn, warningStrip } from '../support/drive';
-import { planTo } from '../support/planning';
+import { banner, nextTurn, openWithHome, startTripHome, warningStrip } from '../support/drive';
 import { LANDSCAPE, SMALL_LANDSCAPE, SMALL_PHONE } from '../support/screens';
 import { expect, test } from '../support/test';
 
-async function nearTheCamera(app, driver: Driver) {
-  await planTo(app, 'Little Figment');
-  const route = await driver.start();
-  await driver.along(route, 0, route.cameras[0].atM - 300);
+async function parkBeforeCamera(app, driver) {
+  const route = await startTripHome(app, driver);
+  await driver.driveAndPark(route, 0, route.cameras[0].atM - 300);
 }
 
 async function expectNothingLost(app) {
@@ -30,12 +28,11 @@ test('Acceptance 11: the warning strip and Home, Work and Saved fit the largest 
   app,
   page,
 }) => {
-  const driver = await Driver.of(app);
   await page.setViewportSize(SMALL_PHONE);
-  await app.open({ largestText: true });
+  const driver = await openWithHome(app, 'littleFigment', { largestText: true });
   for (const name of ['Home', 'Work', 'Saved']) await app.expectFullyVisible(app.button(name));
 
-  await nearTheCamera(app, driver);
+  await parkBeforeCamera(app, driver);
   for (const screen of [SMALL_PHONE, SMALL_LANDSCAPE]) {
     await page.setViewportSize(screen);
     await expectNothingLost(app);
@@ -50,9 +47,8 @@ test('rotating splits the layout, and keeps the same map and everything on it', 
   app,
   page,
 }) => {
-  const driver = await Driver.of(app);
-  await app.open();
-  await nearTheCamera(app, driver);
+  const driver = await openWithHome(app, 'littleFigment');
+  await parkBeforeCamera(app, driver);
   await expectNothingLost(app);
   const canvas = await page.locator('canvas').last().elementHandle();
   const turn = await nextTurn(app).getByText('Take the').textContent();

@@ -1,18 +1,15 @@
 import { landmark } from '@wide-berth/dev/district/landmarks';
 import { MOTORHOME } from '@wide-berth/dev/support/sampleVehicles';
 
-import { banner, Driver, nextTurn, roadsBetween } from '../support/drive';
-import { planTo } from '../support/planning';
+import { banner, nextTurn, openWithHome, roadsBetween, startTripHome } from '../support/drive';
 import { expect, test } from '../support/test';
 
 const FAILED = "Can't recalculate – no connection";
 const START = landmark('highStreet');
 
 test('a wrong turn brings a new route from where the driver is', async ({ app, backend }) => {
-  const driver = await Driver.of(app);
-  await app.open();
-  await planTo(app, 'Little Figment');
-  const planned = await driver.start();
+  const driver = await openWithHome(app, 'littleFigment');
+  const planned = await startTripHome(app, driver);
   await driver.along(await roadsBetween(backend, START, landmark('farmBridge')), 0, 450);
 
   await expect.poll(() => app.spoken).toContain('New route.');
@@ -27,10 +24,8 @@ test('off route with no signal keeps the old route, and resumes on rejoining it'
   backend,
   signal,
 }) => {
-  const driver = await Driver.of(app);
-  await app.open();
-  await planTo(app, 'Little Figment');
-  const route = await driver.start();
+  const driver = await openWithHome(app, 'littleFigment');
+  const route = await startTripHome(app, driver);
   signal.cut();
   await driver.along(await roadsBetween(backend, START, landmark('northGate')));
   await expect(nextTurn(app)).toContainText(FAILED);
@@ -47,10 +42,8 @@ test('a wrong turn towards a low bridge is warned of at once, with no signal', a
   backend,
   signal,
 }) => {
-  const driver = await Driver.of(app);
-  await app.open({ vehicles: [MOTORHOME] });
-  await planTo(app, 'Nether Fable');
-  await driver.start();
+  const driver = await openWithHome(app, 'netherFable', { vehicles: [MOTORHOME] });
+  await startTripHome(app, driver);
   signal.cut();
   const wrongWay = await roadsBetween(backend, START, landmark('stationBridge'));
   const { atM, exitM } = wrongWay.steps.find(({ maneuverType }) => maneuverType === 'roundabout')!;

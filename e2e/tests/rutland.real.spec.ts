@@ -1,4 +1,5 @@
 import { Driver, nextTurn } from '../support/drive';
+import { DrawnMap } from '../support/map';
 import { onboard } from '../support/onboarding';
 import { plannedBy, routeCards, searchFor } from '../support/planning';
 import { expect, test } from '../support/test';
@@ -12,6 +13,7 @@ test('a 2.3 m caravan is guided from Oakham to Wing Hall', async ({ app }) => {
   await app.open({ fresh: true, at: OAKHAM });
   await app.shot('rutland-1-welcome');
   await onboard(app);
+  await expect.poll(() => new DrawnMap(app.page).basemap('road')).not.toEqual([]);
   await app.shot('rutland-2-map');
 
   await searchFor(app, 'Wing Hall');

@@ -1,12 +1,11 @@
-import { banner, Driver, warningStrip } from '../support/drive';
-import { planTo } from '../support/planning';
+import { banner, openWithHome, startTripHome, warningStrip } from '../support/drive';
 import { expect, test } from '../support/test';
 
 async function setOffByTheLanes(app) {
-  const driver = await Driver.of(app);
-  await app.open({ settings: { avoidNarrowDefault: false } });
-  await planTo(app, 'Little Figment');
-  return { driver, route: await driver.start() };
+  const driver = await openWithHome(app, 'littleFigment', {
+    settings: { avoidNarrowDefault: false },
+  });
+  return { driver, route: await startTripHome(app, driver) };
 }
 
 test('single track is announced once, before the last junction that avoids it', async ({ app }) => {
@@ -16,7 +15,7 @@ test('single track is announced once, before the last junction that avoids it', 
   const beforeChoiceM = startM - (route.segments[first].lastChoiceM ?? 0) - 100;
   const announcements = () => app.spoken.filter((words) => /single track/i.test(words));
 
-  await driver.along(route, 0, beforeChoiceM);
+  await driver.driveAndPark(route, 0, beforeChoiceM);
   expect(announcements()).toEqual([expect.stringMatching(/single track for \w+ miles/i)]);
   await expect(banner(app, 'Single track')).toBeVisible();
   await expect(warningStrip(app)).toContainText('2 narrow');
@@ -26,6 +25,6 @@ test('single track is announced once, before the last junction that avoids it', 
 
 test('single track shows the next passing place and the last', async ({ app }) => {
   const { driver, route } = await setOffByTheLanes(app);
-  await driver.along(route, 0, route.passingPlaces[1].atM + 50);
+  await driver.driveAndPark(route, 0, route.passingPlaces[1].atM + 50);
   await expect(banner(app, 'Passing places')).toContainText(/\d+ yd ahead · [45]0 yd back/);
 });
