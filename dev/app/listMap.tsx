@@ -1,6 +1,6 @@
 import { centreOf, UK_BBOX, type Bbox, type LonLat } from '@wide-berth/core';
 import { useEffect, useImperativeHandle, useState, type ReactElement } from 'react';
-import { FlatList, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import Copy from '../../mobile/src/components/Copy';
@@ -15,6 +15,7 @@ import { space, TOUCH_TARGET } from '../../mobile/src/theme';
 
 /** The list pretends to be a square map of this many points a side. */
 const SIDE = 512;
+const MAX_LISTED_ROADS = 500;
 
 function around(centre: LonLat, zoom: number): Viewport {
   const [lon, lat] = centre;
@@ -59,21 +60,22 @@ const ListMapView = ({ ref, initialView, insets, ...props }: MapViewProps): Reac
   const report = useLatestCallback((settled: Viewport) => props.onViewportChange?.(settled));
   useEffect(() => report(viewport), [report, viewport]);
 
+  const roads = [...(overlays.flagged ?? []), ...(overlays.roads ?? [])];
   return (
     <View aria-label={props.accessibilityLabel} style={[StyleSheet.absoluteFill, insets]}>
       <Entry label="Long-press the map" onPress={() => props.onLongPress?.(viewport.centre)} />
       {overlays.otherRoutes?.map(({ id }) => (
         <Entry key={id} label={`Other route ${id}`} onPress={() => props.onRouteTap?.(id)} />
       ))}
-      <FlatList
-        data={[...(overlays.flagged ?? []), ...(overlays.roads ?? [])]}
-        renderItem={({ item: { osmWayId, status, geometry } }) => (
+      <ScrollView>
+        {roads.slice(0, MAX_LISTED_ROADS).map(({ osmWayId, status, geometry }, index) => (
           <Entry
+            key={index}
             label={`Way ${osmWayId}, ${status}`}
             onPress={() => props.onRoadTap?.(osmWayId, geometry[0])}
           />
-        )}
-      />
+        ))}
+      </ScrollView>
     </View>
   );
 };

@@ -43,7 +43,7 @@ export function keepRegions(startListening: StartListening): void {
 
   startListening({
     actionCreator: appRestored,
-    async effect({ payload }, { dispatch, getState, extra: { files } }) {
+    async effect({ payload }, { getState, extra: { files } }) {
       // The file of a record that would not open is not ours to remove.
       if (payload.unreadable.every(({ label }) => label !== 'region')) {
         await removeUnused(await files.list(), getState(), files);

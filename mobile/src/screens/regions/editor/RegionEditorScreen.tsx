@@ -7,13 +7,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppMap from '../../../components/map/AppMap';
 import Pill from '../../../components/Pill';
 import RoundButton from '../../../components/RoundButton';
+import TextScaleLimit from '../../../components/TextScaleLimit';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useMapOverlay } from '../../../hooks/useMapOverlay';
 import type { StackProps } from '../../../navigators/routes';
 import type { MapHandle, RegionBox } from '../../../services/map';
 import { useStoreValue } from '../../../store/hooks';
 import { selectRegionCopies } from '../../../store/regions/selectors';
-import { lift, space, themedStyles } from '../../../theme';
+import { lift, MAX_TEXT_SCALE, space, themedStyles } from '../../../theme';
 import FrameOverlay from './FrameOverlay';
 import RegionOrderPanel from './RegionOrderPanel';
 import { useRegionFrame } from './useRegionFrame';
@@ -60,13 +61,15 @@ const RegionEditorScreen = ({ navigation }: StackProps<'RegionEditor'>): ReactEl
             label={t('common:back')}
             onPress={navigation.goBack}
           />
-          <Pill
-            floating
-            icon="pencil"
-            label={t('editor.draw')}
-            checked={drawing}
-            onPress={() => setDrawing(!drawing)}
-          />
+          <TextScaleLimit maxScale={MAX_TEXT_SCALE.controls}>
+            <Pill
+              floating
+              icon="pencil"
+              label={t('editor.draw')}
+              checked={drawing}
+              onPress={() => setDrawing(!drawing)}
+            />
+          </TextScaleLimit>
         </View>
       </View>
       <ScrollView
@@ -76,11 +79,13 @@ const RegionEditorScreen = ({ navigation }: StackProps<'RegionEditor'>): ReactEl
           { paddingBottom: safe.bottom + space.l, paddingLeft: safe.left + space.l },
         ]}
       >
-        <RegionOrderPanel
-          area={area}
-          hint={t(drawing ? 'editor.drawHint' : 'editor.hint')}
-          onOrdered={navigation.goBack}
-        />
+        <TextScaleLimit maxScale={MAX_TEXT_SCALE.content}>
+          <RegionOrderPanel
+            area={area}
+            hint={t(drawing ? 'editor.drawHint' : 'editor.hint')}
+            onOrdered={navigation.goBack}
+          />
+        </TextScaleLimit>
       </ScrollView>
     </View>
   );
