@@ -36,18 +36,24 @@ export class CellsService {
     return rows.map(({ data }) => data);
   }
 
-  /** The stored cells of one zoom that touch a box, without their bytes. */
-  async list(map: MapVersion, kind: CellKind, box: Bbox, z: number): Promise<ArchiveCell[]> {
-    const { minX, minY, maxX, maxY } = cellRange(box, z);
+  /** The stored cells at any of `zooms` that touch `box`, without their data. */
+  async list(map: MapVersion, kind: CellKind, box: Bbox, zooms: number[]): Promise<ArchiveCell[]> {
     const rows = await this.database.db
       .withSchema(map.schema)
       .selectFrom(TABLES[kind])
-      .select(['x', 'y', 'size', 'crc32'])
-      .where('z', '=', z)
-      .where(({ and, between }) => and([between('x', minX, maxX), between('y', minY, maxY)]))
+      .select(['z', 'x', 'y', 'size', 'crc32'])
+      .where(({ eb, and, or, between }) =>
+        or(
+          zooms.map((zoom) => {
+            const { minX, minY, maxX, maxY } = cellRange(box, zoom);
+            return and([eb('z', '=', zoom), between('x', minX, maxX), between('y', minY, maxY)]);
+          }),
+        ),
+      )
+      .orderBy('z')
       .orderBy('x')
       .orderBy('y')
       .execute();
-    return rows.map((row) => ({ kind, z, ...row }));
+    return rows.map((row) => ({ kind, ...row }));
   }
 }

@@ -15,6 +15,7 @@ import { CellsService } from '../map/cells.service';
 import { largestSettlementIn } from '../search/settlements';
 
 const BATCH_BYTES = 512 * 1024;
+const TILE_ZOOMS = Array.from({ length: MAX_TILE_ZOOM + 1 }, (_, zoom) => zoom);
 
 /** Both ends are inclusive, as in HTTP. */
 export interface ByteRange {
@@ -58,13 +59,11 @@ export class RegionsService {
   }
 
   async layOut(map: MapVersion, bbox: Bbox): Promise<RegionLayout> {
-    const lists: ArchiveCell[][] = [];
-    for (let z = 0; z <= MAX_TILE_ZOOM; z++)
-      lists.push(await this.cells.list(map, 'tile', bbox, z));
-    for (const z of Object.values(ROAD_CELL_ZOOM)) {
-      lists.push(await this.cells.list(map, 'roads', bbox, z));
-    }
-    return layOutRegion({ bbox, mapVersion: map.version, fetchedAt: map.fetchedAt }, lists.flat());
+    const cells = [
+      ...(await this.cells.list(map, 'tile', bbox, TILE_ZOOMS)),
+      ...(await this.cells.list(map, 'roads', bbox, Object.values(ROAD_CELL_ZOOM))),
+    ];
+    return layOutRegion({ bbox, mapVersion: map.version, fetchedAt: map.fetchedAt }, cells);
   }
 
   /** Reads a batch only when the last was taken, and holds no connection in between. */

@@ -40,7 +40,7 @@ export class RoadsService {
 
   /** The roads that reach into any box, each once. */
   async within(map: MapVersion, box: Bbox, detail: RoadDetail): Promise<RoadSegment[]> {
-    const cells = await this.cells.list(map, 'roads', box, ROAD_CELL_ZOOM[detail]);
+    const cells = await this.cells.list(map, 'roads', box, [ROAD_CELL_ZOOM[detail]]);
     const bytes = cells.reduce((total, { size }) => total + size, 0);
     if (bytes > MAX_MERGED_BYTES) {
       throw refused('area_too_large', 'That area holds too many roads. Ask for a smaller one.');
