@@ -140,6 +140,15 @@ test('a way in is asked for, less any road since avoided, and a dropped road is 
   expect(screen.getByText('Back Lane was left out')).toBeOnTheScreen();
 });
 
+test('an included road that is closed and bypassed is named', async () => {
+  const wayIn = [{ osmWayId: '7', label: 'Back Lane', geometry: lanes.geometry }];
+  await launchWith([mainRoad], { places: [{ ...HOME, wayIn }] }, [
+    { code: 'road_closed', osmWayId: '7' },
+  ]);
+  await press('Home');
+  expect(screen.getByText('Back Lane is reported closed.')).toBeOnTheScreen();
+});
+
 test('a road removed from the avoided list is no longer excluded', async () => {
   const avoidedRoads = ['Mill Lane', 'Ford Lane'].map((label, index) => ({
     osmWayId: String(index + 1),

@@ -81,6 +81,7 @@ export const routes = {
     },
     uturn: 'The only way out is to turn round. Find a safe place first.',
     closed: '{{road}} is reported closed, and there is no way round.',
+    closedOffRoute: '{{road}} is reported closed.',
     aRoad: 'A road on this journey',
     gap: {
       start: 'The route starts at the nearest road, {{distance}} away.',

@@ -30,12 +30,15 @@ const PlanNotices = ({ briefed, lens }: Props): ReactElement => {
   const allBlocked = offer.candidates.every(({ verdict }) => verdict === 'blocked');
   const trouble = allBlocked ? 'blocked' : route.verdict === 'blocked' ? 'conflict' : 'tooNarrow';
 
+  const getIncludedLabel = (wayId: string): string | undefined =>
+    included.find(({ osmWayId }) => osmWayId === wayId)?.label;
+
   const wordsFor = (notice: PlanNotice): ComponentProps<typeof Notice> | null => {
     switch (notice.code) {
       case 'include_dropped': {
-        const road = included.find(({ osmWayId }) => osmWayId === notice.osmWayId);
+        const label = getIncludedLabel(notice.osmWayId) ?? t('notice.thatRoad');
         return {
-          title: t('notice.dropped', { road: road?.label ?? t('notice.thatRoad') }),
+          title: t('notice.dropped', { road: label }),
           message: t(`notice.droppedBecause.${notice.cause}`),
         };
       }
@@ -45,8 +48,9 @@ const PlanNotices = ({ briefed, lens }: Props): ReactElement => {
         return { message: t('notice.uturn') };
       case 'road_closed': {
         const road = route.segments.find(({ osmWayId }) => osmWayId === notice.osmWayId);
-        const name = road ? roadName(road) : t('notice.aRoad');
-        return { tone: 'danger', message: t('notice.closed', { road: name }) };
+        if (road) return { tone: 'danger', message: t('notice.closed', { road: roadName(road) }) };
+        const label = getIncludedLabel(notice.osmWayId) ?? t('notice.aRoad');
+        return { message: t('notice.closedOffRoute', { road: label }) };
       }
       default:
         return null;
