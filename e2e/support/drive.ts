@@ -157,6 +157,7 @@ export async function openWithHome(
 
 /** From Map Explore, starts the first-ranked route to Home and returns it. */
 export async function startTripHome(app: App, driver: Driver) {
+  await app.button('Home').waitFor();
   await plannedBy(app, () => app.button('Home').click());
   return driver.start();
 }

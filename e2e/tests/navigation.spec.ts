@@ -23,7 +23,7 @@ test('Acceptance 9: Routes offers checked routes from the current position', asy
     await expect(card).toContainText(/OK|Caution|Blocked/);
 
   await driver.along(route, 600, 1050);
-  expect(app.spoken.at(-1)).toContain('roundabout');
+  await expect.poll(() => app.spoken.at(-1)).toContain('roundabout');
 
   expect((await driver.start()).planId).toBe(plan.id);
   await expect(nextTurn(app)).toContainText('Take the');
@@ -39,7 +39,7 @@ test('Acceptance 10: a camera gives one banner and one voice alert at 400 m', as
   expect(saidOf(app, /camera/)).toEqual([]);
   await driver.driveAndPark(route, atM - 405, atM - 380);
   await expect(banner(app, 'Speed camera')).toBeVisible();
-  expect(saidOf(app, /camera/)).toHaveLength(1);
+  await expect.poll(() => saidOf(app, /camera/)).toHaveLength(1);
   await app.expectAccessible();
 
   await driver.along(route, atM - 380);

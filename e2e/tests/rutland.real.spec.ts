@@ -39,6 +39,7 @@ test('a 2.3 m caravan is guided from Oakham to Wing Hall', async ({ app }) => {
   await app.shot('rutland-6-arrived');
   await expect(nextTurn(app)).toContainText('You have arrived');
   await expect(nextTurn(app)).toContainText('Wing Hall');
+  await expect.poll(() => app.spoken.at(-1)).toContain('You have arrived');
   const transcript = app.spoken.join(' ');
   for (const { roadName, roadRef } of route.steps.slice(1, -1)) {
     if (roadName && !roadRef) expect(transcript).toContain(roadName);

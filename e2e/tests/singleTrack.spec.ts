@@ -16,7 +16,7 @@ test('single track is announced once, before the last junction that avoids it', 
   const announcements = () => app.spoken.filter((words) => /single track/i.test(words));
 
   await driver.driveAndPark(route, 0, beforeChoiceM);
-  expect(announcements()).toEqual([expect.stringMatching(/single track for \w+ miles/i)]);
+  await expect.poll(announcements).toEqual([expect.stringMatching(/single track for \w+ miles/i)]);
   await expect(banner(app, 'Single track')).toBeVisible();
   await expect(warningStrip(app)).toContainText('2 narrow');
   await driver.along(route, beforeChoiceM);

@@ -1,10 +1,10 @@
 import { distanceM, type LatLon, toLonLat } from '../geo';
 import type { Fix } from '../model';
 import { cameraPrompts } from './cameras';
-import type { Guide } from './guide';
+import { type Guide, nextStepIndex } from './guide';
 import { leadsAt } from './leads';
-import { type Motion, NO_MOTION, observe } from './motion';
-import { ON_ROUTE_M } from './offRouteTimer';
+import { isUnderWay, type Motion, NO_MOTION, observe } from './motion';
+import { OFF_ROUTE_M, ON_ROUTE_M } from './offRouteTimer';
 import { type Progress, progressAtFix, progressByReckoning, progressFrom } from './progress';
 import type { Prompt } from './prompt';
 import {
@@ -25,8 +25,6 @@ import { FIXES_TO_WARN, type WrongTurn, wrongTurnAtFix } from './wrongTurn';
 
 const RECKON_AFTER_MS = 1900;
 const SIGNAL_LOST_AFTER_MS = 10_000;
-/** A driver who is already under way needs no telling which way to set off. */
-const UNDER_WAY_MPS = 4;
 
 export interface GuidanceState {
   motion: Motion;
@@ -127,7 +125,10 @@ export function advanceGuidance(
     said.approach = say([wrongTurn.approach, [wrongTurnPrompt(obstacle)]]);
   }
   if (progress.phase === 'joining' && !said.join) said.join = say([true, [joinPrompt(guide)]]);
-  if (progress.phase === 'offRoute') {
+  const isBackAtEarlierStep =
+    progress.matchedM < previous.progress.matchedM - OFF_ROUTE_M &&
+    nextStepIndex(guide, progress.atM) < said.turns.step;
+  if (progress.phase === 'offRoute' || isBackAtEarlierStep) {
     // Wherever the driver rejoins, what lies ahead is news again.
     said.turns = NOTHING_TOLD;
     said.warnings = NO_WARNINGS_GIVEN;
@@ -136,7 +137,7 @@ export function advanceGuidance(
   const { phase, astrayS, awayM, atM } = progress;
   if (motion.fix && phase === 'following' && astrayS === null && awayM <= ON_ROUTE_M) {
     const leads = leadsAt(guide, atM, motion.speedMps);
-    const settingOff = said.turns.step < 0 && atM <= ON_ROUTE_M && motion.speedMps < UNDER_WAY_MPS;
+    const settingOff = said.turns.step < 0 && atM <= ON_ROUTE_M && !isUnderWay(motion);
     const [told, turns] = turnPrompts(guide, said.turns, atM, leads);
     said.turns = say([told, settingOff ? withDeparture(guide, turns) : turns]);
     said.warnings = say(warningPrompts(guide, said.warnings, atM, leads));

@@ -1,3 +1,4 @@
+import { type Bbox, boundsOf } from '../geo';
 import type { NearbyLimit, PlannedRoute, RouteSegment, Step, Vehicle } from '../model';
 import { travelTimeS } from '../rules';
 import { type CameraSite, cameraSites } from './cameras';
@@ -20,7 +21,7 @@ export interface Guide {
   stepEndsM: readonly number[];
   warnings: readonly RouteWarning[];
   cameraSites: readonly CameraSite[];
-  approaches: readonly { obstacle: NearbyLimit; line: MeasuredLine }[];
+  approaches: readonly { obstacle: NearbyLimit; line: MeasuredLine; bounds: Bbox }[];
 }
 
 function runningTotals(values: readonly number[]): number[] {
@@ -49,6 +50,7 @@ export function prepareGuide(route: PlannedRoute, vehicle: Vehicle, startMs: num
     approaches: route.nearbyLimits.map((obstacle) => ({
       obstacle,
       line: measureLine(obstacle.geometry),
+      bounds: boundsOf(obstacle.geometry),
     })),
   };
 }

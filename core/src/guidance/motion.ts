@@ -10,6 +10,8 @@ const SCATTER_M = 50;
 const MAX_JUMPS = 3;
 /** Below walking pace a phone's heading is noise. */
 const MOVING_MPS = 1.5;
+/** Below this a vehicle is still setting off. */
+const UNDER_WAY_MPS = 4;
 /** How far apart two fixes must be for their bearing and speed to mean something. */
 const BASELINE_M = 25;
 const BASELINE_S = 10;
@@ -40,6 +42,8 @@ export const NO_MOTION: Motion = {
 export const accuracyOf = (fix: Fix): number => fix.accuracyM ?? ASSUMED_ACCURACY_M;
 
 export const isMoving = ({ speedMps }: Pick<Motion, 'speedMps'>): boolean => speedMps >= MOVING_MPS;
+
+export const isUnderWay = ({ speedMps }: Motion): boolean => speedMps >= UNDER_WAY_MPS;
 
 /** The furthest that a vehicle can appear to move in a time. */
 export const reachM = (seconds: number): number => SCATTER_M + TOP_SPEED_MPS * Math.max(0, seconds);

@@ -90,6 +90,13 @@ describe('following', () => {
     expect(trip.said[0]).toBe('Head north and turn right onto Mill Lane.');
   });
 
+  test('a wild first fix that lands beyond a turn does not silence that turn', () => {
+    const trip = drive(corner, {
+      receiver: (pose, ms) => exactFix(ms === 0 ? { ...pose, at: spot(300, 1000) } : pose, ms),
+    });
+    expect(trip.about('step 1 now')).toHaveLength(1);
+  });
+
   test('a route taken while stationary 600 m along it starts from there', () => {
     const trip = drive(corner, { poses: standStill({ at: spot(0, 600) }, 1) });
     expect(trip.moments[0].view.atM).toBeCloseTo(600, -1);
@@ -269,6 +276,13 @@ describe('arriving', () => {
     ];
     expect(drive(corner, { poses: stopped }).phases).toEqual(['following', 'arrived']);
     expect(drive(corner, { poses: turnedIn }).phases).toEqual(['following', 'arrived']);
+  });
+
+  test('parking after a dropout is arriving, even beside an earlier part of the route', () => {
+    const loop = drawnRoute([{ to: [0, 500] }, { to: [15, 500] }, { to: [15, 400] }]);
+    const poses = [...driveRoute(loop), ...standStill({ at: spot(0, 400), atM: Infinity }, 5)];
+    const receiver = (pose, ms) => (pose.atM > 560 && pose.atM < 620 ? null : exactFix(pose, ms));
+    expect(drive(loop, { poses, receiver }).phases).toEqual(['following', 'arrived']);
   });
 
   test('passing the destination on the other carriageway is not', () => {

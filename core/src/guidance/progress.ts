@@ -4,7 +4,7 @@ import { isFerry } from '../rules';
 import { type Guide, nextStepIndex, segmentAt, segmentIndexAt } from './guide';
 import { bestFit, headingErrorDeg } from './matching';
 import { headingOnLine, projectionsNear } from './measuredLine';
-import { accuracyOf, isMoving, type Motion, reachM } from './motion';
+import { accuracyOf, isMoving, isUnderWay, type Motion, reachM } from './motion';
 import {
   advanceOffRouteTimer,
   MAX_COUNTED_GAP_S,
@@ -71,7 +71,7 @@ function trustIn(
   if (fix.speedMps === null) return 1;
   // One stray fix must not carry a vehicle that has yet to set off past its first turn.
   const isAtStart = sinceS === Infinity && fromM === 0 && surpriseM <= SEARCH_M;
-  if (isAtStart && !isMoving(motion)) return 0;
+  if (isAtStart && !isUnderWay(motion)) return 0;
   if (sinceS > MAX_COUNTED_GAP_S || Math.abs(surpriseM) > SEARCH_M) return 1;
   const driftM = isMoving(motion) ? 4 + 3 * sinceS : 2;
   return driftM ** 2 / (driftM ** 2 + accuracyOf(fix) ** 2);
@@ -166,7 +166,9 @@ export function progressAtFix(
   }
   if (next.phase === 'following') next = follow(guide, next, motion, fix, gapS);
   if (next.phase !== 'following' || next.astrayS !== null) next = seek(guide, next, motion, fix);
-  return hasArrived(guide, next, motion, point) ? { ...next, phase: 'arrived' } : next;
+  // `last` counts too: after a dropout, a parked vehicle may match an earlier pass of the same spot.
+  const arrived = [next, last].some((progress) => hasArrived(guide, progress, motion, point));
+  return arrived ? { ...next, phase: 'arrived' } : next;
 }
 
 /** Carries on at the last speed without fixes, but never through a turn that may not be taken. */

@@ -1,4 +1,4 @@
-import { toLonLat } from '../geo';
+import { type Bbox, boxesOverlap, rulerAt, toLonLat } from '../geo';
 import type { Fix } from '../model';
 import type { Guide } from './guide';
 import { headingErrorDeg } from './matching';
@@ -31,8 +31,11 @@ export function wrongTurnAtFix(
   // The warning stays up for a driver who has heeded it and stopped.
   if (!isMoving(motion)) return last;
 
+  const searchBox = rulerAt(fix.lat).bufferPoint(toLonLat(fix), ON_ROUTE_M) as Bbox;
   let nearest: WrongTurn | null = null;
-  for (const [approach, { line }] of guide.approaches.entries()) {
+  for (let approach = 0; approach < guide.approaches.length; approach++) {
+    const { line, bounds } = guide.approaches[approach];
+    if (!boxesOverlap(bounds, searchBox)) continue;
     for (const { atM, awayM, bearingDeg } of projectionsNear(line, toLonLat(fix), ON_ROUTE_M)) {
       const aheadM = line.lengthM - atM;
       const fits = awayM < fromRouteM / 2 && headingErrorDeg(motion, bearingDeg) < 50;

@@ -76,6 +76,15 @@ describe('on a trip', () => {
     expect(await screen.findByLabelText('Next turn')).toBeOnTheScreen();
   });
 
+  test('offline, End trip asks before discarding the route', async () => {
+    const { network } = await setOff();
+    act(() => network.setOnline(false));
+    await press('End trip');
+    await press('Keep going');
+    expect(screen.getByLabelText('Next turn')).toBeOnTheScreen();
+    act(() => network.setOnline(true));
+  });
+
   test('a closure offers a diversion, and Switch takes it', async () => {
     const { drive, backend } = await setOff();
     backend.records.routes = {

@@ -42,7 +42,7 @@ export const navigation = {
   },
   faster: {
     title: 'Save {{time}}',
-    message: 'A quicker route that is no narrower',
+    message: 'Quicker, and no narrower',
   },
   closure: {
     title: 'Road reported closed',
@@ -76,7 +76,12 @@ export const navigation = {
     summary: '{{distance}} in {{time}}',
     gap: 'The road ends {{distance}} from your pin.',
   },
-  leave: { title: 'End this trip?', message: 'Guidance will stop.', stay: 'Keep going' },
+  leave: {
+    title: 'End this trip?',
+    message: 'Guidance will stop.',
+    offlineMessage: 'You cannot plan it again until you have a connection.',
+    stay: 'Keep going',
+  },
   resume: {
     title: 'Carry on with your trip?',
     message: 'You were on your way to {{destination}}.',

@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { GuidanceView, Settings } from '@wide-berth/core';
 import { type RefObject, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 
 import { usePrompts } from '../../components/prompts/usePrompts';
 import type { MapHandle, MapInsets } from '../../services/map';
@@ -54,24 +55,27 @@ export function useDrive(
   const [insets, setInsets] = useState<Partial<MapInsets>>({});
   const question = useProposalAlert(proposal, course.vehicle);
   const { voiceOn, units } = settings;
+  const online = useStoreValue(selectOnline);
 
-  const endTrip = useCallback(() => void dispatch(tripEnded()), [dispatch]);
-  usePreventRemove(true, async () => {
-    const sure =
+  const confirmEndTrip = useLatestCallback(async () => {
+    const confirmed =
       view.phase === 'arrived' ||
       (await confirm({
         title: t('leave.title'),
-        message: t('leave.message'),
+        message: t(online ? 'leave.message' : 'leave.offlineMessage'),
         confirmLabel: t('endTrip'),
         cancelLabel: t('leave.stay'),
       }));
-    if (sure) endTrip();
+    if (confirmed) dispatch(tripEnded());
   });
+  usePreventRemove(true, confirmEndTrip);
+  // Offline, a stray tap would discard a route that cannot be planned again.
+  const endTrip = useLatestCallback(() => (online ? dispatch(tripEnded()) : confirmEndTrip()));
 
   return {
     ...useDriveMap(map, course, view, proposal, insets),
     settings,
-    online: useStoreValue(selectOnline),
+    online,
     liveTraffic: useStoreValue(selectHasLiveTraffic),
     message: headMessage(view, course, { failure, blocked: proposal?.reason === 'blocked' }, units),
     alerts: driveAlerts(view, course, closureM, settings)

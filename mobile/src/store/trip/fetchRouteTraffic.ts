@@ -38,8 +38,7 @@ export async function fetchRouteTraffic(
 
   for (let pinnedRequests = 0; response.candidates.length > 0; pinnedRequests++) {
     const rest = response.candidates.find((route) => isRestOfRoute(guide, atM, route));
-    // A pinned road that the planner accepted can be closed only in the other direction.
-    if (rest) return { rest, closedWayIds: getClosedWayIds(alternatives.notices), alternatives };
+    if (rest) return { rest, closedWayIds: getClosedWayIds(response.notices), alternatives };
 
     const missedWayIds = roadsPinningRoute(guide, atM, response.candidates[0]);
     const hasNewPins = missedWayIds.some((wayId) => !pinnedWayIds.includes(wayId));

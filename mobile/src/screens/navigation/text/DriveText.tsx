@@ -20,7 +20,9 @@ interface Props extends Omit<ComponentProps<typeof Copy>, 'variant' | 'fixedSize
 
 const DriveText = ({ size, style, ...rest }: Props): ReactElement => {
   const { variant, points, growth } = SIZES[size];
-  const fontSize = Math.round(points + growth * useContext(TextBoostContext));
+  const boost = useContext(TextBoostContext);
+  // On a crowded screen the rest shrinks, but a warning keeps at least its default size.
+  const fontSize = Math.round(points + growth * (size === 'warning' ? Math.max(0, boost) : boost));
   return (
     <Copy
       fixedSize
