@@ -16,6 +16,7 @@ import { joinEnds } from './ends';
 import { includeRoads } from './includes';
 import { noticesFor } from './notices';
 import type { GeometryForm } from './path';
+import { pinObstacles } from './pinObstacles';
 import { Plateaus } from './Plateaus';
 import type { Route } from './route';
 import { Trip } from './Trip';
@@ -70,7 +71,7 @@ export class Planner {
     const trip = new Trip(graph, this.search, prices, traffic, new Set(excludedWays));
 
     const { dropped, ...outline } = includeRoads(trip, joinEnds(trip, plan), plan.includeWayIds);
-    const paths = chooseCandidates(trip, this.plateaus, outline);
+    const paths = chooseCandidates(trip, this.plateaus, pinObstacles(trip, outline));
     const late = paths.find((route) => outlastsWindow(route, prices, startMs));
     if (late) return this.planLasting(travelTimeS(late), request, options);
 

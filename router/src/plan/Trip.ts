@@ -7,7 +7,7 @@ import type { Graph } from '../graph/graph';
 import { ArcFlag, type RoadGraph } from '../graph/layout';
 import { edgeOf } from '../graph/read';
 import type { LegSearch, SearchLimits } from '../search/LegSearch';
-import { APPROXIMATE_INFLATION } from '../search/stages';
+import { APPROXIMATE_STAGES } from '../search/stages';
 import { isClosed, type TrafficSnapshot } from '../traffic/snapshot';
 import { type CostedCourse, findCourse, type Itinerary } from './course';
 import { isOpenMainRoad, type Route, timeCourse } from './route';
@@ -72,7 +72,7 @@ export class Trip {
 
   /** Null unless it costs clearly less than `maxCost`. */
   findBalancedRoute(itinerary: Itinerary, maxCost?: number): Route | null {
-    return this.route('balanced', itinerary, {}, { maxCost, minInflation: APPROXIMATE_INFLATION });
+    return this.route('balanced', itinerary, {}, { maxCost, stages: APPROXIMATE_STAGES });
   }
 
   /** Goes round jams and closures, but by no lane that it would not use on empty roads. */

@@ -15,6 +15,8 @@ const SAME_ROUTE = { share: 0.97, seconds: 30 };
 /** Any other candidate may share no more than this with one already chosen. */
 const MAX_SHARED = 0.85;
 const MAX_TIME_RATIO = 1.5;
+/** With more, only an alternative is tried, since that balances every leg too. */
+const MAX_BALANCED_WAYPOINTS = 1;
 
 /** How much of a route's length another route also drives. */
 function sharedShare(graph: RoadGraph, route: Route, other: Route): number {
@@ -62,7 +64,7 @@ export function chooseCandidates(trip: Trip, plateaus: Plateaus, outline: Outlin
   };
 
   // A route that is both the widest and the fastest is the best balance of the two as well.
-  if (!isOneRoute) {
+  if (!isOneRoute && itinerary.waypoints.length <= MAX_BALANCED_WAYPOINTS) {
     const bestBalancedCost = Math.min(
       fastest.cost + CAUTION.balanced * fastest.exposureS,
       widest.cost - (CAUTION.widest - CAUTION.balanced) * widest.exposureS,

@@ -1,5 +1,6 @@
 import type { Progress, Weighting } from '../cost/Weighting';
 import type { LegSearch, SearchLimits } from '../search/LegSearch';
+import { WAYPOINT_STAGES } from '../search/stages';
 import { type Course, joinsAtM, leavesAtM } from './path';
 import type { Spot } from './snap';
 
@@ -53,6 +54,7 @@ export function findCourse(
   limits: SearchLimits = {},
 ): CostedCourse | null {
   const { origin, waypoints, destination } = itinerary;
+  const stages = limits.stages ?? (waypoints.length > 0 ? WAYPOINT_STAGES : undefined);
   const restOf = (arc: number, fromM: number): number =>
     weighting.partCost(arc, fromM, weighting.graph.edgeLengthM[arc >> 1]);
 
@@ -68,7 +70,7 @@ export function findCourse(
       arcs,
       cost: arcs.reduce((sum, arc) => sum + restOf(arc, 0), 0),
     }));
-    underway = search.findEach(weighting, starts, goals, limits).flatMap((leg) => {
+    underway = search.findEach(weighting, starts, goals, { stages }).flatMap((leg) => {
       if (!leg) return [];
       const { arcs: before, startM } = starts[leg.start];
       return { state: leg.state, cost: leg.cost, arcs: before.concat(leg.arcs), startM };
@@ -83,7 +85,7 @@ export function findCourse(
     cost: weighting.partCost(arc, 0, atM),
   }));
   const maxCost = Math.min(best?.cost ?? Infinity, limits.maxCost ?? Infinity);
-  const leg = search.find(weighting, underway, goals, { ...limits, maxCost });
+  const leg = search.find(weighting, underway, goals, { stages, maxCost });
   if (!leg) return best;
   const { arcs, startM } = underway[leg.start];
   return { arcs: arcs.concat(leg.arcs), startM, endM: destination[leg.goal].atM, cost: leg.cost };

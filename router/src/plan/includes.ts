@@ -3,6 +3,8 @@ import type { LonLat, PlanNotice } from '@wide-berth/core';
 import { gravityOf, LAST_RESORT } from '../cost/lastResorts';
 import { ArcFlag, type RoadGraph } from '../graph/layout';
 import { arcsAlong, isOpen, lengthOf, reversed, wayOf, waysWithId } from '../graph/read';
+import type { SearchLimits } from '../search/LegSearch';
+import { APPROXIMATE_STAGES } from '../search/stages';
 import type { Waypoint } from './course';
 import type { Outline } from './ends';
 import { likelyOrders, middleOf } from './includeOrder';
@@ -43,12 +45,17 @@ function endsOn({ graph }: Trip, { itinerary }: Outline, way: number): boolean {
 }
 
 /** Null if passing them would take a U-turn, a closed road or a breach that the trip can do without. */
-function outlineThrough(trip: Trip, direct: Outline, includes: Include[]): Outline | null {
+function outlineThrough(
+  trip: Trip,
+  direct: Outline,
+  includes: Include[],
+  limits?: SearchLimits,
+): Outline | null {
   if (includes.length === 0) return direct;
   let best: Outline | null = null;
   for (const order of likelyOrders(trip.graph, direct.fastest, includes)) {
     const itinerary = { ...direct.itinerary, waypoints: order.map(({ waypoint }) => waypoint) };
-    const fastest = trip.route('fastest', itinerary);
+    const fastest = trip.route('fastest', itinerary, {}, limits);
     if (!fastest || gravityOf(fastest.cost) > gravityOf(direct.fastest.cost)) continue;
     if (!best || fastest.cost < best.fastest.cost) best = { itinerary, fastest };
   }
@@ -83,14 +90,22 @@ export function includeRoads(
     return { osmWayId, waypoint, position: middleOf(graph, heart[heart.length >> 1]) };
   });
 
-  let outline = outlineThrough(trip, direct, includes);
-  if (outline) return { ...outline, dropped };
-
-  const kept = includes.flatMap((include) => {
-    if (includes.length > 1 && outlineThrough(trip, direct, [include])) return include;
+  const keepIfDrivable = (include: Include): Include | [] => {
+    if (outlineThrough(trip, direct, [include], { stages: APPROXIMATE_STAGES })) return include;
     const forAccess = include.waypoint[0].some((arc) => prices.tariff.priceOf(arc).zones);
     return drop(include.osmWayId, forAccess ? 'barred' : 'unreachable');
-  });
+  };
+  // Checking the likely dead ends first usually spares a failed search through every road.
+  const weighting = trip.weighting('fastest');
+  const plausible = includes.flatMap((include) =>
+    include.waypoint.some((arcs) => trip.search.isLikelyThroughRoad(weighting, arcs))
+      ? include
+      : keepIfDrivable(include),
+  );
+  let outline = outlineThrough(trip, direct, plausible);
+  if (outline) return { ...outline, dropped };
+
+  const kept = plausible.flatMap(keepIfDrivable);
   // Roads that can each be reached may still rule one another out, as two one-way exits do.
   while (!(outline = outlineThrough(trip, direct, kept))) drop(kept.pop()!.osmWayId, 'unreachable');
   return { ...outline, dropped };

@@ -17,7 +17,7 @@ import { pathLine } from '../describe';
 import type { RoadNetwork } from '../graph/layout';
 import { parseText, roadOf, wayOf } from '../graph/read';
 import { findMove, isUturn, type SequenceRule } from '../graph/turns';
-import { APPROXIMATE_INFLATION } from '../search/stages';
+import { APPROXIMATE_STAGES } from '../search/stages';
 import { findCourse, type Itinerary } from './course';
 import { type GeometryForm, joinsAtM, leavesAtM, PathFlag } from './path';
 import { breaksSign, type Route } from './route';
@@ -56,7 +56,7 @@ function turnsRound(graph: RoadNetwork, { arcs, cost }: Route): boolean {
   });
 }
 
-/** Explains a detour by the first sign that keeps this vehicle off a small car's route. */
+/** Explains a detour by the first sign that keeps this vehicle off a small car's direct route. */
 function directRouteBarred(
   trip: Trip,
   itinerary: Itinerary,
@@ -64,14 +64,14 @@ function directRouteBarred(
   form: GeometryForm,
 ): Notice[] {
   const { graph, prices, search, excludedWays } = trip;
-  // A lorry's bounds steer its search clear of most signs, so it may never have met the obstacle.
+  // A large vehicle's bounds steer its search clear of most signs, so it may not have met the obstacle.
   if (!prices.metBarredRoad && !(prices.tariff.pace in LEAST_VEHICLES)) return [];
   const carPrices = prices.with({ vehicle: MODEL_VEHICLES.car });
   const direct = findCourse(
     search,
     new Weighting(carPrices, 'fastest', { excludedWays }),
-    itinerary,
-    { minInflation: APPROXIMATE_INFLATION },
+    { ...itinerary, waypoints: [] },
+    { stages: APPROXIMATE_STAGES },
   );
   if (!direct?.arcs.some((arc) => prices.isBarred(arc))) return [];
   const obstacle = obstaclesOn(trip, [trip.time(direct)]).find(({ osmWayId }) =>

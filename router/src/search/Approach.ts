@@ -8,6 +8,8 @@ import { Phase } from './Labels';
 
 /** Leaves room to add the longest route's bound to a seed without reaching `UNREACHABLE`. */
 const DEAREST_SEED = UNREACHABLE >> 1;
+/** Obstacles often come in a row. */
+const STEPS_PAST_WALL = 300;
 
 /**
  * Bounds the cost to a goal. The hierarchy knows nothing of this vehicle's obstacles, so an exact
@@ -19,12 +21,13 @@ export class Approach implements Guide {
   inflation = 1;
   /** How many steps the exact search had taken when it last had to use a last resort. */
   stepsToLastWall = 0;
-  private readonly frontier: Frontier;
+  /** How many it has taken in all. */
+  steps = 0;
+  readonly frontier: Frontier;
   private readonly toRim: Potential;
   /** The least exact cost from each junction inside the rim. */
   private readonly inside = new Map<number, number>();
   private rimCost = 0;
-  private steps = 0;
   private bound: Int32Array = new Int32Array();
 
   constructor(private readonly graph: Graph) {
@@ -39,15 +42,18 @@ export class Approach implements Guide {
     this.frontier.start(weighting, localBranches, goals);
   }
 
-  /** Carries the exact search on until it has taken so many steps between hubs in all. */
-  widen(steps: number): void {
+  /** Continues the exact search to `steps` hub steps in all, or until its cost rises by `wallCost`. */
+  widen(steps: number, wallCost: number): void {
     const { frontier, inside } = this;
+    const maxRimCost = this.rimCost + wallCost;
+    let maxSteps = steps;
     for (let key = frontier.leastKey; key < Infinity; key = frontier.leastKey) {
       const atHub = key > -Infinity;
       if (atHub) {
         if (key > this.rimCost + LEAST_LAST_RESORT) this.stepsToLastWall = this.steps;
         this.rimCost = key;
-        if (this.steps++ >= steps) break;
+        if (key >= maxRimCost) maxSteps = Math.min(maxSteps, this.steps + STEPS_PAST_WALL);
+        if (this.steps++ >= maxSteps) break;
       }
       const label = frontier.advance();
       if (!atHub || label < 0) continue;

@@ -73,7 +73,12 @@ export class Frontier {
 
   /** The way that has come nearest the goal took a last resort, and no other is catching up. */
   get isStalled(): boolean {
-    return this.nearest.key > this.leastKey + LEAST_LAST_RESORT && this.leastKey > -Infinity;
+    return this.stallCost > LEAST_LAST_RESORT && this.leastKey > -Infinity;
+  }
+
+  /** How much dearer the way that has come nearest the goal is than the cheapest one waiting. */
+  get stallCost(): number {
+    return this.nearest.key - this.leastKey;
   }
 
   junctionOf(label: number): number {
@@ -132,6 +137,16 @@ export class Frontier {
       if (isLocal || armArc[arm] !== (arc ^ 1)) this.drive(label, arc, armArc[arm]);
     }
     return label;
+  }
+
+  /** Whether `steps` hubs can be reached from the end of `arc` with no last resort. */
+  canEscape(weighting: Weighting, arc: number, steps: number): boolean {
+    this.start(weighting, [this.graph.edgeBranch[arc >> 1]], [{ state: arc, cost: 0 }]);
+    for (let stepCount = 0; stepCount < steps; this.advance()) {
+      if (this.leastKey >= LEAST_LAST_RESORT) return false;
+      if (this.leastKey > -Infinity) stepCount++;
+    }
+    return true;
   }
 
   /** The start that a label comes from, and the arcs since that start's own. */

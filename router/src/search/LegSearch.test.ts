@@ -16,7 +16,7 @@ const SEEDS = Array.from({ length: 36 }, (_, seed) => seed);
 const SEARCHES_PER_MAP = 15;
 /** With no exact search around the goal, even a small map is crossed on the hierarchy's bounds. */
 const BOUNDS_ALONE: Stage[] = [{ steps: 1e6, approachSteps: 0, inflation: 1 }];
-const MANY_STAGES: Stage[] = [{ steps: 7, approachSteps: 2, inflation: 1 }];
+const MANY_STAGES: Stage[] = [{ steps: 7, approachSteps: 2, inflation: 1, maxStalledSteps: 3 }];
 const INFLATION = 1.25;
 const INFLATED: Stage[] = [{ steps: 1e6, approachSteps: 2, inflation: INFLATION }];
 

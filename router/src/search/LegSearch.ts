@@ -6,7 +6,9 @@ import { tailOf } from '../graph/read';
 import { arcOfState } from '../graph/turns';
 import { Approach } from './Approach';
 import { Frontier } from './Frontier';
-import { STAGES, WALLED_IN } from './stages';
+import { type Stage, STAGES, WALLED_IN } from './stages';
+
+const ESCAPE_STEPS = 200;
 
 /** Arcs that a leg may end by driving, and what they cost without the turns onto each. */
 export interface Goal {
@@ -25,8 +27,7 @@ export interface Leg extends Progress {
 export interface SearchLimits {
   /** Legs that cost this much or more are not searched for. */
   maxCost?: number;
-  /** Above 1, the search is quicker, and its result may cost up to this factor too much. */
-  minInflation?: number;
+  stages?: readonly Stage[];
 }
 
 /** Finds cheapest ways by A*. It holds scratch memory, so reuse one for all of a thread's plans. */
@@ -40,11 +41,11 @@ export class LegSearch {
   private wall: { tariff: Tariff; goalArc: number; steps: number } | null = null;
   private stepsLeft = 0;
   private maxStalledSteps = Infinity;
-  private minInflation = 1;
+  private stages: readonly Stage[] = [];
 
   constructor(
     private readonly graph: Graph,
-    private readonly stages = STAGES,
+    private readonly defaultStages = STAGES,
   ) {
     this.frontier = new Frontier(graph, 0);
     this.approach = new Approach(graph);
@@ -57,14 +58,23 @@ export class LegSearch {
     this.wall = null;
   }
 
+  /** The most backward steps that a search of this plan took to get past the obstacles at its goal. */
+  get wallSteps(): number {
+    return this.wall?.steps ?? 0;
+  }
+
+  forgetWall(): void {
+    this.wall = null;
+  }
+
   /** The cheapest way from any start to any goal, if one is within the limits. */
   find(
     weighting: Weighting,
     starts: readonly Progress[],
     goals: readonly Goal[],
-    { maxCost = Infinity, minInflation = 1 }: SearchLimits = {},
+    { maxCost = Infinity, stages = this.defaultStages }: SearchLimits = {},
   ): Leg | null {
-    this.minInflation = minInflation;
+    this.stages = stages;
     return this.reach(weighting, this.setOut(weighting, starts, goals), goals, maxCost);
   }
 
@@ -73,11 +83,19 @@ export class LegSearch {
     weighting: Weighting,
     starts: readonly Progress[],
     goals: readonly Goal[],
-    { minInflation = 1 }: SearchLimits = {},
+    { stages = this.defaultStages }: SearchLimits = {},
   ): (Leg | null)[] {
-    this.minInflation = minInflation;
+    this.stages = stages;
     const localBranches = this.setOut(weighting, starts, goals);
     return goals.map((goal) => this.reach(weighting, localBranches, [goal], Infinity));
+  }
+
+  /** A quick local guess at whether `arcs` can be both reached and left with no last resort. */
+  isLikelyThroughRoad(weighting: Weighting, arcs: readonly number[]): boolean {
+    return (
+      this.frontier.canEscape(weighting, arcs[arcs.length - 1], ESCAPE_STEPS) &&
+      this.approach.frontier.canEscape(weighting, arcs[0] ^ 1, ESCAPE_STEPS)
+    );
   }
 
   private setOut(
@@ -133,14 +151,25 @@ export class LegSearch {
     arrive: (label: number) => void,
   ): void {
     const { frontier, approach, wall } = this;
+    const secondStage = this.stages === this.defaultStages ? this.secondStage : 1;
     let stage = 0;
+    let wallCost = Infinity;
     let leastSteps = wall?.tariff === tariff && wall.goalArc === goalArc ? wall.steps : 0;
     do {
-      this.beginStage(stage, leastSteps);
+      this.beginStage(stage, leastSteps, wallCost);
       for (let label; (label = this.advanceTo(goalJunctions, best.cost)) >= 0;) arrive(label);
-      if (frontier.isStalled && leastSteps < WALLED_IN.mostSteps) {
-        leastSteps = Math.max(WALLED_IN.leastSteps, WALLED_IN.growth * leastSteps);
-      } else stage = Math.max(stage + 1, this.secondStage);
+      const canWiden =
+        approach.steps < WALLED_IN.mostSteps && approach.frontier.leastKey < Infinity;
+      if (frontier.isStalled && canWiden) {
+        const stepsSinceWall = approach.steps - approach.stepsToLastWall;
+        leastSteps =
+          approach.steps + Math.max(WALLED_IN.leastSteps, WALLED_IN.growth * stepsSinceWall);
+        wallCost = WALLED_IN.stallCostShare * frontier.stallCost;
+      } else {
+        stage = Math.max(stage + 1, secondStage);
+        leastSteps = Math.min(leastSteps, approach.steps);
+        wallCost = Infinity;
+      }
     } while (frontier.leastKey < best.cost);
     const steps = approach.stepsToLastWall;
     if (steps > (wall?.steps ?? 0)) this.wall = { tariff, goalArc, steps };
@@ -160,17 +189,16 @@ export class LegSearch {
   }
 
   /** Past the last stage, both sides take equal turns. */
-  private beginStage(stage: number, leastSteps: number): void {
+  private beginStage(stage: number, leastSteps: number, wallCost: number): void {
     const { stages, approach, frontier } = this;
     const listed = Math.min(stage, stages.length - 1);
-    const { steps, approachSteps, maxStalledSteps = Infinity } = stages[listed];
-    const inflation = Math.max(stages[listed].inflation, this.minInflation);
+    const { steps, approachSteps, inflation, maxStalledSteps = Infinity } = stages[listed];
     this.checkpoint?.();
     this.stepsLeft = steps;
     this.maxStalledSteps = maxStalledSteps;
-    if (stages[listed].inflation > 1) this.secondStage = listed;
+    if (inflation > 1 && stages === this.defaultStages) this.secondStage = listed;
     approach.inflation = inflation;
-    approach.widen(leastSteps + approachSteps + steps * (stage - listed));
+    approach.widen(leastSteps + approachSteps + steps * (stage - listed), wallCost);
     frontier.reopenAbove = inflation > 1 ? LEAST_LAST_RESORT : 0;
     frontier.defersSideRoads = inflation > 1;
     frontier.follow(approach);

@@ -21,8 +21,26 @@ export const STAGES: readonly Stage[] = [
   { steps: 40000, approachSteps: 10000, inflation: 1.6 },
 ];
 
-/** While a search is stalled at an obstacle, the exact search grows by these steps to get past it. */
-export const WALLED_IN = { leastSteps: 250, growth: 3, mostSteps: 60_000 };
+/**
+ * While a search is stalled at an obstacle, the exact search grows by these steps to get past it. It
+ * stops early once it has paid a share of the stall's cost, which may count several obstacles.
+ */
+export const WALLED_IN = { leastSteps: 250, growth: 2, mostSteps: 60_000, stallCostShare: 0.03 };
 
-/** For routes that need only be close to the cheapest. The widest and the fastest are exact. */
-export const APPROXIMATE_INFLATION = 1.02;
+const QUICK_FALLBACK_STAGES: readonly Stage[] = [
+  { steps: 1500, approachSteps: 300, inflation: 1.1, maxStalledSteps: 300 },
+  { steps: 5000, approachSteps: 1000, inflation: 1.25 },
+  { steps: 40000, approachSteps: 5000, inflation: 1.6 },
+];
+
+/** For the legs of a route with waypoints, which are too many for each to take long. */
+export const WAYPOINT_STAGES: readonly Stage[] = [
+  { steps: 1000, approachSteps: 40, inflation: 1, maxStalledSteps: 300 },
+  ...QUICK_FALLBACK_STAGES,
+];
+
+/** For routes other than the widest and the fastest, which need only be close to the cheapest. */
+export const APPROXIMATE_STAGES: readonly Stage[] = [
+  { steps: 1500, approachSteps: 12, inflation: 1.02, maxStalledSteps: 300 },
+  ...QUICK_FALLBACK_STAGES,
+];
