@@ -31,9 +31,3 @@ export const is = (property: string, value: string | boolean): Expression => [
   ['get', property],
   value,
 ];
-
-export const isNot = (property: string, value: string | boolean): Expression => [
-  '!=',
-  ['get', property],
-  value,
-];

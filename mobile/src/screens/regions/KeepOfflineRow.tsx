@@ -32,7 +32,10 @@ const KeepOfflineRow = ({ line }: { line: readonly LonLat[] }): ReactElement => 
   const online = useStoreValue(selectOnline);
   const listed = useStoreValue(({ regions }) => regions.map(({ bbox }) => bbox), shallowEqual);
   const usable = useStoreValue(
-    ({ regions }) => regions.filter(({ fileName }) => fileName).map(({ bbox }) => bbox),
+    ({ regions }) =>
+      regions
+        .filter(({ fileName, fault }) => fileName && fault?.cause !== 'damaged')
+        .map(({ bbox }) => bbox),
     shallowEqual,
   );
   const ordered = useMemo(() => covers(listed, line), [listed, line]);

@@ -130,6 +130,15 @@ test('an update replaces the old copy only once it is whole', async () => {
   expect(await app.files.list()).toHaveLength(1);
 });
 
+test('cancelling a first download leaves no region and no file', async () => {
+  const app = await start();
+  const cancelled = partWay(app, () => app.dispatch(downloadCancelled(app.region().id)));
+  app.dispatch(regionOrdered(ORDER));
+  await cancelled;
+  expect(app.getState().regions).toEqual([]);
+  expect(await app.files.list()).toEqual([]);
+});
+
 test('cancelling an update keeps the old copy and nothing else', async () => {
   const app = await withReadyRegion();
   const before = app.region();
