@@ -3,7 +3,8 @@ import type { Fix } from '../model';
 import { cameraPrompts } from './cameras';
 import { type Guide, nextStepIndex } from './guide';
 import { leadsAt } from './leads';
-import { isUnderWay, type Motion, NO_MOTION, observe } from './motion';
+import { pointOnLine } from './measuredLine';
+import { isUnderWay, type Motion, NO_MOTION, observe, reachM } from './motion';
 import { OFF_ROUTE_M, ON_ROUTE_M } from './offRouteTimer';
 import { type Progress, progressAtFix, progressByReckoning, progressFrom } from './progress';
 import type { Prompt } from './prompt';
@@ -78,8 +79,22 @@ export const startGuidance = (
   },
 });
 
+/** A first fix has no earlier one to be checked against, so it is checked against the route. */
+function isUnexpectedFirstFix(
+  guide: Guide,
+  { motion, progress }: GuidanceState,
+  fix: Fix,
+): boolean {
+  if (motion.heard) return false;
+  const fromExpectedM = distanceM(toLonLat(fix), pointOnLine(guide.line, progress.atM));
+  return fromExpectedM > progress.joinGapM + reachM(1);
+}
+
 function locate(guide: Guide, state: GuidanceState, input: Fix | ClockTick): GuidanceState {
   const isTick = 'sinceLastFixMs' in input;
+  if (!isTick && isUnexpectedFirstFix(guide, state, input)) {
+    return { ...state, motion: { ...state.motion, heard: input } };
+  }
   const motion = isTick ? state.motion : observe(state.motion, input);
 
   if (!isTick && motion.fix === input) {

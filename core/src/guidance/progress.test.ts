@@ -90,16 +90,23 @@ describe('following', () => {
     expect(trip.said[0]).toBe('Head north and turn right onto Mill Lane.');
   });
 
-  test('a wild first fix that lands beyond a turn does not silence that turn', () => {
+  test('a wild first fix that lands further along the route changes no prompt', () => {
     const trip = drive(corner, {
-      receiver: (pose, ms) => exactFix(ms === 0 ? { ...pose, at: spot(300, 1000) } : pose, ms),
+      receiver: (pose, ms) => exactFix(ms === 0 ? { ...pose, at: spot(0, 980) } : pose, ms),
+    });
+    expect(trip.said).toEqual(drive(corner).said);
+  });
+
+  test('a turn is still spoken after several wrong fixes beyond it', () => {
+    const trip = drive(corner, {
+      receiver: (pose, ms) => exactFix(ms < 3000 ? { ...pose, at: spot(300, 1000) } : pose, ms),
     });
     expect(trip.about('step 1 now')).toHaveLength(1);
   });
 
   test('a route taken while stationary 600 m along it starts from there', () => {
-    const trip = drive(corner, { poses: standStill({ at: spot(0, 600) }, 1) });
-    expect(trip.moments[0].view.atM).toBeCloseTo(600, -1);
+    const trip = drive(corner, { poses: standStill({ at: spot(0, 600) }, 2) });
+    expect(trip.moments[1].view.atM).toBeCloseTo(600, -1);
   });
 
   test('with no signal it waits at a turn rather than guess that it was taken', () => {

@@ -65,12 +65,11 @@ function trustIn(
   fix: Fix,
   motion: Motion,
   sinceS: number,
-  fromM: number,
+  isAtStart: boolean,
   surpriseM: number,
 ): number {
   if (fix.speedMps === null) return 1;
   // One stray fix must not carry a vehicle that has yet to set off past its first turn.
-  const isAtStart = sinceS === Infinity && fromM === 0 && surpriseM <= SEARCH_M;
   if (isAtStart && !isUnderWay(motion)) return 0;
   if (sinceS > MAX_COUNTED_GAP_S || Math.abs(surpriseM) > SEARCH_M) return 1;
   const driftM = isMoving(motion) ? 4 + 3 * sinceS : 2;
@@ -107,7 +106,11 @@ function follow(guide: Guide, last: Progress, motion: Motion, fix: Fix, gapS: nu
   let isAstray = awayM > OFF_ROUTE_M;
 
   if (fit) {
-    const trust = trustIn(fix, motion, sinceS, last.matchedM, fit.atM - expectedM);
+    const isAtStart =
+      last.matchedMs === null &&
+      last.matchedM === 0 &&
+      distanceM(toLonLat(fix), line.points[0]) <= reachM(1);
+    const trust = trustIn(fix, motion, sinceS, isAtStart, fit.atM - expectedM);
     const matchedM = Math.max(0, Math.min(line.lengthM, expectedM + (fit.atM - expectedM) * trust));
     next.matchedM = matchedM;
     next.matchedMs = fix.timeMs;
