@@ -1,4 +1,3 @@
-import type { Fix } from '@wide-berth/core';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +5,7 @@ import { usePrompts } from '../components/prompts/usePrompts';
 import { useServices } from '../services';
 import type { LocationPermission } from '../services/location';
 import { useStoreDispatch, useStoreValue } from '../store/hooks';
-import { permissionChecked, selectFix, selectPermission } from '../store/slices/location';
+import { permissionChecked, selectPermission } from '../store/slices/location';
 
 interface LocationAccess {
   permission: LocationPermission;
@@ -15,8 +14,6 @@ interface LocationAccess {
   /** Asks if need be, and explains a refusal. True once the position is good enough to guide by. */
   requireForGuidance(): Promise<boolean>;
 }
-
-export const usePosition = (): Fix | null => useStoreValue(selectFix);
 
 export function useLocationPermission(): LocationAccess {
   const { t } = useTranslation('location');

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { spot } from '../../../core/test/drawnRoute';
 import { LANE, limitOf, roadWith } from '../../../core/test/roads';
 import { CAR, CARAVAN } from '../../../dev/support/sampleVehicles';
-import { launchApp, press } from '../launchApp';
+import { launchApp, openTab, press } from '../launchApp';
 import { memoryServices } from '../memoryServices';
 import { asked, HERE, launchHere } from '../planning';
 
@@ -92,4 +92,13 @@ test('the location prompt can be dismissed, and Recentre still links to Settings
 
   await press('Recentre');
   expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+});
+
+test('tapping an avoided road in Settings moves the map to it', async () => {
+  const avoidedRoads = [{ osmWayId: '1', label: 'Mill Lane', geometry: roads[0].geometry }];
+  await launchApp(memoryServices({ avoidedRoads }, { roads }));
+  await openTab('Settings');
+  await press(/Roads you always avoid/);
+  await press(/A stretch of/);
+  expect(await screen.findByRole('button', { name: /^Way 1, narrow/ })).toBeOnTheScreen();
 });

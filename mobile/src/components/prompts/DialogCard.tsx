@@ -2,6 +2,7 @@ import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useLargeText } from '../../hooks/useTextScale';
 import { corner, lift, space, themedStyles } from '../../theme';
 import Button from '../Button';
 import Copy from '../Copy';
@@ -18,6 +19,7 @@ const DialogCard = ({ question, onAnswer }: Props): ReactElement => {
   const styles = useStyles();
   const { t } = useTranslation('common');
   const { title, message, icon, tone, field, confirmLabel, cancelLabel = t('cancel') } = question;
+  const largeText = useLargeText();
   const [text, setText] = useState(field?.initial ?? '');
   const answered = !field || text.trim() !== '';
   const accept = (): void => {
@@ -26,7 +28,7 @@ const DialogCard = ({ question, onAnswer }: Props): ReactElement => {
   return (
     <View style={styles.card}>
       <View style={styles.words}>
-        {icon && <IconDisc icon={icon} tone={tone} size={56} />}
+        {icon && !largeText && <IconDisc icon={icon} tone={tone} size={56} />}
         <Copy role="heading" variant="heading" centred>
           {title}
         </Copy>
