@@ -255,6 +255,10 @@ describe('starting on a pitch 300 m from the road', () => {
     expect(trip.about('join').map(({ text }) => text)).toEqual(['Join the route.']);
   });
 
+  test('the map faces the start of the route until the vehicle moves', () => {
+    expect(drive(corner, { origin, poses: waiting }).moments[0].view.headingDeg).toBeCloseTo(90, 0);
+  });
+
   test('leaving by another gate goes off route', () => {
     const poses = [
       ...waiting,

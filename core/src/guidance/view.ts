@@ -1,4 +1,4 @@
-import { distanceM, type LonLat, toLonLat } from '../geo';
+import { bearingDeg, distanceM, type LonLat, toLonLat } from '../geo';
 import type { NearbyLimit, RouteSegment, Step } from '../model';
 import { isSingleTrack, speedLimitFor } from '../rules';
 import { type CameraSite, isInAlertRange } from './cameras';
@@ -75,6 +75,9 @@ export function guidanceView(guide: Guide, state: GuidanceState): GuidanceView {
   const following = phase === 'following';
   const onLine = !motion.fix || (following && progress.awayM <= ON_ROUTE_M && !wrongTurn);
   const at = motion.fix && !onLine ? toLonLat(motion.fix) : pointOnLine(line, atM);
+  // Until the vehicle has a heading of its own, the map faces the way that it should go.
+  const routeHeadingDeg =
+    phase === 'joining' && !onLine ? bearingDeg(at, line.points[0]) : headingOnLine(line, atM);
   const road = following && progress.astrayS === null ? segmentAt(guide, atM) : null;
 
   const index = nextStepIndex(guide, atM);
@@ -100,7 +103,7 @@ export function guidanceView(guide: Guide, state: GuidanceState): GuidanceView {
     at,
     onLine,
     atM,
-    headingDeg: (onLine ? null : motion.headingDeg) ?? headingOnLine(line, atM),
+    headingDeg: (onLine ? null : motion.headingDeg) ?? routeHeadingDeg,
     speedMps: motion.fix && !signalLost ? motion.speedMps : null,
     toStartM: distanceM(at, line.points[0]),
     step,
