@@ -91,6 +91,13 @@ describe('access', () => {
     },
   );
 
+  it('passes through an unsigned driveway only when nothing else connects', async () => {
+    const driveway = { highway: 'service', service: 'driveway' };
+    expect(await offersShortCut(driveway, {})).toBe(false);
+    const route = (await onlyWayMap(driveway)).route('A', 'D');
+    expect(route).toMatchObject({ ways: ['AB', 'BMC', 'CD'], verdict: 'caution' });
+  });
+
   it('refuses to pass through private land even when nothing else joins two main roads', async () => {
     const map = await sketch('A---B-C---D', {
       cellM: 1000,
@@ -190,8 +197,8 @@ describe('when the way is barred', () => {
 
   it("shows a small car's route as a simplified line", async () => {
     const map = await shortCutMap({}, { maxheight: `9'9"` });
-    const expectedLine = [map.point('A'), map.point('D')].map((point) =>
-      point.map((degrees) => expect.closeTo(degrees, 5)),
+    const expectedLine = [...'ABCD'].map((node) =>
+      map.point(node).map((degrees) => expect.closeTo(degrees, 5)),
     );
     const { notices } = map.plan('A', 'D', { vehicle: HGV });
     expect(notices).toMatchObject([{ code: 'direct_route_barred', geometry: expectedLine }]);

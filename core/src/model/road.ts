@@ -90,6 +90,8 @@ export interface RoadFacts {
   bans?: RoadBan[];
   /** Open only to arrive or leave, never to pass through. */
   access?: 'destination' | 'private';
+  /** No sign gives `access`; it follows from the kind of road, such as a driveway. */
+  accessInferred?: true;
   features?: RoadFeature[];
   passingPlaceCount?: number;
   bridge?: true;

@@ -71,13 +71,20 @@ export class Weighting {
       : { state: graph.moveTo[move], cost: turned + this.prices.moveCost(move) };
   }
 
+  /** An unsigned driveway may be crossed when nothing else connects. Private land never may. */
+  private getZoneCrossingCost(arc: number, price: Price): number {
+    const { accessInferred, gated } = this.prices.profiles.profileOf(arc);
+    const isPrivateLand = price.zones & Zone.private && (gated || !accessInferred);
+    return isPrivateLand ? Infinity : LAST_RESORT.rule;
+  }
+
   private surcharge(surcharges: Surcharges, arc: number, price: Price, share: number): number {
     const { traffic, excludedWays, crossedZoneEdges, toleratedEdges } = surcharges;
     const edge = arc >> 1;
     const lengthM = share * this.graph.edgeLengthM[edge];
     let cost = 0;
     if (price.zones && crossedZoneEdges?.has(edge)) {
-      cost += price.zones & Zone.private ? Infinity : LAST_RESORT.rule;
+      cost += this.getZoneCrossingCost(arc, price);
     }
     if (excludedWays?.has(this.graph.edgeWay[edge])) {
       cost += LAST_RESORT.unwanted + lengthM * LAST_RESORT.unwantedPerM;

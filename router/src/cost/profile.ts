@@ -55,6 +55,7 @@ export const profileOf = (road: RoadFacts, run: Run, around: Surroundings): Road
   unmarked: road.unmarked,
   builtUp: road.builtUp,
   access: road.access,
+  accessInferred: road.accessInferred,
   bridge: road.singleTrack && road.bridge,
   toll: road.toll,
   stub: around.stub,

@@ -11,8 +11,11 @@ const BACKSLASH = 92;
 const MAX_BYTES_PER_VALUE = 14;
 /** A map point this close to either end of the trip would only repeat it. */
 const SAME_POINT_M = 0.2;
-/** In millionths of a degree: three or four metres. */
-const SLIGHT_BEND = 40;
+/** Simplification tolerances, in millionths of a degree. Ten is about a metre. */
+export const OVERVIEW_TOLERANCE = 100;
+const LONG_LINE_TOLERANCE = 10;
+/** About 100 miles. A line with more points is simplified, to keep the reply small. */
+const LONG_LINE_POINTS = 4000;
 const MAX_DROPPED_IN_A_ROW = 7;
 
 export interface Line {
@@ -24,13 +27,18 @@ export interface Line {
 
 let scratch = new Int32Array(1 << 12);
 
-export function traceLine(graph: RoadGraph, { arcs, startM, endM }: Course): Line {
+export function traceLine(
+  graph: RoadGraph,
+  { arcs, startM, endM }: Course,
+  minTolerance = 0,
+): Line {
   const { pointCoordinates, edgeFirstPoint, edgeLastPoint } = graph;
   const last = arcs.length - 1;
   let points = 2;
   for (const arc of arcs) points += edgeLastPoint[arc >> 1] - edgeFirstPoint[arc >> 1];
   if (scratch.length < 2 * points) scratch = new Int32Array(4 * points);
 
+  const tolerance = Math.max(minTolerance, points > LONG_LINE_POINTS ? LONG_LINE_TOLERANCE : 0);
   const coordinates = scratch;
   const indexAt = [0];
   coordinates.set(positionAlong(graph, arcs[0], startM).map(toMillionths));
@@ -48,10 +56,12 @@ export function traceLine(graph: RoadGraph, { arcs, startM, endM }: Course): Lin
     }
     const step = arc & 1 ? -1 : 1;
     let point = arc & 1 ? lastPoint - from : firstPoint + from;
+    const arcStart = length - 2;
     for (let left = to - from; left >= 0; left--, point += step) {
       coordinates[length++] = pointCoordinates[2 * point];
       coordinates[length++] = pointCoordinates[2 * point + 1];
     }
+    if (tolerance > 0) length = simplifyRange(coordinates, arcStart, length, tolerance);
     if (at < last) indexAt.push((length >> 1) - 1);
   }
   coordinates.set(positionAlong(graph, arcs[last], endM).map(toMillionths), length);
@@ -59,24 +69,29 @@ export function traceLine(graph: RoadGraph, { arcs, startM, endM }: Course): Lin
   return { coordinates: coordinates.subarray(0, length + 2), indexAt };
 }
 
-/** Drops, in place, the points that barely bend a line. */
-export function thinned(coordinates: Int32Array): Int32Array {
-  let kept = 0;
-  for (let at = 2, dropped = 0; at < coordinates.length; at += 2) {
-    if (at + 2 < coordinates.length && dropped++ < MAX_DROPPED_IN_A_ROW) {
+/** Drops, in place, the points that barely bend the line from `start` to `end`. Returns the new end. */
+function simplifyRange(
+  coordinates: Int32Array,
+  start: number,
+  end: number,
+  tolerance: number,
+): number {
+  let kept = start;
+  for (let at = start + 2, dropped = 0; at < end; at += 2) {
+    if (at + 2 < end && dropped++ < MAX_DROPPED_IN_A_ROW) {
       const x = coordinates[kept];
       const y = coordinates[kept + 1];
       const chordX = coordinates[at + 2] - x;
       const chordY = coordinates[at + 3] - y;
       const cross = (coordinates[at] - x) * chordY - (coordinates[at + 1] - y) * chordX;
-      if (cross * cross < SLIGHT_BEND ** 2 * (chordX * chordX + chordY * chordY)) continue;
+      if (cross * cross < tolerance * tolerance * (chordX * chordX + chordY * chordY)) continue;
     }
     kept += 2;
     dropped = 0;
     coordinates[kept] = coordinates[at];
     coordinates[kept + 1] = coordinates[at + 1];
   }
-  return coordinates.subarray(0, kept + 2);
+  return kept + 2;
 }
 
 function writeDelta(bytes: Uint8Array, start: number, delta: number): number {

@@ -4,7 +4,7 @@ import type { Course, GeometryForm, Path, VehicleView } from '../plan/path';
 import { camerasAlong } from './cameras';
 import { measureDrive, toOnePlace } from './drive';
 import { JsonWriter } from './jsonWriter';
-import { thinned, traceLine, writeLine } from './line';
+import { OVERVIEW_TOLERANCE, traceLine, writeLine } from './line';
 import { limitsNear } from './nearbyLimits';
 import { writePassingPlaces } from './passingPlaces';
 import type { DescribedGraph } from './roadside';
@@ -63,12 +63,12 @@ export function writePlan(found: FoundPlan): Uint8Array {
   return out.endList().syntax(',"notices":').value(found.notices).syntax('}').finished();
 }
 
-/** A course that is only to be glanced at, within a few metres of the road. */
+/** A course that is only to be glanced at, so its line is coarse. */
 export function pathLine(
   graph: DescribedGraph,
   course: Course,
   form: GeometryForm,
 ): LonLat[] | string {
-  writeLine(out.restart(), thinned(traceLine(graph, course).coordinates), form);
+  writeLine(out.restart(), traceLine(graph, course, OVERVIEW_TOLERANCE).coordinates, form);
   return JSON.parse(out.bytes.toString('latin1', 0, out.length));
 }

@@ -1,7 +1,6 @@
 import type { LonLat, RoadFacts, TravelDirection } from '@wide-berth/core';
 
 import { lowerBound } from './arrays';
-import type { SignsByDirection, WaySigns } from './input';
 import { ArcFlag, COORDINATE_SCALE, type RoadGraph } from './layout';
 
 export const edgeOf = (arc: number): number => arc >> 1;
@@ -43,11 +42,6 @@ export const roadOf = (graph: RoadGraph, way: number): RoadFacts => ({
   name: parseText<string | null>(graph, graph.wayName[way]),
   ...parseText<Omit<RoadFacts, 'osmWayId' | 'name'>>(graph, graph.wayFacts[way]),
 });
-
-export function signsOf(graph: RoadGraph, arc: number): WaySigns | undefined {
-  const text = graph.waySigns[wayOf(graph, arc)];
-  return text ? parseText<SignsByDirection>(graph, text)[directionOf(arc)] : undefined;
-}
 
 export function junctionRefOf(graph: RoadGraph, junction: number): string | undefined {
   const { numberedJunction, numberedJunctionRef } = graph;

@@ -96,6 +96,7 @@ export function readWay(way: MappedWay, context: WayContext): GraphWay | null {
   if (features.length > 0) road.features = features;
   const level = access.level ?? (isForAccessByDefault(tags) ? 'destination' : 'open');
   if (level !== 'open') road.access = level;
+  if (road.access && !access.level) road.accessInferred = true;
 
   return {
     road,
