@@ -9,8 +9,6 @@ import type { Route } from './route';
 import type { Trip } from './Trip';
 
 const MAX_LEGS_SEARCHED = 2;
-/** On a route with more hubs than this, a second attempt takes too long for how seldom it succeeds. */
-const RETRY_MAX_HUBS = 250;
 /** On a route with more hubs than this, no single side road is a large part of the way. */
 const SIDE_ROAD_MAX_HUBS = 24;
 const SIDE_ROAD_MIN_SHARE = 0.2;
@@ -70,6 +68,6 @@ export function* alternatives(
     const waypoints = itinerary.waypoints.toSpliced(leg, 0, [[arc]]);
     yield trip.findBalancedRoute({ ...itinerary, waypoints });
     legsSearched += itinerary.waypoints.length + 1;
-    if (legsSearched >= MAX_LEGS_SEARCHED || hubs.length > RETRY_MAX_HUBS) return;
+    if (legsSearched >= MAX_LEGS_SEARCHED) return;
   }
 }
