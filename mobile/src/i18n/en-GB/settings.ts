@@ -81,7 +81,7 @@ export const settings = {
       },
       software: {
         label: 'Drawing',
-        hint: 'MapLibre (BSD licence), Noto Sans (SIL Open Font Licence) and Ionicons (MIT licence).',
+        hint: 'MapLibre (BSD licence), Noto Sans (SIL Open Font Licence), Material Design Icons (Apache licence) and Ionicons (MIT licence).',
       },
     },
   },
