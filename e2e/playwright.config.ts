@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { CHROMIUM } from './support/chromium';
+import { CHROMIUM, CHROMIUM_WITHOUT_DRAW_CALLS } from './support/chromium';
 import { PHONE } from './support/screens';
 
 export default defineConfig({
@@ -15,7 +15,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
-    launchOptions: CHROMIUM,
+    launchOptions: process.env.SHOTS_DIR ? CHROMIUM : CHROMIUM_WITHOUT_DRAW_CALLS,
     viewport: PHONE,
     isMobile: true,
     hasTouch: true,

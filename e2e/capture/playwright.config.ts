@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import config from '../playwright.config';
+import { CHROMIUM } from '../support/chromium';
 
 export default defineConfig(config, {
   testDir: '.',
@@ -8,4 +9,5 @@ export default defineConfig(config, {
   globalSetup: '../support/webBuild.ts',
   timeout: 600_000,
   workers: 1,
+  use: { launchOptions: CHROMIUM },
 });

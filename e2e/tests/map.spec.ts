@@ -1,10 +1,13 @@
 import { measureRoute, pointOnLine, toLatLon } from '@wide-berth/core';
 import { landmark } from '@wide-berth/dev/district/landmarks';
 
+import { CHROMIUM } from '../support/chromium';
 import { Driver } from '../support/drive';
 import { DrawnMap } from '../support/map';
 import { exploreAt, planTo } from '../support/planning';
 import { expect, test } from '../support/test';
+
+test.use({ launchOptions: CHROMIUM });
 
 const NARROW = { day: '#EA8A00', night: '#FBB224' };
 const NORTH_SEA = { lat: 55, lon: 1 };

@@ -2,10 +2,13 @@ import { landmark } from '@wide-berth/dev/district/landmarks';
 import { onMap } from '@wide-berth/dev/district/shapes';
 import { CAR, CARAVAN } from '@wide-berth/dev/support/sampleVehicles';
 
+import { CHROMIUM } from '../support/chromium';
 import { DrawnMap } from '../support/map';
 import { planTo } from '../support/planning';
 import { getSquareAround, keepRegion, openWithRegions } from '../support/regions';
 import { expect, test } from '../support/test';
+
+test.use({ launchOptions: CHROMIUM });
 
 const CLEAR_GREEN = '#16A34A';
 const WIDTH_LIMITED_STREET = onMap([215, -250]);
