@@ -3,11 +3,11 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 // Packages that ship only as ES modules, beyond those that the preset transforms.
 const ES_MODULES = '@gorhom|@mapbox/tilebelt|@reduxjs|cheap-ruler|fflate|immer|react-redux|uuid';
 
-const project = (platform) => ({
+const createProject = (platform, testMatch) => ({
   displayName: platform,
   rootDir: __dirname,
   preset: `jest-expo/${platform}`,
-  testMatch: ['**/*.test.ts?(x)'],
+  testMatch,
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
@@ -15,4 +15,10 @@ const project = (platform) => ({
   ),
 });
 
-module.exports = { projects: ['ios', 'android'].map(project) };
+module.exports = {
+  projects: [
+    createProject('ios', ['**/*.test.ts?(x)']),
+    // Only screens and adapters depend on the platform.
+    createProject('android', ['<rootDir>/{adapters,test/screens}/**/*.test.ts?(x)']),
+  ],
+};
