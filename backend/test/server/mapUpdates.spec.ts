@@ -14,6 +14,18 @@ beforeAll(async () => void (server = await site.serve()));
 
 const versionOf = ({ headers }) => headers['x-map-version'];
 
+async function copyMissingTables(sourceSchema, targetSchema) {
+  const { pool } = site.database;
+  const { rows } = await pool.query('SELECT tablename FROM pg_tables WHERE schemaname = $1', [
+    sourceSchema,
+  ]);
+  for (const { tablename } of rows) {
+    await pool.query(
+      `CREATE TABLE IF NOT EXISTS ${targetSchema}.${tablename} AS TABLE ${sourceSchema}.${tablename}`,
+    );
+  }
+}
+
 it('puts a new import live on every backend with no failed or mixed answer', async () => {
   const backends = [server, await site.serve()];
   const tile = await server.http.get(CAMERA_TILE);
@@ -83,8 +95,10 @@ it('keeps the old map when an import is killed, or a second is started meanwhile
 
 it('keeps the old map when the new one cannot be loaded', async () => {
   const before = await server.plan();
-  const graphless = { ...(await currentMap(site.database)), ...nameNewMap() };
+  const liveMap = await currentMap(site.database);
+  const graphless = { ...liveMap, ...nameNewMap() };
   await createMapSchema(site.database, graphless.schema);
+  await copyMissingTables(liveMap.schema, graphless.schema);
   await publishMap(site.database, graphless);
 
   await eventually(() => expect(server.logLines.join('')).toContain('Import the map again'));
