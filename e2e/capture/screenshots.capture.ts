@@ -12,7 +12,7 @@ const OUTPUT_DIRECTORY = join(__dirname, '../../docs/images');
 const ANIMATION_MS = 3000;
 
 const OAKHAM = { lat: 52.6703, lon: -0.7289 };
-const NEWPORT = { lat: 51.5925, lon: -2.9895 };
+const NEWPORT = { lat: 51.5835, lon: -2.9945 };
 const ULLAPOOL = { lat: 57.8989, lon: -5.1597 };
 const DURNESS = {
   id: 'durness',
@@ -52,7 +52,7 @@ createTest('highlands-hebrides-2024-roads')('Navigation', async ({ app }) => {
   await app.open({ at: ULLAPOOL, vehicles: [MOTORHOME], places: [DURNESS] });
   await app.button('Home').click();
   const route = await driver.start();
-  await driver.along(route, 0, route.distanceM - 6500);
+  await driver.driveAndPark(route, 0, route.distanceM - 6500);
   await expect(app.text(/passing place/i).first()).toBeVisible();
   await saveScreenshot(app, 'navigation');
 });

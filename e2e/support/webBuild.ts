@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { mkdir, mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { availableParallelism, tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { runExpo } from '@wide-berth/dev/support/expo';
@@ -14,19 +14,25 @@ const METRO_CACHE = join(__dirname, '../.cache');
 /** Exports the production web build, unless WEB_BUILD_DIR already names one. */
 export default async function buildWebApp() {
   if (process.env.WEB_BUILD_DIR) return async () => {};
-  const folder = await mkdtemp(join(tmpdir(), 'wide-berth-web-'));
-  await exportWebApp(folder);
-  process.env.WEB_BUILD_DIR = folder;
-  return () => rm(folder, { recursive: true });
+  const outputDirectory = await mkdtemp(join(tmpdir(), 'wide-berth-web-'));
+  await exportWebApp(outputDirectory);
+  process.env.WEB_BUILD_DIR = outputDirectory;
+  return () => rm(outputDirectory, { recursive: true });
 }
 
-export async function exportWebApp(folder: string) {
+export async function exportWebApp(outputDirectory: string) {
   await mkdir(METRO_CACHE, { recursive: true });
+  // On two cores, Metro's default is one worker.
+  const workerArgs = ['--max-workers', String(availableParallelism())];
   const [code] = await once(
-    runExpo('mobile', ['export', '--platform', 'web', '--output-dir', folder], {
-      EXPO_PUBLIC_BACKEND_URL: BUILT_BACKEND_URL,
-      TMPDIR: METRO_CACHE,
-    }),
+    runExpo(
+      'mobile',
+      ['export', '--platform', 'web', '--output-dir', outputDirectory, ...workerArgs],
+      {
+        EXPO_PUBLIC_BACKEND_URL: BUILT_BACKEND_URL,
+        TMPDIR: METRO_CACHE,
+      },
+    ),
     'exit',
   );
   if (code !== 0) throw new Error('The web build failed.');
