@@ -20,6 +20,9 @@ export interface Plateau {
 
 const MAX_EXTRA_SHARE = 0.5;
 const MIN_LENGTH_SHARE = 0.08;
+/** A short trip has few plateaus and each search is cheap, so its threshold is lower. */
+const SHORT_TRIP_MIN_LENGTH_SHARE = 0.05;
+const SHORT_TRIP_MAX_S = 1200;
 /** How many hubs are looked around, in all, to find where the plateaus end. */
 const SURVEY_HUBS = 250;
 
@@ -65,8 +68,12 @@ export class Plateaus {
       while (allowance-- > 0 && this.stepBeyond(plateau, plateau.entry));
       while (allowance-- > 0 && this.stepBeyond(plateau, plateau.exit));
     }
-    const leastS = (MIN_LENGTH_SHARE * best) / BOUND_UNITS_PER_S;
-    return plateaus.filter((each) => each.lengthS >= leastS && promise(each) > 0).sort(byPromise);
+    const bestS = best / BOUND_UNITS_PER_S;
+    const minLengthS =
+      bestS * (bestS <= SHORT_TRIP_MAX_S ? SHORT_TRIP_MIN_LENGTH_SHARE : MIN_LENGTH_SHARE);
+    return plateaus
+      .filter((each) => each.lengthS >= minLengthS && promise(each) > 0)
+      .sort(byPromise);
   }
 
   /** The arc by which a plateau leaves its first hub. */
