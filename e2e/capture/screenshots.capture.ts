@@ -28,9 +28,12 @@ test.use({ deviceScaleFactor: 1.5 });
 
 const createTest = (extract: string) => test.extend({ extract: [extract, { scope: 'worker' }] });
 
-async function saveScreenshot({ page }: App, name: string) {
+async function waitForAnimations({ page }: App) {
   await new DrawnMap(page).settled();
   await page.waitForTimeout(ANIMATION_MS);
+}
+
+async function saveScreenshot({ page }: App, name: string) {
   await page.screenshot({ path: join(OUTPUT_DIRECTORY, `${name}.png`) });
 }
 
@@ -38,12 +41,14 @@ createTest('newport-2023')('Map Explore', async ({ app, page }) => {
   await app.open({ at: NEWPORT, vehicles: [HGV] });
   await expect(legend(app)).toHaveText(/^Clear/);
   await new DrawnMap(page).goTo(NEWPORT, 14.2);
+  await waitForAnimations(app);
   await saveScreenshot(app, 'explore');
 });
 
 createTest('rutland-2022')('Route Options', async ({ app }) => {
   await app.open({ at: OAKHAM });
   await planTo(app, 'Wing Hall');
+  await waitForAnimations(app);
   await saveScreenshot(app, 'routes');
 });
 
@@ -52,7 +57,11 @@ createTest('highlands-hebrides-2024-roads')('Navigation', async ({ app }) => {
   await app.open({ at: ULLAPOOL, vehicles: [MOTORHOME], places: [DURNESS] });
   await app.button('Home').click();
   const route = await driver.start();
-  await driver.driveAndPark(route, 0, route.distanceM - 6500);
+  const singleTrackM = route.distanceM - 6500;
+  await driver.driveAndPark(route, 0, singleTrackM);
+  await waitForAnimations(app);
+  // Guidance reports a lost signal unless the last fix is recent.
+  await driver.along(route, singleTrackM, singleTrackM + 40);
   await expect(app.text(/passing place/i).first()).toBeVisible();
   await saveScreenshot(app, 'navigation');
 });
