@@ -1,6 +1,11 @@
-import type { Bbox, LonLat } from '@wide-berth/core';
+import type { Bbox, Cell, LonLat } from '@wide-berth/core';
 import type { Feature } from 'geojson';
-import { Map as MapLibre, type GeoJSONSource, type StyleSpecification } from 'maplibre-gl';
+import {
+  Map as MapLibre,
+  type GeoJSONSource,
+  type StyleSpecification,
+  type Tile,
+} from 'maplibre-gl';
 
 import type { ScreenPoint } from '../../../src/services/map';
 import { MAX_ZOOM, MIN_ZOOM, type Pose } from '../camera';
@@ -14,6 +19,7 @@ export class BrowserMap implements Renderer {
   private readonly map: MapLibre;
   private readonly overlays: OverlayStore;
   private readonly events: RendererEvents;
+  private readonly failedTiles = new Map<string, Cell>();
   private readonly stopDrawing: () => void;
 
   constructor(container: HTMLElement, props: RendererProps) {
@@ -49,8 +55,10 @@ export class BrowserMap implements Renderer {
       }),
     );
     this.map.on('error', (event) => {
-      // A tile that cannot be had is no fault: the screens say when there is no connection.
-      if (!('tile' in event)) console.error(event.error);
+      // Tile errors are expected offline, and the screens already report the connection state.
+      if (!('tile' in event)) return console.error(event.error);
+      const { z, x, y } = (event.tile as Tile).tileID.canonical;
+      this.failedTiles.set(`${z}/${x}/${y}`, { z, x, y });
     });
     events.attached(this);
   }
@@ -62,7 +70,11 @@ export class BrowserMap implements Renderer {
   }
 
   retryTiles(): void {
-    if (this.styled) BACKEND_SOURCES.forEach((id) => this.map.refreshTiles(id));
+    if (!this.styled) return;
+    // Without `tileIds`, MapLibre marks an errored vector tile as loading but never requests it.
+    const tileIds = [...this.failedTiles.values()];
+    this.failedTiles.clear();
+    BACKEND_SOURCES.forEach((sourceId) => this.map.refreshTiles(sourceId, tileIds));
   }
 
   move(pose: Pose, { easing, durationMs: duration }: Motion): void {
