@@ -7,6 +7,7 @@ const ES_MODULES = [
   'flatqueue',
   'kdbush',
   'lineclip',
+  'osm-pbf-parser-node',
   'pbf',
   'polylabel',
   'supercluster',
