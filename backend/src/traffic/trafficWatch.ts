@@ -27,6 +27,8 @@ export class TrafficWatch {
   private readonly loop: Promise<void>;
   private attempt?: AbortController;
   private latest: LiveTraffic | null = null;
+  /** The source delivers each reading once, so it is kept until matching it has succeeded. */
+  private unmatchedReading: TrafficReading | null = null;
   private problem: string | null = null;
   private snapshotCount = 0;
 
@@ -75,7 +77,9 @@ export class TrafficWatch {
     const timer = setTimeout(() => attempt.abort(), READ_TIMEOUT_S * 1000);
     try {
       const reading = await this.source.read(this.graph, attempt.signal);
-      if (reading) await this.adopt(reading, attempt.signal);
+      this.unmatchedReading = reading ?? this.unmatchedReading;
+      if (this.unmatchedReading) await this.adopt(this.unmatchedReading, attempt.signal);
+      this.unmatchedReading = null;
     } catch (error) {
       if (this.stopped.signal.aborted) return;
       if (error instanceof FeedError) this.fail(error.message);
