@@ -7,3 +7,4 @@ export * from './mapSchema';
 export * from './mapVersions';
 export * from './migrate';
 export * from './tables';
+export * from './withinBox';

@@ -6,12 +6,10 @@ import {
   type ImportLock,
   migrate,
   nameNewMap,
-  openDatabase,
   publishMap,
-  takeImportLock,
 } from '../database';
 import { buildMap } from './buildMap';
-import { ImportError } from './importError';
+import { runExclusiveImport } from './exclusiveImport';
 import { openOsmFile, type OsmSource } from './osm';
 import type { OnProgress } from './progress';
 import { createScratchDir, removeScratchDir } from './scratchDir';
@@ -67,12 +65,7 @@ export async function importMap(options: ImportOptions): Promise<ImportSummary> 
   const sources: OsmSource[] = [];
   for (const file of options.files) sources.push(await openOsmFile(file));
 
-  const database = openDatabase(options.databaseUrl);
-  try {
-    const lock = await takeImportLock(database);
-    if (!lock) throw new ImportError('Another import into this database is already running.');
-    return await replaceMap(database, lock, sources, options).finally(lock.release);
-  } finally {
-    await database.close();
-  }
+  return runExclusiveImport(options.databaseUrl, (database, lock) =>
+    replaceMap(database, lock, sources, options),
+  );
 }

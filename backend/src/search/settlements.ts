@@ -1,7 +1,7 @@
 import { type Bbox, type LonLat, rulerAt } from '@wide-berth/core';
 import { type RawBuilder, sql } from 'kysely';
 
-import type { Database, MapVersion } from '../database';
+import { type Database, isWithinBox, type MapVersion } from '../database';
 import {
   addressOf,
   FURTHEST_TOWN_M,
@@ -12,16 +12,13 @@ import {
 } from './gazetteer';
 import type { PlaceIndex } from './placeIndex';
 
-const within = ([west, south, east, north]: Bbox): RawBuilder<boolean> =>
-  sql`point(lon, lat) <@ box(point(${west}, ${south}), point(${east}, ${north}))`;
-
 export async function largestSettlementIn(
   database: Database,
   map: MapVersion,
   box: Bbox,
 ): Promise<string | null> {
   const { rows } = await sql<{ name: string }>`
-    SELECT name FROM ${sql.id(map.schema, 'settlement')} WHERE ${within(box)}
+    SELECT name FROM ${sql.id(map.schema, 'settlement')} WHERE ${isWithinBox(box)}
     ORDER BY importance DESC, name LIMIT 1`.execute(database.db);
   return rows[0]?.name ?? null;
 }
@@ -32,7 +29,7 @@ export async function addresserAround(
   centre: LonLat,
 ): Promise<(point: LonLat) => string> {
   const around = (radiusM: number): RawBuilder<boolean> =>
-    within(rulerAt(centre[1]).bufferPoint(centre, radiusM));
+    isWithinBox(rulerAt(centre[1]).bufferPoint(centre, radiusM));
   const nearby = await index.rows(sql<Settlement>`
     SELECT name, rank, reach_m AS "reachM", county, lon, lat FROM ${index.table('settlement')}
     WHERE ${around(FURTHEST_TOWN_M)} AND (rank = 'town' OR ${around(FURTHEST_VILLAGE_M)})`);

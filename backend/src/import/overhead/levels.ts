@@ -1,6 +1,7 @@
 import type { OverheadStructure } from '@wide-berth/core';
 
 import type { Tags } from '../osm/elements';
+import { isPresent } from '../tags';
 
 // A line that has closed leaves its bridges standing.
 const RAILWAYS =
@@ -8,34 +9,32 @@ const RAILWAYS =
 const ROADS =
   /^((motorway|trunk|primary|secondary|tertiary)(_link)?|unclassified|residential|living_street|service|track|road|busway)$/;
 
-const isSet = (value: string | undefined): boolean => value !== undefined && value !== 'no';
-
 /** What a way would be to a driver passing under it. */
 export function structureOf(tags: Tags): OverheadStructure | null {
   const { railway = tags['abandoned:railway'] ?? tags['disused:railway'], highway } = tags;
   if (railway && RAILWAYS.test(railway)) return 'railway';
   if (highway && ROADS.test(highway)) return 'road';
-  if (isSet(tags.building) || isSet(tags['building:part'])) return 'building';
-  const carriesWater = tags.waterway === 'canal' || (tags.waterway && isSet(tags.bridge));
+  if (isPresent(tags.building) || isPresent(tags['building:part'])) return 'building';
+  const carriesWater = tags.waterway === 'canal' || (tags.waterway && isPresent(tags.bridge));
   return carriesWater || tags.bridge === 'aqueduct' ? 'aqueduct' : null;
 }
 
 const isRaised = (tags: Tags): boolean =>
-  isSet(tags.bridge) ||
+  isPresent(tags.bridge) ||
   tags.building === 'bridge' ||
   tags.building === 'roof' ||
   Number(tags['building:min_level']) > 0;
 
 /** Orders ways from low to high, with the ground at 0. Within one layer a bridge is on top. */
 export function levelOf(tags: Tags): number {
-  const lift = isRaised(tags) ? 1 : isSet(tags.tunnel) ? -1 : 0;
+  const lift = isRaised(tags) ? 1 : isPresent(tags.tunnel) ? -1 : 0;
   const layer = tags.layer === undefined ? NaN : parseInt(tags.layer, 10);
   return (Number.isNaN(layer) ? lift : layer) + lift / 4;
 }
 
 /** The road's own tags say that it runs through a building or under a roof. */
 export const isUnderBuilding = (tags: Tags): boolean =>
-  tags.tunnel === 'building_passage' || isSet(tags.covered);
+  tags.tunnel === 'building_passage' || isPresent(tags.covered);
 
 /** A mapper has looked at the headroom, even if only to say that there is no sign. */
 export const hasMappedHeight = (tags: Tags): boolean =>

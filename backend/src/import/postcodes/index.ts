@@ -3,8 +3,9 @@ import { basename, join } from 'node:path';
 
 import { sql } from 'kysely';
 
-import { copyRows, type Database, migrate, openDatabase, takeImportLock } from '../../database';
+import { copyRows, type Database, migrate } from '../../database';
 import { fromNationalGrid } from '../../search/gazetteer';
+import { runExclusiveImport } from '../exclusiveImport';
 import { ImportError } from '../importError';
 import { areasOfPostcode, Centres, type PostcodeRow, postcodeRow } from './centres';
 import { readCodePointFile } from './codePointFile';
@@ -79,16 +80,6 @@ async function replacePostcodes(database: Database, folder: string): Promise<Pos
 }
 
 /** Replaces the published postcodes with those in an unpacked Code-Point Open folder. */
-export async function importPostcodes(
-  databaseUrl: string,
-  folder: string,
-): Promise<PostcodeSummary> {
-  const database = openDatabase(databaseUrl);
-  try {
-    const lock = await takeImportLock(database);
-    if (!lock) throw new ImportError('Another import into this database is already running.');
-    return await replacePostcodes(database, folder).finally(lock.release);
-  } finally {
-    await database.close();
-  }
+export function importPostcodes(databaseUrl: string, folder: string): Promise<PostcodeSummary> {
+  return runExclusiveImport(databaseUrl, (database) => replacePostcodes(database, folder));
 }

@@ -6,4 +6,4 @@ export { isRoad, readRoadClass } from './roadClass';
 export type { WayContext } from './roadFacts';
 export { isRoadNode } from './roadNodes';
 export { isTurnRestriction, readTurnRestriction } from './turnRestrictions';
-export { listOf } from './values';
+export { isPresent, listOf } from './values';

@@ -1,16 +1,13 @@
-import { join } from 'node:path';
-
 import type { Bbox } from '@wide-berth/core';
 import { Piscina } from 'piscina';
 
+import { workerFile } from '../../common/workers';
 import type { ElementType, Tags } from '../osm/elements';
 import type { OnProgress } from '../progress';
 import type { FeatureIntake, FeatureSink, OsmFeature, SinkContext } from '../sink';
 import { FeaturePacker } from './featureBatch';
 import { type SinkName, SINKS, type SinkThreadData } from './sinks';
 
-// Threads load built code, also when this file runs from source.
-const WORKER_FILE = join(__dirname, '../../../dist/import/threads/sink.worker.js');
 const HEAP_LIMITS = { maxOldGenerationSizeMb: 4096, maxYoungGenerationSizeMb: 96 };
 const BATCHES_AHEAD = 64;
 const PROGRESS_INTERVAL_MS = 200;
@@ -38,7 +35,7 @@ export class SinkThreads implements FeatureIntake {
       const progress = new Float32Array(new SharedArrayBuffer(4));
       const workerData = { name, databaseUrl, schema, scratchDir, progress };
       const pool = new Piscina({
-        filename: WORKER_FILE,
+        filename: workerFile('import/threads/sink'),
         name: 'add',
         workerData,
         minThreads: 1,

@@ -1,8 +1,8 @@
 import { MAX_TILE_ZOOM, type TileLayers } from '@wide-berth/core';
 
 import type { Tags } from '../../osm/elements';
+import { isPresent } from '../../tags';
 import type { Drawing } from '../shape';
-import { isSet } from './lines';
 
 type Cover = TileLayers['cover']['kind'];
 
@@ -32,14 +32,14 @@ const isWater = (tags: Tags): boolean =>
     tags.landuse === 'reservoir' ||
     tags.waterway === 'riverbank' ||
     tags.waterway === 'dock') &&
-  !isSet(tags.covered);
+  !isPresent(tags.covered);
 
 /** The zoom is the soonest that such an area appears. A small one waits until it can be seen. */
 export function areaDrawing(tags: Tags): Drawing | undefined {
   if (tags.location === 'underground' || tags.parking === 'underground') return undefined;
   // Mudflats lie beyond the shore, and are left as sea.
   if (tags.wetland === 'tidalflat') return undefined;
-  if (isSet(tags.building)) return ['building', MAX_TILE_ZOOM, {}];
+  if (isPresent(tags.building)) return ['building', MAX_TILE_ZOOM, {}];
   if (isWater(tags)) return ['water', 5, {}];
   return COVER_KEYS.map((key) => COVER_DRAWINGS.get(tags[key])).find(Boolean);
 }

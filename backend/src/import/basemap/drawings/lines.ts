@@ -1,7 +1,7 @@
 import { MAX_TILE_ZOOM, type TileRoadKind } from '@wide-berth/core';
 
 import type { Tags } from '../../osm/elements';
-import { readOneWay, readRoadClass, readRoadNumbers } from '../../tags';
+import { isPresent, readOneWay, readRoadClass, readRoadNumbers } from '../../tags';
 import { LOCAL, REGIONAL } from '../grid';
 import type { Drawing } from '../shape';
 import { labelOf } from './names';
@@ -20,8 +20,6 @@ const STREET_ZOOM = 12;
 
 const RAILWAYS = new Set(['rail', 'narrow_gauge', 'light_rail', 'preserved']);
 
-export const isSet = (value: string | undefined): boolean => value !== undefined && value !== 'no';
-
 function roadKind(roadClass: string): TileRoadKind {
   const parent = roadClass.replace('_link', '');
   if (parent in ROAD_ZOOMS) return parent as TileRoadKind;
@@ -32,7 +30,7 @@ function roadDrawings(tags: Tags, roadClass: string): Drawing[] {
   const kind = roadKind(roadClass);
   const [lineZoom, numberZoom, nameZoom] = ROAD_ZOOMS[kind];
   const slip = roadClass.endsWith('_link') || undefined;
-  const level = isSet(tags.bridge) ? 'bridge' : isSet(tags.tunnel) ? 'tunnel' : undefined;
+  const level = isPresent(tags.bridge) ? 'bridge' : isPresent(tags.tunnel) ? 'tunnel' : undefined;
   const zoom = roadClass === 'residential' ? STREET_ZOOM : slip ? LOCAL.minZoom : lineZoom;
   const drawings: Drawing[] = [['road', zoom, { kind, slip, level }]];
 
@@ -49,10 +47,10 @@ export function lineDrawings(tags: Tags): Drawing[] {
   if (roadClass === 'ferry') return [['link', REGIONAL.minZoom, { kind: 'ferry' }]];
   if (roadClass) return roadDrawings(tags, roadClass);
   if (tags.natural === 'coastline') return [['coastline', REGIONAL.minZoom, {}]];
-  if (isSet(tags.tunnel)) return [];
+  if (isPresent(tags.tunnel)) return [];
 
   if (tags.highway === 'track') return [['link', MAX_TILE_ZOOM, { kind: 'track' }]];
-  if (tags.aeroway === 'runway' && !isSet(tags.area)) return [['link', 11, { kind: 'runway' }]];
+  if (tags.aeroway === 'runway' && !isPresent(tags.area)) return [['link', 11, { kind: 'runway' }]];
   if (RAILWAYS.has(tags.railway ?? '') && !tags.service) return [['link', 9, { kind: 'rail' }]];
   if (tags.waterway === 'river' || tags.waterway === 'canal') {
     return [['waterway', 9, { kind: 'river', name: labelOf(tags) }]];
