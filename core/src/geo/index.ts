@@ -1,4 +1,5 @@
 export * from './boxes';
+export * from './boxSize';
 export * from './cells';
 export * from './coordinates';
 export * from './measure';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { boxHolds, type LonLat } from '../geo';
-import { boxAround, boxSize, isRegionStale, isRegionTooLarge, regionsAlong } from './rules';
+import { boxAround, boxHolds, boxSize, type LonLat } from '../geo';
+import { isRegionStale, isRegionTooLarge, regionsAlong } from '.';
 
 const ukPoint = fc.tuple(
   fc.double({ min: -8, max: 1.7, noNaN: true }),
