@@ -4,18 +4,12 @@ import { cameraPrompts } from './cameras';
 import { type Guide, nextStepIndex } from './guide';
 import { leadsAt } from './leads';
 import { pointOnLine } from './measuredLine';
-import { isUnderWay, type Motion, NO_MOTION, observe, reachM } from './motion';
+import { canFollow, isUnderWay, type Motion, NO_MOTION, observe, reachM } from './motion';
 import { OFF_ROUTE_M, ON_ROUTE_M } from './offRouteTimer';
 import { type Progress, progressAtFix, progressByReckoning, progressFrom } from './progress';
 import type { Prompt } from './prompt';
-import {
-  arrivalPrompt,
-  joinPrompt,
-  NOTHING_TOLD,
-  type TurnMemory,
-  turnPrompts,
-  withDeparture,
-} from './turnPrompts';
+import { arrivalPrompt, joinPrompt, withDeparture } from './tripPrompts';
+import { NOTHING_TOLD, type TurnMemory, turnPrompts } from './turnPrompts';
 import {
   NO_WARNINGS_GIVEN,
   type WarningMemory,
@@ -79,13 +73,13 @@ export const startGuidance = (
   },
 });
 
-/** A first fix has no earlier one to be checked against, so it is checked against the route. */
+/** Until a fix has been accepted, one far from the route position needs the previous one to agree. */
 function isUnexpectedFirstFix(
   guide: Guide,
   { motion, progress }: GuidanceState,
   fix: Fix,
 ): boolean {
-  if (motion.heard) return false;
+  if (motion.fix || (motion.heard && canFollow(motion.heard, fix))) return false;
   const fromExpectedM = distanceM(toLonLat(fix), pointOnLine(guide.line, progress.atM));
   return fromExpectedM > progress.joinGapM + reachM(1);
 }

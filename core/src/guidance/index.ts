@@ -18,4 +18,4 @@ export * from './replanning';
 export * from './spokenMeasures';
 export * from './view';
 export { REMOTE_M, type RouteWarning } from './warnings';
-export { joinPrompt, REPEAT_TOPIC, repeatPrompt } from './turnPrompts';
+export { joinPrompt, REPEAT_TOPIC, repeatPrompt } from './tripPrompts';

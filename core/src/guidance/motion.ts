@@ -50,7 +50,7 @@ export const reachM = (seconds: number): number => SCATTER_M + TOP_SPEED_MPS * M
 
 const apartM = (a: Fix, b: Fix): number => distanceM(toLonLat(a), toLonLat(b));
 
-const canFollow = (earlier: Fix | null, fix: Fix): boolean =>
+export const canFollow = (earlier: Fix | null, fix: Fix): boolean =>
   !earlier || apartM(earlier, fix) <= reachM((fix.timeMs - earlier.timeMs) / 1000);
 
 /** Takes in a fix. It was credible if it comes back as `fix`. */

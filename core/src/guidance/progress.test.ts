@@ -97,6 +97,24 @@ describe('following', () => {
     expect(trip.said).toEqual(drive(corner).said);
   });
 
+  test('two unrelated wild fixes at the start change no prompt', () => {
+    const wildPositions = [spot(-900, 0), spot(0, 980)];
+    const trip = drive(corner, {
+      receiver: (pose, ms) => exactFix({ ...pose, at: wildPositions[ms / 1000] ?? pose.at }, ms),
+    });
+    expect(trip.said).toEqual(drive(corner).said);
+  });
+
+  test('a wild fix after an inaccurate first fix changes no prompt', () => {
+    const trip = drive(corner, {
+      receiver: (pose, ms) => {
+        if (ms === 0) return { ...exactFix(pose, ms), accuracyM: 120 };
+        return exactFix(ms === 1000 ? { ...pose, at: spot(0, 980) } : pose, ms);
+      },
+    });
+    expect(trip.said).toEqual(drive(corner).said);
+  });
+
   test('a turn is still spoken after several wrong fixes beyond it', () => {
     const trip = drive(corner, {
       receiver: (pose, ms) => exactFix(ms < 3000 ? { ...pose, at: spot(300, 1000) } : pose, ms),

@@ -1,4 +1,4 @@
-import { spokenClause, spokenInstruction, spokenRoad } from '../instructions';
+import { spokenClause, spokenRoad } from '../instructions';
 import type { Step } from '../model';
 import { METRES_PER_MILE } from '../units';
 import { type Guide, nextStepIndex, segmentAt } from './guide';
@@ -17,7 +17,7 @@ const CLOSE_TURN_S = 10;
 const MIN_PAUSE_S = 7;
 /** On a roundabout this long it is easy to lose count of the exits. */
 const LARGE_ROUNDABOUT_M = 120;
-const EXIT_LEAD_M = 40;
+export const EXIT_LEAD_M = 40;
 const FOLLOW_MIN_M = 1.25 * METRES_PER_MILE;
 /** Taken at speed, and may need a change of lane. */
 const FAR_NOTICE_TYPES = new Set<Step['maneuverType']>(['slip_off', 'fork']);
@@ -57,7 +57,7 @@ function laneAdvice({ lanes = [], maneuverType, turn }: Step): string {
 const isCloseBehind = (step: Step, next: Step, { paceMps }: Leads): boolean =>
   gapToNextM(step, next) <= Math.max(CLOSE_TURN_M, paceMps * CLOSE_TURN_S);
 
-const getChainedClause = (step: Step): string =>
+export const getChainedClause = (step: Step): string =>
   spokenClause(step, { brief: true, atJunction: step.maneuverType === 'end_of_road' });
 
 function thenClause(step: Step, next: Step | undefined, leads: Leads): string {
@@ -143,50 +143,3 @@ export function turnPrompts(
   };
   return [{ ...due, told: due.told || stage === 'near' }, [prompt]];
 }
-
-/** Puts which way to set off in front of a trip's first prompts, in one breath with an immediate turn. */
-export function withDeparture({ route }: Guide, prompts: readonly Prompt[]): Prompt[] {
-  const [depart, firstTurn] = route.steps;
-  const [first, ...rest] = prompts;
-  const setOff = spokenInstruction(depart);
-  if (first?.topic === 'step 1 now') {
-    return [
-      { ...first, text: `${setOff} and ${first.text[0].toLowerCase()}${first.text.slice(1)}` },
-      ...rest,
-    ];
-  }
-  const staleAtM = Math.min(CLOSE_TURN_M, depart.distanceM);
-  // A first turn too close for an early prompt of its own is chained to the departure.
-  const isChained = !first && depart.distanceM <= CLOSE_TURN_M;
-  const text = `${setOff}${isChained ? `, then ${getChainedClause(firstTurn)}` : ''}.`;
-  return [{ kind: 'turn', topic: 'depart', text, staleAtM }, ...prompts];
-}
-
-export function arrivalPrompt({ route }: Guide): Prompt {
-  const last = route.steps[route.steps.length - 1];
-  const hasSide = (last.turn ?? 'straight') !== 'straight';
-  return {
-    kind: 'turn',
-    topic: 'arrived',
-    text: hasSide
-      ? `You have arrived. ${spokenInstruction(last)}.`
-      : 'You have arrived at your destination.',
-  };
-}
-
-export function joinPrompt({ route }: Guide): Prompt {
-  const road = spokenRoad(route.steps[0]);
-  return { kind: 'turn', topic: 'join', text: `Join the route${road ? ` on ${road}` : ''}.` };
-}
-
-export const REPEAT_TOPIC = 'repeat';
-
-/** The next step again, as it stands now, for a driver who asks. */
-export const repeatPrompt = (step: Step, aheadM: number): Prompt => ({
-  kind: 'turn',
-  topic: REPEAT_TOPIC,
-  text:
-    aheadM > EXIT_LEAD_M
-      ? `In ${spokenDistance(aheadM)}, ${spokenClause(step)}.`
-      : `${spokenInstruction(step)}.`,
-});
