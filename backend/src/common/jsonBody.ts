@@ -4,7 +4,7 @@ import type { RequestHandler } from 'express';
 import { malformed } from './errors';
 
 export const MAX_BODY_KB = 32;
-export const MAX_BODY_DEPTH = 8;
+const MAX_BODY_DEPTH = 8;
 
 const nestsDeeperThan = (value: unknown, depth: number): boolean =>
   typeof value === 'object' &&

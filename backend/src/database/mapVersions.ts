@@ -18,7 +18,7 @@ export interface MapVersion {
 }
 
 /** How long a replaced map stays readable, for backends still loading and downloads under way. */
-export const RETIRED_MAP_MINUTES = 60;
+const RETIRED_MAP_MINUTES = 60;
 
 const SCHEMA_PATTERN = '^map_[0-9]{14}_[0-9a-f]{6}$';
 const UNDEFINED_TABLE = '42P01';

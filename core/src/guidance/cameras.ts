@@ -3,7 +3,7 @@ import { classSpeedLimitMph, speedLimitFor } from '../rules';
 import { countUpTo } from './measuredLine';
 import type { Prompt } from './prompt';
 
-export const CAMERA_ALERT_M = 400;
+const CAMERA_ALERT_M = 400;
 /** Cameras this close, such as one for each lane, are one site. */
 const SAME_SITE_M = 60;
 /** A zone carries on across a roundabout or bridge that the mapper left out of it. */

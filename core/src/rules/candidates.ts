@@ -12,7 +12,7 @@ export const travelTimeS = (route: Timed): number => route.trafficDurationS ?? r
 export const windowOf = (route: Timed, startMs: number): TripWindow =>
   tripWindow(startMs, travelTimeS(route));
 
-export function candidateVerdict(counts: Counted): CandidateVerdict {
+function candidateVerdict(counts: Counted): CandidateVerdict {
   if (counts.restrictedCount > 0) return 'blocked';
   return counts.narrowCount > 0 || counts.unknownCount > 0 ? 'caution' : 'ok';
 }

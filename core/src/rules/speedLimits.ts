@@ -15,7 +15,7 @@ export const CLASS_SPEED_LIMITS = {
 
 export type SpeedClass = keyof typeof CLASS_SPEED_LIMITS;
 
-export const LORRY_LIMITER_MPH = 56;
+const LORRY_LIMITER_MPH = 56;
 const HEAVY_GOODS_ABOVE_T = 7.5;
 /** The law goes by unladen weight. Only the plated weight is known, which errs to the lower limit. */
 const LIGHT_MOTORHOME_MAX_T = 3.05;
@@ -34,7 +34,7 @@ export function speedClassOf(vehicle: Vehicle, nation?: Nation): SpeedClass {
   return heavyMotorhome || inGroup(vehicle, 'goods') ? 'lightGoods' : 'car';
 }
 
-export function carriagewayOf(road: RoadFacts): Carriageway {
+function carriagewayOf(road: RoadFacts): Carriageway {
   if (roadClassOf(road) === 'motorway') return 'motorway';
   return road.dualCarriageway ? 'dual' : 'single';
 }

@@ -1,4 +1,4 @@
-import type { Vehicle, VehicleKind } from '../model';
+import type { VehicleKind } from '../model';
 import { thousandths } from '../units';
 
 export interface AllowedRange {
@@ -31,10 +31,3 @@ export function isAllowed(measure: VehicleMeasure, value: number, kind?: Vehicle
   const { min, max } = allowedRange(measure, kind);
   return thousandths(value) >= thousandths(min) && thousandths(value) <= thousandths(max);
 }
-
-/** The measures that are out of range. Only the length may be left out. */
-export const vehicleFaults = (vehicle: Omit<Vehicle, 'towing'>): VehicleMeasure[] =>
-  VEHICLE_MEASURES.filter((measure) => {
-    const value = vehicle[measure];
-    return value === undefined ? measure !== 'lengthM' : !isAllowed(measure, value, vehicle.kind);
-  });

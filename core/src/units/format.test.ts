@@ -7,7 +7,6 @@ import {
   formatLength,
   formatLimit,
   formatMargin,
-  fromFeetInches,
   parseLengthM,
   toFeetInches,
 } from '.';
@@ -15,7 +14,7 @@ import {
 test('feet and inches survive a round trip through metres', () => {
   for (let total = 1; total < 1000; total++) {
     const entered = { feet: Math.floor(total / 12), inches: total % 12 };
-    const metres = fromFeetInches(entered);
+    const metres = parseLengthM(`${total} in`);
     expect([toFeetInches(metres, 'up'), toFeetInches(metres, 'down')]).toEqual([entered, entered]);
     expect(parseLengthM(formatFeetInches(metres, 'up'))).toBe(metres);
   }

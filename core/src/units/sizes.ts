@@ -10,9 +10,6 @@ export interface FeetInches {
   inches: number;
 }
 
-export const fromFeetInches = ({ feet, inches }: FeetInches): number =>
-  roundToThousandths((feet * 12 + inches) * METRES_PER_INCH);
-
 /** A length that was entered in whole inches comes back as those inches, whichever the rounding. */
 export function toFeetInches(metres: number, rounding: Rounding): FeetInches {
   let total = Math.round(metres / METRES_PER_INCH);

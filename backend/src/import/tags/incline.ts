@@ -10,7 +10,7 @@ const SLOPE = /^[-+]?(\d+(?:\.\d+)?)\s*(%|°)?$/;
 const ONE_IN = /^[-+]?1\s*(?::|in|\/)\s*(\d+(?:\.\d+)?)$/i;
 
 /** A gradient in per cent, up or down, from `20%`, `7°` or `1:5`. */
-export function readGradientPercent(text: string): number | null {
+function readGradientPercent(text: string): number | null {
   const [, run] = ONE_IN.exec(text) ?? [];
   if (run) return Math.round(100 / Number(run));
   const [, figure, unit] = SLOPE.exec(text) ?? [];

@@ -1,9 +1,8 @@
 export { type Enforcement, joinCameras, readCamera, readEnforcement } from './cameras';
 export { readOneWay } from './direction';
 export { readName, readRoadNumbers } from './names';
-export { type MappedWay, readWay } from './readWay';
+export { readWay } from './readWay';
 export { isRoad, readRoadClass } from './roadClass';
-export type { WayContext } from './roadFacts';
 export { isRoadNode } from './roadNodes';
 export { isTurnRestriction, readTurnRestriction } from './turnRestrictions';
 export { isPresent, listOf } from './values';

@@ -62,7 +62,7 @@ const Part = (type: new () => object): PropertyDecorator =>
     Type(() => type),
   );
 
-export class RoutePlanDto implements RoutePlan {
+class RoutePlanDto implements RoutePlan {
   @ShortText() id!: string;
   @Degrees(-90, 90) originLat!: number;
   @Degrees(-180, 180) originLon!: number;

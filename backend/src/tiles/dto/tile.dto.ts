@@ -4,7 +4,7 @@ import { Transform } from 'class-transformer';
 
 import { Satisfies } from '../../common/validation';
 
-export const MAX_REQUESTED_ZOOM = 22;
+const MAX_REQUESTED_ZOOM = 22;
 
 function GridNumber(maxOf: (tile: Cell) => number, rule: string): PropertyDecorator {
   return (target, name) => {
