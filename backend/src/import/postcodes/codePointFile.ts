@@ -47,6 +47,7 @@ function readPosition(
 
 /** The postcodes in one CSV file. Titles and headings may come before them, and blank rows anywhere. */
 export async function* readCodePointFile(path: string): AsyncGenerator<GridPostcode> {
+  // Papa Parse, which the traffic feed needs for its speed, reads neither UTF-16 nor mixed line ends.
   const parser = parse({
     bom: true,
     delimiter: [',', ';', '\t', '|'],
