@@ -14,6 +14,7 @@ import { contract, customise, type Shortcuts } from './contract';
 import { dissect } from './dissect';
 import { priceLinks } from './linkCosts';
 import { type HubGraph, linkHubs } from './links';
+import { pruneShortcuts } from './prune';
 
 /** Where each link's cost goes in a bound, or -1 for a link that returns to its own hub. */
 function slotLinks(hubs: HubGraph, rankOf: Uint32Array, shortcuts: Shortcuts): Int32Array {
@@ -37,21 +38,22 @@ export function buildHierarchy(network: RoadNetwork): Hierarchy & Record<BoundNa
   const slots = slotLinks(hubs, rankOf, shortcuts);
 
   const profiles = new ProfileTable(network);
-  const bounds = {} as Record<BoundName, Int32Array>;
+  const bounds = new Map<BoundName, Int32Array>();
   for (const pace of PACES) {
     const { base, exposure } = priceLinks(network, profiles, hubs.linkFirstArc, pace);
     for (const preference of PREFERENCES) {
-      const costs = sharedArray(Int32Array, 2 * shortcuts.shortcutHead.length).fill(UNREACHABLE);
+      const costs = new Int32Array(2 * shortcuts.shortcutHead.length).fill(UNREACHABLE);
       slots.forEach((slot, link) => {
         if (slot < 0) return;
         const cost = base[link] + CAUTION[preference] * exposure[link];
         costs[slot] = Math.min(costs[slot], Math.floor(cost * BOUND_UNITS_PER_S));
       });
       customise(shortcuts, costs);
-      bounds[boundName(pace, preference)] = costs;
+      bounds.set(boundName(pace, preference), costs);
     }
   }
 
+  const pruned = pruneShortcuts(shortcuts, bounds);
   const { junctionHub } = hubs;
   const hubJunction = sharedArray(Uint32Array, order.length);
   junctionHub.forEach((hub, junction) => {
@@ -59,5 +61,5 @@ export function buildHierarchy(network: RoadNetwork): Hierarchy & Record<BoundNa
     junctionHub[junction] = rankOf[hub];
     hubJunction[rankOf[hub]] = junction;
   });
-  return { junctionHub, hubJunction, ...shortcuts, ...bounds };
+  return { junctionHub, hubJunction, ...pruned };
 }
