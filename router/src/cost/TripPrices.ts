@@ -49,9 +49,11 @@ export class TripPrices implements VehicleView {
   ) {
     ({ vehicle: this.vehicle, window: this.window } = terms);
     const uturnPenalty = isLarge(terms.vehicle) ? LAST_RESORT.uturn : 0;
-    this.tariff = new Tariff(graph, paceOf(terms.vehicle), uturnPenalty, (arc) =>
-      this.quote(profiles.profileOf(arc), arc, profiles.floorOf(arc, this.tariff.pace)),
-    );
+    this.tariff = new Tariff(graph, paceOf(terms.vehicle), uturnPenalty, (arc) => {
+      const floor = profiles.floorOf(arc, this.tariff.pace);
+      const isFloorExact = !floor.dependsOnVehicle && terms.avoid.length === 0;
+      return isFloorExact ? floor : this.quote(profiles.profileOf(arc), arc, floor);
+    });
   }
 
   with(changes: Partial<Terms>): TripPrices {

@@ -32,7 +32,7 @@ export function traceLine(
   { arcs, startM, endM }: Course,
   minTolerance = 0,
 ): Line {
-  const { pointCoordinates, edgeFirstPoint, edgeLastPoint } = graph;
+  const { edgeFirstPoint, edgeLastPoint } = graph;
   const last = arcs.length - 1;
   let points = 2;
   for (const arc of arcs) points += edgeLastPoint[arc >> 1] - edgeFirstPoint[arc >> 1];
@@ -55,13 +55,8 @@ export function traceLine(
       if (at === last) for (to--; to >= from && offsetsM[to] > endM - SAME_POINT_M;) to--;
     }
     const step = arc & 1 ? -1 : 1;
-    let point = arc & 1 ? lastPoint - from : firstPoint + from;
-    const arcStart = length - 2;
-    for (let left = to - from; left >= 0; left--, point += step) {
-      coordinates[length++] = pointCoordinates[2 * point];
-      coordinates[length++] = pointCoordinates[2 * point + 1];
-    }
-    if (tolerance > 0) length = simplifyRange(coordinates, arcStart, length, tolerance);
+    const point = arc & 1 ? lastPoint - from : firstPoint + from;
+    if (to >= from) length = appendPoints(graph, length, point, step, to - from + 1, tolerance);
     if (at < last) indexAt.push((length >> 1) - 1);
   }
   coordinates.set(positionAlong(graph, arcs[last], endM).map(toMillionths), length);
@@ -69,29 +64,42 @@ export function traceLine(
   return { coordinates: coordinates.subarray(0, length + 2), indexAt };
 }
 
-/** Drops, in place, the points that barely bend the line from `start` to `end`. Returns the new end. */
-function simplifyRange(
-  coordinates: Int32Array,
-  start: number,
-  end: number,
+/**
+ * Appends `count` of the graph's points to `scratch`, from `first` in steps of 1 or -1, and returns
+ * its new length. All but the last are dropped if they bend the line by less than `tolerance`.
+ */
+function appendPoints(
+  { pointCoordinates }: RoadGraph,
+  startLength: number,
+  first: number,
+  step: number,
+  count: number,
   tolerance: number,
 ): number {
-  let kept = start;
-  for (let at = start + 2, dropped = 0; at < end; at += 2) {
-    if (at + 2 < end && dropped++ < MAX_DROPPED_IN_A_ROW) {
-      const x = coordinates[kept];
-      const y = coordinates[kept + 1];
-      const chordX = coordinates[at + 2] - x;
-      const chordY = coordinates[at + 3] - y;
-      const cross = (coordinates[at] - x) * chordY - (coordinates[at + 1] - y) * chordX;
-      if (cross * cross < tolerance * tolerance * (chordX * chordX + chordY * chordY)) continue;
+  const coordinates = scratch;
+  let length = startLength;
+  let keptX = coordinates[length - 2];
+  let keptY = coordinates[length - 1];
+  let x = pointCoordinates[2 * first];
+  let y = pointCoordinates[2 * first + 1];
+  for (let next = first + step, left = count - 1, dropped = 0; left > 0; left--, next += step) {
+    const nextX = pointCoordinates[2 * next];
+    const nextY = pointCoordinates[2 * next + 1];
+    const chordX = nextX - keptX;
+    const chordY = nextY - keptY;
+    const cross = (x - keptX) * chordY - (y - keptY) * chordX;
+    const isNearChord = cross * cross < tolerance * tolerance * (chordX * chordX + chordY * chordY);
+    if (!isNearChord || dropped++ === MAX_DROPPED_IN_A_ROW) {
+      coordinates[length++] = keptX = x;
+      coordinates[length++] = keptY = y;
+      dropped = 0;
     }
-    kept += 2;
-    dropped = 0;
-    coordinates[kept] = coordinates[at];
-    coordinates[kept + 1] = coordinates[at + 1];
+    x = nextX;
+    y = nextY;
   }
-  return kept + 2;
+  coordinates[length++] = x;
+  coordinates[length++] = y;
+  return length;
 }
 
 function writeDelta(bytes: Uint8Array, start: number, delta: number): number {

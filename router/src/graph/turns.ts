@@ -63,6 +63,13 @@ export function chainFrom(graph: RoadGraph, first: number): number[] {
   return chain;
 }
 
+/** The last arc of `chainFrom(graph, first)`. */
+export function findChainEnd(graph: RoadGraph, first: number): number {
+  let arc = first;
+  while (!(graph.arcFlags[arc] & ArcFlag.endsAtHub)) arc = onwardArc(graph, arc);
+  return arc;
+}
+
 export const arcOfState = ({ arcHead, sequenceArc }: RoadNetwork, state: number): number =>
   state < arcHead.length ? state : sequenceArc[state - arcHead.length];
 

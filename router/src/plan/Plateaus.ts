@@ -1,7 +1,7 @@
 import { BOUND_UNITS_PER_S, type BoundName } from '../cost/bounds';
 import type { Graph } from '../graph/graph';
 import { ArcFlag } from '../graph/layout';
-import { chainFrom } from '../graph/turns';
+import { findChainEnd } from '../graph/turns';
 import { Potential } from '../hierarchy/Potential';
 
 /**
@@ -116,7 +116,7 @@ export class Plateaus {
     const links = [];
     for (let arm = junctionFirstArm[junction]; arm < junctionFirstArm[junction + 1]; arm++) {
       if (arcFlags[armArc[arm]] & ArcFlag.inward) continue;
-      const last = chainFrom(graph, armArc[arm]).at(-1)!;
+      const last = findChainEnd(graph, armArc[arm]);
       links.push({ arc: armArc[arm], hub: graph.junctionHub[graph.arcHead[last]] });
     }
     return links;

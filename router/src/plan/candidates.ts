@@ -2,9 +2,9 @@ import { compareCandidates, travelTimeS } from '@wide-berth/core';
 
 import { CAUTION } from '../cost/bounds';
 import { LEAST_LAST_RESORT } from '../cost/lastResorts';
-import type { RoadGraph } from '../graph/layout';
 import { alternatives } from './alternatives';
 import type { Outline } from './ends';
+import { countRevisits, getSharedShare } from './overlap';
 import type { Plateaus } from './Plateaus';
 import type { Route } from './route';
 import type { Trip } from './Trip';
@@ -18,24 +18,6 @@ const MAX_TIME_RATIO = 1.5;
 /** With more, only an alternative is tried, since that balances every leg too. */
 const MAX_BALANCED_WAYPOINTS = 1;
 
-/** How much of a route's length another route also drives. */
-function sharedShare(graph: RoadGraph, route: Route, other: Route): number {
-  const own = new Int32Array(route.arcs).sort();
-  const others = new Int32Array(other.arcs).sort();
-  let sharedM = 0;
-  let totalM = 0;
-  for (let at = 0, match = 0; at < own.length; at++) {
-    while (match < others.length - 1 && others[match] < own[at]) match++;
-    totalM += graph.edgeLengthM[own[at] >> 1];
-    if (others[match] === own[at]) sharedM += graph.edgeLengthM[own[at] >> 1];
-  }
-  return totalM > 0 ? sharedM / totalM : 1;
-}
-
-/** How many times a route comes back to a junction. */
-const returnsOf = (graph: RoadGraph, { arcs }: Route): number =>
-  arcs.length - new Set(arcs.map((arc) => graph.arcHead[arc])).size;
-
 const isBlocked = ({ restrictedCount }: Route): boolean => restrictedCount > 0;
 
 /** The widest and the fastest route, and then whichever others are distinct and sensible. */
@@ -45,7 +27,7 @@ export function chooseCandidates(trip: Trip, plateaus: Plateaus, outline: Outlin
   const widest = trip.widestRoute(itinerary) ?? fastest;
   // Possible only when one search gave up looking for a way round access zones.
   if (isBlocked(widest) !== isBlocked(fastest)) return [isBlocked(widest) ? fastest : widest];
-  const likeness = sharedShare(graph, fastest, widest);
+  const likeness = getSharedShare(graph, fastest, widest);
   const savedS = travelTimeS(widest) - travelTimeS(fastest);
   const isOneRoute = likeness >= SAME_ROUTE.share && savedS < SAME_ROUTE.seconds;
   const chosen = isOneRoute ? [widest] : [widest, fastest];
@@ -57,9 +39,10 @@ export function chooseCandidates(trip: Trip, plateaus: Plateaus, outline: Outlin
       isBlocked(route) === isBlocked(fastest) &&
       travelTimeS(route) <= longestS &&
       compareCandidates(route, widest, true) >= 0 &&
-      chosen.every((other) => sharedShare(graph, route, other) <= MAX_SHARED) &&
+      chosen.every((other) => getSharedShare(graph, route, other) <= MAX_SHARED) &&
       route.cost - CAUTION.balanced * route.exposureS - fastest.cost < LEAST_LAST_RESORT &&
-      (returnsOf(graph, route) === 0 || returnsOf(graph, route) <= returnsOf(graph, fastest));
+      (countRevisits(graph, route) === 0 ||
+        countRevisits(graph, route) <= countRevisits(graph, fastest));
     if (isSensible) chosen.push(route);
   };
 
