@@ -3,6 +3,7 @@ import { ArcFlag, type RoadGraph } from '../graph/layout';
 import {
   arcsAlong,
   armsOf,
+  getExitsAfter,
   headPointOf,
   isOpen,
   reversed,
@@ -61,19 +62,17 @@ function approachesOf(roads: RoadGraph, { fromWayId, via }: TurnRestriction): nu
 /** The sequences that a restriction bans. None if its members are missing or do not meet. */
 export function bannedSequences(roads: RoadGraph, restriction: TurnRestriction): TurnSequence[] {
   const { kind, fromWayId, via, toWayId, ...rule } = restriction;
-  const exitsAfter = (arc: number): number[] =>
-    armsOf(roads, roads.arcHead[arc]).filter((exit) => isOpen(roads, exit));
   const turnsBack = kind === 'no' && fromWayId === toWayId && 'nodeId' in via;
 
   return approachesOf(roads, restriction).flatMap((approach) => {
     const last = approach[approach.length - 1];
-    const named = exitsAfter(last).filter((exit) =>
+    const named = getExitsAfter(roads, last).filter((exit) =>
       turnsBack ? exit === (last ^ 1) : roads.wayOsmId[wayOf(roads, exit)] === toWayId,
     );
     if (kind === 'no') return named.map((exit) => ({ arcs: [...approach, exit], rule }));
     if (named.length === 0) return [];
     return approach.flatMap((arc, index) =>
-      exitsAfter(arc)
+      getExitsAfter(roads, arc)
         .filter((exit) => (arc === last ? !named.includes(exit) : exit !== approach[index + 1]))
         .map((exit) => ({ arcs: [...approach.slice(0, index + 1), exit], rule })),
     );

@@ -69,6 +69,10 @@ export const armsOf = ({ armArc, junctionFirstArm }: RoadGraph, junction: number
   return arms;
 };
 
+/** The open arcs that leave the junction at the end of `arc`. */
+export const getExitsAfter = (graph: RoadGraph, arc: number): number[] =>
+  armsOf(graph, graph.arcHead[arc]).filter((exit) => isOpen(graph, exit));
+
 /** A way's arcs from its first point to its last. */
 export const arcsAlong = ({ wayFirstEdge }: RoadGraph, way: number): number[] =>
   Array.from(

@@ -1,7 +1,7 @@
 import { Column, sharedArray } from '../graph/arrays';
 import { ArcFlag, type RoadGraph } from '../graph/layout';
 import { headPointOf } from '../graph/read';
-import { chainFrom } from '../graph/turns';
+import { findChainEnd } from '../graph/turns';
 
 /** The hubs, and the chains of through road between them. Each chain is a link in each direction. */
 export interface HubGraph {
@@ -38,7 +38,7 @@ export function linkHubs(roads: RoadGraph): HubGraph {
   const linkHead = new Uint32Array(arcs.length);
   const linkTwin = new Uint32Array(arcs.length);
   linkFirstArc.forEach((first, link) => {
-    const last = chainFrom(roads, first).at(-1)!;
+    const last = findChainEnd(roads, first);
     linkHead[link] = junctionHub[arcHead[last]];
     linkTwin[link] = linkFirstArc.indexOf(last ^ 1, firstLink[linkHead[link]]);
   });

@@ -1,14 +1,13 @@
 import { bearingDeg, type LonLat, type TurnDirection } from '@wide-berth/core';
 
 import type { RoadGraph } from '../../graph/layout';
-import { reverseOf } from '../../graph/read';
+import { BEARING_STEPS, turnSteps } from '../../graph/turns';
 import { positionAlong } from '../arcShape';
 import type { Drive } from '../drive';
 
 /** The turn from one arc onto the next, from -180 to 180 and positive to the right. */
-export function angleBetween({ arcBearing }: RoadGraph, from: number, to: number): number {
-  return (((arcBearing[to] - arcBearing[reverseOf(from)]) & 255) - 128) * (360 / 256);
-}
+export const angleBetween = (graph: RoadGraph, from: number, to: number): number =>
+  turnSteps(graph, from, to) * (360 / BEARING_STEPS);
 
 /** The place `offsetM` past a position, or before it if negative, kept within the arcs driven. */
 function positionNear({ graph, arcs, atM, startM }: Drive, at: number, offsetM: number): LonLat {

@@ -1,10 +1,9 @@
 import type { Lane, TurnDirection } from '@wide-berth/core';
 
-import { wayOf } from '../../graph/read';
+import { getExitsAfter, wayOf } from '../../graph/read';
 import type { Drive } from '../drive';
 import { signsOn } from '../graphTexts';
 import type { Move } from './move';
-import { armsAfter } from './roundabouts';
 
 const ARROW_DEG: Record<TurnDirection, number> = {
   sharp_left: -135,
@@ -26,7 +25,7 @@ function arrowsBefore({ graph, arcs, atM }: Drive, at: number): TurnDirection[][
     const arc = arcs[on];
     if (
       on < at - 1 &&
-      armsAfter(graph, arc).some((arm) => arm !== arcs[on + 1] && arm !== (arc ^ 1))
+      getExitsAfter(graph, arc).some((arm) => arm !== arcs[on + 1] && arm !== (arc ^ 1))
     )
       break;
     const arrows = signsOn(graph, arc)?.turnLanes;

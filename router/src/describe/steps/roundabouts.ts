@@ -1,7 +1,7 @@
 import { ROAD_CLASSES, turnAngleDeg } from '@wide-berth/core';
 
 import type { RoadGraph } from '../../graph/layout';
-import { isOpen, reverseOf } from '../../graph/read';
+import { getExitsAfter, reverseOf } from '../../graph/read';
 import type { VehicleView } from '../../plan/path';
 import type { Drive } from '../drive';
 import { angleBetween, bearingNear, turnOf } from './angles';
@@ -15,23 +15,14 @@ const FLARE_M = 20;
 const APPROACH_M = 60;
 const MAX_ISLAND_M = 250;
 
-export function armsAfter(graph: RoadGraph, arc: number): number[] {
-  const junction = graph.arcHead[arc];
-  const arms: number[] = [];
-  for (let i = graph.junctionFirstArm[junction]; i < graph.junctionFirstArm[junction + 1]; i++) {
-    if (isOpen(graph, graph.armArc[i])) arms.push(graph.armArc[i]);
-  }
-  return arms;
-}
-
 /** The arc by which a roundabout leaves the junction at the end of an arc, if one does. */
 export const ringAfter = (graph: RoadGraph, arc: number): number | undefined =>
-  armsAfter(graph, arc).find((arm) => onRoundabout(graph, arm));
+  getExitsAfter(graph, arc).find((arm) => onRoundabout(graph, arm));
 
 /** Exits left behind at one junction. Traffic runs clockwise, so the island is to the right. */
 function exitsPassed(graph: RoadGraph, from: number, to: number): number {
   const onwardDeg = angleBetween(graph, from, to);
-  return armsAfter(graph, from).filter(
+  return getExitsAfter(graph, from).filter(
     (arm) =>
       !onRoundabout(graph, arm) &&
       rankOf(graph, arm) !== TRACK &&
