@@ -60,6 +60,11 @@ const ListMapView = ({ ref, initialView, insets, ...props }: MapViewProps): Reac
   const report = useLatestCallback((settled: Viewport) => props.onViewportChange?.(settled));
   useEffect(() => report(viewport), [report, viewport]);
 
+  const { onRoadsDrawn } = props;
+  useEffect(() => {
+    if (overlays.roads) onRoadsDrawn?.(overlays.roads);
+  }, [onRoadsDrawn, overlays.roads]);
+
   const roads = [...(overlays.flagged ?? []), ...(overlays.roads ?? [])];
   return (
     <View aria-label={props.accessibilityLabel} style={[StyleSheet.absoluteFill, insets]}>

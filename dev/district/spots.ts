@@ -3,6 +3,7 @@ import { atHour, type Spot } from './shapes';
 export const SPOTS = {
   marketCross: [0, 0],
   highStreet: [-250, 0],
+  widthLimit: [215, -250],
   northGate: [0, 700],
   westRoundabout: [-900, 0],
   eastRoundabout: [900, 0],

@@ -1,4 +1,5 @@
 import { landmark } from '@wide-berth/dev/district/landmarks';
+import { CAR, CARAVAN } from '@wide-berth/dev/support/sampleVehicles';
 
 import { exploreAt, legend, longPressAt, plannedBy, searchFor } from '../support/planning';
 import { expect, test } from '../support/test';
@@ -26,6 +27,28 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await app.expectAccessible();
   });
 }
+
+test('roads are recoloured by the time the legend stops saying loading', async ({ app }) => {
+  await app.open({ vehicles: [CARAVAN, { ...CAR, active: false }] });
+  const map = await exploreAt(app, landmark('widthLimit'));
+  await expect(legend(app)).toHaveText(/^Clear/);
+
+  // Reads the map in the same task as the legend's change, so that drawing cannot catch up first.
+  const statusesOnceLoaded = map.evaluate(
+    (mapLibre, { element, at }) =>
+      new Promise((resolve) => {
+        new MutationObserver(() => {
+          if (element.textContent.includes('Loading')) return;
+          const features = mapLibre.queryRenderedFeatures(mapLibre.project(at));
+          resolve(features.flatMap(({ properties }) => properties.status ?? []));
+        }).observe(element, { childList: true });
+      }),
+    { element: await legend(app).elementHandle(), at: landmark('widthLimit') },
+  );
+  await app.button('Vehicle: Our caravan').click();
+  await app.button('Hatchback').click();
+  expect(await statusesOnceLoaded).toEqual(['clear']);
+});
 
 test('a long press sets the destination, and the ends can be swapped', async ({ app }) => {
   await app.open();

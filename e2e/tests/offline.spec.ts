@@ -11,7 +11,6 @@ import { expect, test } from '../support/test';
 test.use({ launchOptions: CHROMIUM });
 
 const CLEAR_GREEN = '#16A34A';
-const WIDTH_LIMITED_STREET = onMap([215, -250]);
 
 const getRoadStatuses = async (map: DrawnMap, near?) =>
   [...new Set((await map.overlay('roads', near)).map(({ status }) => status))].sort();
@@ -44,7 +43,7 @@ test('Acceptance 8: offline, search says why and a region still pans in colour',
   await app.openTab('Vehicles');
   await page.getByRole('radio', { name: /Hatchback/ }).click();
   await app.openTab('Map');
-  await expect.poll(() => getRoadStatuses(map, WIDTH_LIMITED_STREET)).toEqual(['clear']);
+  await expect.poll(() => getRoadStatuses(map, landmark('widthLimit'))).toEqual(['clear']);
 
   await map.goTo(landmark('netherFable'), 14);
   await map.drag(30, 20);

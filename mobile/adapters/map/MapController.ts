@@ -38,6 +38,7 @@ export class MapController implements MapHandle, RendererEvents {
   private size = { width: 0, height: 0 };
   private zoom = TOWN_ZOOM;
   private position: MapOverlays['position'] = null;
+  private drawnRoads: MapOverlays['roads'] | undefined;
   private followedAtMs: number | null = null;
   /** Where the camera was last sent. It is worked out late, as the map's size may not be known. */
   private aim: () => Pose;
@@ -125,6 +126,13 @@ export class MapController implements MapHandle, RendererEvents {
   settled(viewport: Viewport): void {
     this.zoom = viewport.zoom;
     if (!this.following) this.props.onViewportChange?.(viewport);
+  }
+
+  async frameRendered(): Promise<void> {
+    const roads = this.overlays.get('roads');
+    if (!roads || roads === this.drawnRoads || !(await this.renderer?.hasDrawnRoads())) return;
+    this.drawnRoads = roads;
+    this.props.onRoadsDrawn?.(roads);
   }
 
   private get following(): boolean {

@@ -23,7 +23,7 @@ export function createMapView(
   addresses: MapAddresses,
 ): ComponentType<MapViewProps> {
   const MapView = ({ ref, ...props }: MapViewProps): ReactElement => {
-    const { scheme, archives = NO_ARCHIVES, interactive = true, offline = false } = props;
+    const { scheme, archives = NO_ARCHIVES, offline = false } = props;
     const [vehicle, setVehicle] = useState<ScreenPoint | null>(null);
     const [firstPose, setFirstPose] = useState<Pose | null>(null);
     const [controller] = useState(() => new MapController(props, setVehicle));
@@ -54,7 +54,6 @@ export function createMapView(
             mapStyle={style}
             overlays={controller.overlays}
             firstPose={firstPose}
-            interactive={interactive}
             offline={offline}
             events={controller}
           />

@@ -19,6 +19,8 @@ export interface Renderer {
   move(pose: Pose, motion: Motion): void;
   featuresIn(box: ScreenBox, layers: string[]): Promise<Feature[]>;
   coordinateAt(point: ScreenPoint): Promise<LonLat>;
+  /** Whether the last frame drew the current data of the `roads` source. */
+  hasDrawnRoads(): Promise<boolean>;
 }
 
 export interface RendererEvents {
@@ -28,6 +30,7 @@ export interface RendererEvents {
   longPressed(at: LonLat): void;
   gestureBegan(): void;
   settled(viewport: Viewport): void;
+  frameRendered(): void;
 }
 
 export interface RendererProps {
@@ -35,7 +38,6 @@ export interface RendererProps {
   mapStyle: MapStyle;
   overlays: OverlayStore;
   firstPose: Pose;
-  interactive: boolean;
   offline: boolean;
   events: RendererEvents;
 }

@@ -73,8 +73,6 @@ export interface MapViewProps {
   initialView?: MapCamera | { bbox: Bbox };
   /** How much of each edge lies under bars and sheets. The camera and the credit keep clear. */
   insets?: Partial<MapInsets>;
-  /** False while another gesture, such as drawing a box, owns the screen. */
-  interactive?: boolean;
   /** Inside these the basemap never waits for the network. */
   archives?: readonly MapArchive[];
   /** The backend cannot be reached. When that ends, missing tiles are fetched again. */
@@ -88,6 +86,8 @@ export interface MapViewProps {
   onLongPress?(at: LonLat): void;
   /** Once the map is first laid out, and whenever it comes to rest. Not while following. */
   onViewportChange?(viewport: Viewport): void;
+  /** This value of the `roads` overlay is now on screen. It may not be called for an empty one. */
+  onRoadsDrawn?(roads: MapOverlays['roads']): void;
   /** The user began to pan or zoom, which also ends following. */
   onUserMove?(): void;
 }

@@ -1,7 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
+import { UK_BBOX } from '@wide-berth/core';
 
 import { spot } from '../../../core/test/drawnRoute';
 import { LANE, limitOf, roadWith } from '../../../core/test/roads';
+import { listMap } from '../../../dev/app/listMap';
 import { CAR, CARAVAN } from '../../../dev/support/sampleVehicles';
 import { launchApp, openTab, press } from '../launchApp';
 import { memoryServices } from '../memoryServices';
@@ -46,6 +48,30 @@ test('the map says so whenever road colours are missing', async () => {
   backend.recover('roads');
   await press(/Some road colours did not load/);
   expect(await screen.findByRole('button', { name: 'Way 1, narrow' })).toBeOnTheScreen();
+});
+
+test('the legend says loading until the map has drawn the roads', async () => {
+  const services = memoryServices({}, { roads });
+  let finishDrawing;
+  const MapView = ({ onRoadsDrawn, ...props }) => {
+    const deferReport = (drawnRoads) => (finishDrawing = () => onRoadsDrawn(drawnRoads));
+    return <listMap.MapView {...props} onRoadsDrawn={deferReport} />;
+  };
+  services.location.moveTo(HERE);
+  await launchApp({ ...services, map: { ...listMap, MapView } });
+
+  await screen.findByRole('button', { name: 'Way 1, narrow' });
+  expect(screen.getByText('Loading road colours…')).toBeOnTheScreen();
+  act(() => finishDrawing());
+  expect(screen.queryByText('Loading road colours…')).toBeNull();
+});
+
+test('the map says that road colours are missing while Road Detail hides the legend', async () => {
+  await launchHere({}, { roads });
+  await press('Way 1, narrow');
+  const { onViewportChange } = screen.UNSAFE_getByType(listMap.MapView).props;
+  act(() => onViewportChange({ centre: [-2, 54], zoom: 5, bbox: UK_BBOX }));
+  expect(screen.getByText('Zoom in to see road colours')).toBeOnTheScreen();
 });
 
 test('Road Detail gives the reason, the limits as signed and the date of the map', async () => {

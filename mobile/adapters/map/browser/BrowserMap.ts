@@ -54,6 +54,7 @@ export class BrowserMap implements Renderer {
         bbox: this.map.getBounds().toArray().flat() as Bbox,
       }),
     );
+    this.map.on('render', () => events.frameRendered());
     this.map.on('error', (event) => {
       // Tile errors are expected offline, and the screens already report the connection state.
       if (!('tile' in event)) return console.error(event.error);
@@ -90,6 +91,10 @@ export class BrowserMap implements Renderer {
 
   async coordinateAt({ x, y }: ScreenPoint): Promise<LonLat> {
     return this.map.unproject([x, y]).toArray();
+  }
+
+  async hasDrawnRoads(): Promise<boolean> {
+    return this.styled && this.map.isSourceLoaded('roads');
   }
 
   remove(): void {

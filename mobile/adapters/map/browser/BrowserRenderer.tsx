@@ -7,7 +7,7 @@ import type { RendererProps } from '../renderer';
 import { BrowserMap } from './BrowserMap';
 
 const BrowserRenderer = (props: RendererProps): ReactElement => {
-  const { mapStyle, offline, interactive } = props;
+  const { mapStyle, offline } = props;
   const container = useRef<HTMLDivElement>(null);
   const map = useRef<BrowserMap>(null);
 
@@ -26,7 +26,7 @@ const BrowserRenderer = (props: RendererProps): ReactElement => {
     };
   }, [create]);
 
-  return <div ref={container} style={{ flex: 1, pointerEvents: interactive ? 'auto' : 'none' }} />;
+  return <div ref={container} style={{ flex: 1 }} />;
 };
 
 export default memo(BrowserRenderer);

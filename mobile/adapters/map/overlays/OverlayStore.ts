@@ -29,6 +29,10 @@ export class OverlayStore {
     }
   }
 
+  get<Name extends keyof MapOverlays>(name: Name): MapOverlays[Name] | undefined {
+    return this.overlays[name];
+  }
+
   dataOf(id: OverlaySourceId): FeatureCollection {
     return this.data.get(id) ?? NOTHING;
   }

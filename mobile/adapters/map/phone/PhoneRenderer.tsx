@@ -2,6 +2,7 @@ import {
   Camera,
   Map as NativeMap,
   type CameraRef,
+  type GeoJSONSourceRef,
   type MapRef,
   type ViewState,
   type ViewStateChangeEvent,
@@ -26,24 +27,20 @@ const toViewport = ({ center, zoom, bounds }: ViewState): Viewport => ({
 const isGesture = ({ userInteraction, animated }: ViewStateChangeEvent): boolean =>
   Platform.OS === 'android' ? userInteraction && !animated : userInteraction;
 
-const PhoneRenderer = ({
-  mapStyle,
-  overlays,
-  interactive,
-  events,
-  ...props
-}: RendererProps): ReactElement => {
+const PhoneRenderer = ({ mapStyle, overlays, events, ...props }: RendererProps): ReactElement => {
   const map = useRef<MapRef>(null);
   const camera = useRef<CameraRef>(null);
+  const roadsSource = useRef<GeoJSONSourceRef>(null);
   const [styled, setStyled] = useState(false);
 
   // The camera throws until there is a native map. A loaded style is the sign that needs no network.
   useEffect(() => {
-    if (!styled || !map.current || !camera.current) return;
-    events.attached(createNativeRenderer(map.current, camera.current));
+    if (!styled || !map.current || !camera.current || !roadsSource.current) return;
+    const views = { map: map.current, camera: camera.current, roadsSource: roadsSource.current };
+    events.attached(createNativeRenderer(views, overlays));
     void map.current.getViewState().then((view) => events.settled(toViewport(view)));
     return () => events.attached(null);
-  }, [styled, events]);
+  }, [styled, events, overlays]);
 
   return (
     <NativeMap
@@ -55,11 +52,8 @@ const PhoneRenderer = ({
       compass={false}
       touchRotate={false}
       touchPitch={false}
-      dragPan={interactive}
-      touchZoom={interactive}
-      doubleTapZoom={interactive}
-      doubleTapHoldZoom={interactive}
       onDidFinishLoadingStyle={() => setStyled(true)}
+      onDidFinishRenderingFrameFully={() => events.frameRendered()}
       onPress={({ nativeEvent: { point, lngLat } }) =>
         events.tapped({ x: point[0], y: point[1] }, lngLat)
       }
@@ -76,7 +70,13 @@ const PhoneRenderer = ({
         maxZoom={MAX_ZOOM}
       />
       {OVERLAY_SOURCE_IDS.map((id) => (
-        <OverlaySource key={id} id={id} overlays={overlays} layers={mapStyle.overlayLayers} />
+        <OverlaySource
+          key={id}
+          ref={id === 'roads' ? roadsSource : undefined}
+          id={id}
+          overlays={overlays}
+          layers={mapStyle.overlayLayers}
+        />
       ))}
     </NativeMap>
   );

@@ -1,9 +1,20 @@
-import type { CameraRef, MapRef } from '@maplibre/maplibre-react-native';
+import type { CameraRef, GeoJSONSourceRef, MapRef } from '@maplibre/maplibre-react-native';
 import { Platform } from 'react-native';
 
+import type { OverlayStore } from '../overlays/OverlayStore';
 import type { Renderer } from '../renderer';
+import { hasParsedData } from './sourceRevision';
 
-export function createNativeRenderer(map: MapRef, camera: CameraRef): Renderer {
+interface NativeViews {
+  map: MapRef;
+  camera: CameraRef;
+  roadsSource: GeoJSONSourceRef;
+}
+
+export function createNativeRenderer(
+  { map, camera, roadsSource }: NativeViews,
+  overlays: OverlayStore,
+): Renderer {
   let previousPitch: number | undefined;
   return {
     move(pose, { easing, durationMs }) {
@@ -16,5 +27,7 @@ export function createNativeRenderer(map: MapRef, camera: CameraRef): Renderer {
     },
     featuresIn: (box, layers) => map.queryRenderedFeatures(box, { layers }),
     coordinateAt: ({ x, y }) => map.unproject([x, y]),
+    // Android rejects while a new style is loading. A later frame asks again.
+    hasDrawnRoads: () => hasParsedData(roadsSource, overlays.dataOf('roads')).catch(() => false),
   };
 }

@@ -8,6 +8,7 @@ import { createPhoneMap } from '.';
 
 // The library throws without its native half, so this checks the app's side of each call.
 const mockCamera = { setStop: jest.fn() };
+const mockSource = { getData: jest.fn() };
 const mockMap = {
   getViewState: async () => ({ center: [-1, 52], zoom: 15, bounds: [-1.1, 51.9, -0.9, 52.1] }),
   queryRenderedFeatures: jest.fn(),
@@ -23,7 +24,7 @@ jest.mock('@maplibre/maplibre-react-native', () => {
   return {
     Map: host('Map', () => mockMap),
     Camera: host('Camera', () => mockCamera),
-    GeoJSONSource: 'Source',
+    GeoJSONSource: host('Source', () => mockSource),
     Layer: 'Layer',
     LogManager: { onLog: jest.fn() },
   };
@@ -118,10 +119,54 @@ test('reports the road under a tap', async () => {
   ];
   act(() => map.setOverlays({ roads: [{ osmWayId: '7', status: 'narrow', geometry }] }));
   mockMap.queryRenderedFeatures.mockResolvedValue(
-    JSON.parse(getSourceProps('roads').data).features,
+    JSON.parse(getSourceProps('roads').data).features.slice(0, 1),
   );
   await getNativeProps('Map').onPress({ nativeEvent: { point: [100, 200], lngLat: [-1, 52.5] } });
   expect(onRoadTap).toHaveBeenCalledWith('7', [-1, 52.5]);
+});
+
+describe('onRoadsDrawn', () => {
+  const createRoads = () => [
+    {
+      osmWayId: '7',
+      status: 'narrow',
+      geometry: [
+        [-1, 52],
+        [-1, 53],
+      ],
+    },
+  ];
+  const getRevisionMarker = () => JSON.parse(getSourceProps('roads').data).features.at(-1);
+
+  /** Sets new roads, then renders a frame whose tiles hold the markers that `selectMarkers` returns. */
+  async function renderFrame(selectMarkers) {
+    const onRoadsDrawn = jest.fn();
+    const map = await mountMap({ onRoadsDrawn });
+    await finishLoadingStyle();
+    act(() => map.setOverlays({ roads: createRoads() }));
+    const previous = getRevisionMarker();
+    const roads = createRoads();
+    act(() => map.setOverlays({ roads }));
+    const features = selectMarkers({ previous, current: getRevisionMarker() });
+    mockSource.getData.mockResolvedValue({ features });
+    await getNativeProps('Map').onDidFinishRenderingFrameFully();
+    return { onRoadsDrawn, roads };
+  }
+
+  test('is called once every tile holds the current roads', async () => {
+    const { onRoadsDrawn, roads } = await renderFrame(({ current }) => [current, current]);
+    expect(onRoadsDrawn.mock.lastCall[0]).toBe(roads);
+  });
+
+  test('is not called while a tile holds the previous roads', async () => {
+    const { onRoadsDrawn } = await renderFrame(({ previous, current }) => [current, previous]);
+    expect(onRoadsDrawn).not.toHaveBeenCalled();
+  });
+
+  test('is not called before any tile has loaded', async () => {
+    const { onRoadsDrawn } = await renderFrame(() => []);
+    expect(onRoadsDrawn).not.toHaveBeenCalled();
+  });
 });
 
 // The flags are those that each platform's native view sends.

@@ -17,7 +17,8 @@ export const explore = {
     overview: 'Zoom in to check the minor roads',
     loading: 'Loading road colours…',
     offline: 'Offline: uncoloured roads are not checked',
-    failed: 'Some road colours did not load. Tap to retry',
+    failed: 'Some road colours did not load',
+    retry: 'Some road colours did not load. Tap to retry',
   },
   journey: {
     to: 'To {{name}}',

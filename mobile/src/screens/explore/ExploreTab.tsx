@@ -51,6 +51,8 @@ const ExploreTab = ({ route }: TabProps<'Explore'>): ReactElement => {
           },
     [beside, covers, foot.height, head.height, inspecting, left, safe],
   );
+  // Road Detail hides the legend, so the map itself says when road colours are missing.
+  const caption = inspecting && coverage !== 'complete' ? t(`coverage.${coverage}`) : undefined;
   const margins = { top: safe.top, left: safe.left, right: safe.right };
   const recentreButton = (
     <View style={styles.clearing}>
@@ -60,7 +62,14 @@ const ExploreTab = ({ route }: TabProps<'Explore'>): ReactElement => {
 
   return (
     <View style={styles.stage} onLayout={panel.onStageLayout}>
-      <AppMap ref={map} accessibilityLabel={t('map')} insets={insets} explainsGaps {...mapEvents} />
+      <AppMap
+        ref={map}
+        accessibilityLabel={t('map')}
+        insets={insets}
+        explainsGaps
+        caption={caption}
+        {...mapEvents}
+      />
       {road && vehicle ? (
         <MapPanel
           layout={panel}

@@ -28,7 +28,7 @@ const Legend = ({ coverage, onRetry }: Props): ReactElement => {
       centred
       style={styles.text}
     >
-      {t(`coverage.${coverage}`)}
+      {t(`coverage.${coverage === 'failed' ? 'retry' : coverage}`)}
     </Copy>
   );
   return (

@@ -5,7 +5,7 @@ import { STOPS, type PanelLayout } from '../../components/map/usePanelLayout';
 import { useDroppedPin } from '../../hooks/useDroppedPin';
 import { useMapOverlay } from '../../hooks/useMapOverlay';
 import { usePositionMark } from '../../hooks/usePositionMark';
-import type { MapHandle, MapViewProps, Pin } from '../../services/map';
+import type { MapHandle, MapViewProps, Pin, StatusLine } from '../../services/map';
 import { useStoreValue } from '../../store/hooks';
 import {
   placesAt,
@@ -44,6 +44,9 @@ export function useExplore(
   const closeRoad = useCallback(() => setRoad(null), []);
 
   const marks = useMemo(() => cellMarks(cells, vehicle), [cells, vehicle]);
+  const [drawnRoads, setDrawnRoads] = useState<readonly StatusLine[]>();
+  const isDrawing = marks.roads.length > 0 && marks.roads !== drawnRoads;
+  const isLoaded = coverage === 'complete' || coverage === 'overview';
   const pins = useMemo((): Pin[] => {
     const pinned = destination ? placesAt(places, destination) : [];
     const others = places.filter((place) => !pinned.includes(place));
@@ -72,7 +75,7 @@ export function useExplore(
   return {
     vehicle,
     road,
-    coverage,
+    coverage: isLoaded && isDrawing ? 'loading' : coverage,
     closeRoad,
     recentre,
     retryRoads: retry,
@@ -81,6 +84,7 @@ export function useExplore(
       onLongPress,
       onUserMove,
       onBlankTap: closeRoad,
+      onRoadsDrawn: setDrawnRoads,
       onViewportChange: ({ bbox }) => show(bbox),
     },
   };
