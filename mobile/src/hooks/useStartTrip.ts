@@ -4,10 +4,10 @@ import { useCallback, useRef } from 'react';
 
 import { useStoreDispatch } from '../store/hooks';
 import { takeRoute } from '../store/trip/driving';
-import type { Course } from '../store/trip/slice';
+import type { PlannedCourse } from '../store/trip/slice';
 import { useLocationPermission } from './useLocation';
 
-export interface TripChoice extends Omit<Course, 'route'> {
+export interface TripChoice extends Omit<PlannedCourse, 'route'> {
   candidate: RouteCandidate;
   notices: readonly PlanNotice[];
 }

@@ -59,15 +59,15 @@ export function useDriveMap(
     mode: 'follow',
   });
   const { line } = guideFor(course);
-  const { route, plan, vehicle } = course;
+  const { route, plan, vehicle, departureMs } = course;
   const { step, phase } = view;
   const obstacle = view.wrongTurn?.obstacle;
   const offered = proposal?.route;
   const moving = (view.speedMps ?? 0) > 2;
 
   const overlays = useMemo(
-    () => routeOverlays(route, briefRoute(route, vehicle, Date.parse(plan.createdAt)), plan),
-    [route, vehicle, plan],
+    () => routeOverlays(route, briefRoute(route, vehicle, departureMs), plan),
+    [route, vehicle, departureMs, plan],
   );
   useEffect(() => {
     map.current?.setOverlays({

@@ -4,11 +4,13 @@ import {
   type Fix,
   includesAhead,
   joinPrompt,
+  judgeRoute,
   type PlanNotice,
   type PromptKind,
   repeatPrompt,
   type RoutesRequest,
   startGuidance,
+  travelTimeS,
 } from '@wide-berth/core';
 import { t } from 'i18next';
 
@@ -19,6 +21,7 @@ import { guideFor, selectGuidanceView, selectIsGuiding } from './selectors';
 import {
   guidanceAdvanced,
   type Course,
+  type PlannedCourse,
   promptsRaised,
   type Proposal,
   routeTaken,
@@ -49,9 +52,18 @@ export const guideBy =
     if (prompts.length > 0) dispatch(promptsRaised(prompts));
   };
 
+/** A timed limit may have come into force since the route was planned, or since the app was closed. */
+function judgeCourseNow(planned: PlannedCourse, drivenM: number): Course {
+  const { route, vehicle } = planned;
+  const drivenMs = (travelTimeS(route) * 1000 * drivenM) / (route.distanceM || 1);
+  const departureMs = Date.now() - drivenMs;
+  return { ...planned, departureMs, route: judgeRoute(route, vehicle, departureMs) };
+}
+
 const beginGuiding =
-  (course: Course, session: Session): AppThunk =>
+  (planned: PlannedCourse, session: Session): AppThunk =>
   (dispatch, getState) => {
+    const course = judgeCourseNow(planned, session.atM);
     const { trip, location } = getState();
     const motion = selectIsGuiding(getState()) ? trip.guidance?.motion : undefined;
     const guidance = startGuidance(guideFor(course), {
@@ -68,7 +80,7 @@ const beginGuiding =
 
 /** Starts a trip, or changes the route of the one under way. */
 export const takeRoute =
-  (course: Course, notices: readonly PlanNotice[]): AppThunk =>
+  (course: PlannedCourse, notices: readonly PlanNotice[]): AppThunk =>
   (dispatch, getState) => {
     const { session, guidance } = getState().trip;
     const ongoing = course.plan.mode === 'enroute' && selectIsGuiding(getState()) ? session : null;

@@ -32,7 +32,7 @@ export const replan =
     }
 
     const { candidates, notices } = reply;
-    const ranked = judgeRoutes(candidates, vehicle, Date.now(), plan.avoidNarrow);
+    const ranked = judgeRoutes(candidates, vehicle, Date.parse(plan.createdAt), plan.avoidNarrow);
     const route = ranked.find((next) => !isNewlyBlocked(course.route, next, vehicle));
     if (!route) {
       dispatch(replanFellShort({ reason: 'blocked', route: ranked[0], plan, notices }));

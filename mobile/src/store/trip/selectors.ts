@@ -10,8 +10,8 @@ import {
 import type { AppState } from '../types';
 import type { Course } from './slice';
 
-export const guideFor = lruMemoize(({ route, vehicle, plan }: Course): Guide =>
-  prepareGuide(route, vehicle, Date.parse(plan.createdAt)),
+export const guideFor = lruMemoize(({ route, vehicle, departureMs }: Course): Guide =>
+  prepareGuide(route, vehicle, departureMs),
 );
 
 export const selectIsGuiding = ({ trip: { session } }: AppState): boolean =>

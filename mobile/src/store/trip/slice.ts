@@ -16,12 +16,18 @@ import type { BackendFailure } from '../../services/backend';
 /** The session is saved whenever it changes, so it follows the vehicle only this closely. */
 const CHECKPOINT_M = 500;
 
-/** What is being driven. It changes only with the route, and is stored whole. */
-export interface Course {
+/** What is to be driven. It is stored whole. */
+export interface PlannedCourse {
   route: RouteCandidate;
   plan: RoutePlan;
   vehicle: Vehicle;
   destinationLabel: string;
+}
+
+/** What is being driven. It changes only with the route. */
+export interface Course extends PlannedCourse {
+  /** The start of the period in which the route's timed limits were judged. */
+  departureMs: number;
 }
 
 export interface Session extends TripSession {
@@ -122,8 +128,8 @@ export const tripSlice = createSlice({
   name: 'trip',
   initialState,
   reducers: {
-    courseRestored(state, { payload }: PayloadAction<Course>) {
-      state.course = payload;
+    courseRestored(state, { payload }: PayloadAction<PlannedCourse>) {
+      state.course = { ...payload, departureMs: Date.parse(payload.plan.createdAt) };
     },
     sessionRestored(state, { payload }: PayloadAction<Session>) {
       state.session = { ...payload, state: 'idle' };

@@ -4,7 +4,7 @@ import * as z from 'zod/mini';
 
 import type { StoredKind } from '../storage/storedKind';
 import type { AppState } from '../types';
-import { type Course, courseRestored, type Session, sessionRestored } from './slice';
+import { type PlannedCourse, courseRestored, type Session, sessionRestored } from './slice';
 
 interface Table {
   /** Each distinct list of field names, joined with commas. */
@@ -83,15 +83,17 @@ const untilArrival = <Item>(select: (state: AppState) => Item | null): StoredKin
     (item, ended) => (item && !ended ? [item] : []),
   );
 
-export const storedCourse: StoredKind<Course> = {
+export const storedCourse: StoredKind<PlannedCourse> = {
   name: 'tripCourse',
   label: 'trip',
   version: 1,
-  schema: courseShape as unknown as z.ZodMiniType<Course>,
+  schema: courseShape as unknown as z.ZodMiniType<PlannedCourse>,
   select: untilArrival(({ trip }) => trip.course),
   idOf: () => 'current',
-  encode: ({ route, ...rest }) => ({
-    ...rest,
+  encode: ({ route, plan, vehicle, destinationLabel }) => ({
+    plan,
+    vehicle,
+    destinationLabel,
     route: { ...route, geometry: encodeLine(route.geometry), segments: toTable(route.segments) },
   }),
   restored: ([course]) => courseRestored(course),

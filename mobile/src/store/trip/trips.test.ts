@@ -1,4 +1,5 @@
 import { drawnRoute, withCameras } from '../../../../core/test/drawnRoute';
+import { limitOf } from '../../../../core/test/roads';
 import { driveRoute } from '../../../../dev/support/driving';
 import { openPhone } from '../../../test/tripHarness';
 import { repeatInstruction, resumeTrip } from './driving';
@@ -10,6 +11,13 @@ const route = withCameras(
   drawnRoute([{ to: [0, 1000] }, { to: [1000, 1000], name: 'Mill Lane' }]),
   { a: 900 },
 );
+// Monday 07:00 to 19:00, in minutes of the week.
+const daytimeLimit = limitOf('weight', 3, { hours: [[420, 1140]] });
+const routeWithTimedLimit = drawnRoute([
+  { to: [0, 1000] },
+  { to: [1000, 1000], maxWeightT: 3, limits: [daytimeLimit] },
+]);
+const [MONDAY_6AM, MONDAY_8AM] = ['2027-01-04T06:00:00.000Z', '2027-01-04T08:00:00.000Z'];
 const cameraAlerts = ({ speech }) => speech.spoken.filter((text) => text.includes('camera'));
 
 beforeEach(() => jest.useFakeTimers());
@@ -71,6 +79,14 @@ test('when speech fails, guidance carries on', async () => {
   expect(phone.states).toEqual(['navigating', 'ended']);
 });
 
+test('a timed limit that came into force after planning is announced', async () => {
+  jest.setSystemTime(Date.parse(MONDAY_8AM));
+  const phone = await openPhone();
+  await phone.start(routeWithTimedLimit, { createdAt: MONDAY_6AM });
+  await phone.drive(driveRoute(routeWithTimedLimit, 0, 990));
+  expect(phone.speech.spoken.join(' ')).toMatch(/weight limit/i);
+});
+
 describe('after a restart', () => {
   async function killedAt(atM, driven = route) {
     const phone = await openPhone();
@@ -90,6 +106,18 @@ describe('after a restart', () => {
     expect([cameraAlerts(before).length, cameraAlerts(after).length]).toEqual([1, 0]);
     expect(after.states).toEqual(['navigating', 'ended']);
     expect(after.backend.calls).toEqual([]);
+  });
+
+  test('a timed limit that came into force meanwhile blocks the route', async () => {
+    jest.setSystemTime(Date.parse(MONDAY_6AM));
+    const before = await killedAt(100, routeWithTimedLimit);
+    jest.setSystemTime(Date.parse(MONDAY_8AM));
+    const after = await openPhone({ records: before.storage.records });
+    after.store.dispatch(resumeTrip());
+    expect([before, after].map(({ trip }) => trip().course.route.verdict)).toEqual([
+      'ok',
+      'blocked',
+    ]);
   });
 
   test('a route of 8,000 roads fits the 2 MB that Android can read back', async () => {
