@@ -1,8 +1,15 @@
-import { formatDuration, type RouteCandidate, type Trade, type Units } from '@wide-berth/core';
+import {
+  formatDuration,
+  limitFigures,
+  type RouteCandidate,
+  type TightestPoints,
+  type Trade,
+  type Units,
+} from '@wide-berth/core';
 import { t } from 'i18next';
 
 import { burdenInWords, minutesInWords } from './quantities';
-import { roadName } from './roadNames';
+import { dotted, roadName } from './roadNames';
 
 const VIA_ROADS = 2;
 const NOTICEABLE_DELAY_S = 30;
@@ -35,6 +42,21 @@ export function viaRoads({ segments }: RouteCandidate): string | null {
   const longest = [...metres].sort((a, b) => b[1] - a[1]).slice(0, VIA_ROADS);
   const roads = [...metres.keys()].filter((road) => longest.some(([name]) => name === road));
   return roads.length > 0 ? t('routes:card.via', { roads: roads.join(', ') }) : null;
+}
+
+/** `Tightest mapped: height 9'9" · weight 7.5 t` */
+export function describeTightestPoints({ height, width, weight, length }: TightestPoints): string {
+  const phrases = [height, width, weight, length]
+    .filter((point) => point !== undefined)
+    .map(({ limit, source }) => {
+      const phrase = t(`routes:card.tightest.${limit.dimension}`, {
+        value: limitFigures(limit).asSigned,
+      });
+      return source === 'access' ? t('routes:card.tightest.forAccess', { phrase }) : phrase;
+    });
+  return phrases.length > 0
+    ? t('routes:card.tightest.mapped', { points: dotted(...phrases) })
+    : t('routes:card.tightest.notMapped');
 }
 
 export const isDelayed = ({ durationS, trafficDurationS }: RouteCandidate): boolean =>

@@ -33,6 +33,14 @@ test('the cards give the trade, and the switch re-sorts them without asking agai
   expect(JSON.stringify(asked(services, 'routes'))).not.toContain(CARAVAN.name);
 });
 
+test('every card gives its tightest points, selected or not', async () => {
+  await launchWith();
+  await press('Home');
+  const [selected, other] = await routeCards();
+  expect(selected).toHaveTextContent(/Tightest mapped: height 4\.0 m$/);
+  expect(other).toHaveTextContent(/Height, width and weight limits not mapped$/);
+});
+
 test('a card names a serious hazard without changing its verdict', async () => {
   await launchWith([
     routeAlong([[4900], [100, { features: [{ kind: 'ford' }, { kind: 'hairpin' }] }]]),

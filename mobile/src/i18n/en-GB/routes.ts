@@ -20,6 +20,15 @@ export const routes = {
     usesExcluded: 'Uses a road you excluded: {{roads}}',
     hazards: 'Watch for {{hazards}}',
     obstacle: '{{sign}} on {{road}}',
+    tightest: {
+      mapped: 'Tightest mapped: {{points}}',
+      notMapped: 'Height, width and weight limits not mapped',
+      height: 'height {{value}}',
+      width: 'width {{value}}',
+      weight: 'weight {{value}}',
+      length: 'length {{value}}',
+      forAccess: '{{phrase}} except for access',
+    },
   },
   distance: {
     yd: '{{count}} yards',

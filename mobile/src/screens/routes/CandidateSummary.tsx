@@ -18,6 +18,7 @@ import { useStoreValue } from '../../store/hooks';
 import { selectUnits } from '../../store/slices/settings';
 import { space, type Tone } from '../../theme';
 import {
+  describeTightestPoints,
   excludedRoadsUsed,
   isDelayed,
   tradeSentence,
@@ -117,6 +118,9 @@ const CandidateSummary = ({ briefed }: { briefed: BriefedRoute }): ReactElement 
           );
         })}
       </View>
+      <Copy variant="caption" ink="muted">
+        {describeTightestPoints(briefed.tightest)}
+      </Copy>
     </>
   );
 };
