@@ -2,7 +2,7 @@ import type { PlannedRoute } from '@wide-berth/core';
 import Copy from '@wide-berth/mobile/src/components/Copy';
 import Icon, { type IconName } from '@wide-berth/mobile/src/components/Icon';
 import { useStoreValue } from '@wide-berth/mobile/src/store/hooks';
-import { selectIsGuiding } from '@wide-berth/mobile/src/store/trip';
+import { selectIsGuiding } from '@wide-berth/mobile/src/store/trip/selectors';
 import { darkTheme, PRESSED, space, TOUCH_TARGET } from '@wide-berth/mobile/src/theme';
 import { memo, type ReactElement, useEffect, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';

@@ -1,6 +1,6 @@
 import { REFUSAL_CODES, type ErrorBody } from '@wide-berth/core';
 
-import { BackendError, type BackendFailure } from '../../src/services/backend';
+import { BackendError, isConnectionFailure, type BackendFailure } from '../../src/services/backend';
 
 export const TIMEOUT_MS = 10_000;
 
@@ -60,7 +60,7 @@ export class HttpCall {
     } catch (cause) {
       this.controller.abort();
       const error = toBackendError(cause);
-      const isUnreachable = error.failure === 'offline' || error.failure === 'timeout';
+      const isUnreachable = isConnectionFailure(error.failure);
       if (isUnreachable && !this.callerSignal?.aborted) this.client.onUnreachable?.();
       throw error;
     } finally {

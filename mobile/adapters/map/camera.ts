@@ -1,11 +1,16 @@
 import type { Bbox, LonLat } from '@wide-berth/core';
 
-import type { FollowTarget, MapCamera, MapInsets, ScreenPoint } from '../../src/services/map';
+import {
+  WORLD_POINTS,
+  type FollowTarget,
+  type MapCamera,
+  type MapInsets,
+  type ScreenPoint,
+} from '../../src/services/map';
 
 export const MIN_ZOOM = 3;
 export const MAX_ZOOM = 19;
 
-const WORLD_POINTS = 512;
 const EQUATOR_M = 40_075_017;
 const RADIANS = Math.PI / 180;
 

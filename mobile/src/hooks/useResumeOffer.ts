@@ -18,7 +18,7 @@ export function useResumeOffer(): void {
   const { confirm } = usePrompts();
   const { requireForGuidance } = useLocationPermission();
   const destination = useStoreValue((state) =>
-    // Waits its turn behind any word about damaged data, since one dialog replaces another.
+    // Any dialog about unreadable records comes first.
     state.lifecycle.onboarded && state.lifecycle.unreadable.length === 0
       ? selectInterruptedCourse(state)?.destinationLabel
       : undefined,

@@ -55,3 +55,6 @@ export class BackendError extends Error {
 
 export const failureOf = (error: unknown): BackendFailure =>
   error instanceof BackendError ? error.failure : 'failed';
+
+export const isConnectionFailure = (cause: string | undefined): cause is 'offline' | 'timeout' =>
+  cause === 'offline' || cause === 'timeout';

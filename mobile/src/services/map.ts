@@ -5,6 +5,9 @@ import type { MapOverlays } from './mapOverlays';
 
 export type * from './mapOverlays';
 
+/** The length of the equator in points at zoom 0. It doubles with each zoom level. */
+export const WORLD_POINTS = 512;
+
 export interface MapInsets {
   top: number;
   right: number;

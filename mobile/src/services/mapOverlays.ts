@@ -47,7 +47,7 @@ export interface HazardMark {
 
 export interface Pin {
   at: LonLat;
-  kind: 'start' | 'destination' | 'dropped' | 'home' | 'work' | 'saved';
+  kind: 'start' | 'destination' | 'home' | 'work' | 'saved';
   label?: string;
 }
 
@@ -58,15 +58,10 @@ export interface PositionMark {
   accuracyM?: number | null;
 }
 
-export interface RegionBox {
-  bbox: Bbox;
-  kind: 'kept' | 'draft' | 'refused';
-  label?: string;
-}
-
 /** All that can be drawn over the basemap, from the bottom up. */
 export interface MapOverlays {
-  regions: readonly RegionBox[];
+  /** The outlines of downloaded regions. */
+  regions: readonly Bbox[];
   roads: readonly StatusLine[];
   includedRoads: readonly RoadLine[];
   excludedRoads: readonly RoadLine[];

@@ -30,7 +30,7 @@ export interface Theme {
   tones: Record<Tone, ToneColours>;
   /** Line and swatch colours. Text uses `STATUS_TONES`. */
   statuses: Record<RoadStatus, string>;
-  route: { line: string; casing: string; other: string; start: string; end: string };
+  route: { line: string; start: string; end: string };
 }
 
 export const lightTheme: Theme = {
@@ -54,7 +54,7 @@ export const lightTheme: Theme = {
     danger: { ink: '#B91C1C', tint: '#FEE9E9', solid: '#DC2626' },
   },
   statuses: { clear: '#16A34A', narrow: '#EA8A00', restricted: '#DC2626', unknown: '#7C6FAE' },
-  route: { line: '#2563EB', casing: '#93C5FD', other: '#7F93B2', start: '#16A34A', end: '#E11D48' },
+  route: { line: '#2563EB', start: '#16A34A', end: '#E11D48' },
 };
 
 export const darkTheme: Theme = {
@@ -78,7 +78,7 @@ export const darkTheme: Theme = {
     danger: { ink: '#FCA5A5', tint: '#461B22', solid: '#DC2626' },
   },
   statuses: { clear: '#34C572', narrow: '#FBB224', restricted: '#F86060', unknown: '#A99BDD' },
-  route: { line: '#60A5FA', casing: '#1E40AF', other: '#7486A3', start: '#22C55E', end: '#FB7185' },
+  route: { line: '#60A5FA', start: '#22C55E', end: '#FB7185' },
 };
 
 export const STATUS_TONES: Record<RoadStatus, Tone> = {

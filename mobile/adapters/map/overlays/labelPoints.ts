@@ -1,12 +1,9 @@
 import { rulerAt, type LonLat } from '@wide-berth/core';
 
+import { getMidpoint } from '../../../src/utils/getMidpoint';
+
 const CANDIDATES = 24;
 const SAMPLES_OF_OTHERS = 80;
-
-export function middleOf(line: LonLat[]): LonLat {
-  const ruler = rulerAt(line[0][1]);
-  return ruler.along(line, ruler.lineDistance(line) / 2);
-}
 
 const sample = (line: LonLat[], count: number): LonLat[] =>
   Array.from({ length: count }, (_, i) => line[Math.floor(((i + 0.5) / count) * line.length)]);
@@ -14,7 +11,7 @@ const sample = (line: LonLat[], count: number): LonLat[] =>
 /** Where a line lies furthest from the others, so that a label there is plainly its own. */
 export function mostDistinctPoint(line: LonLat[], others: LonLat[][]): LonLat {
   const rivals = others.flatMap((other) => (other.length ? sample(other, SAMPLES_OF_OTHERS) : []));
-  if (rivals.length === 0) return middleOf(line);
+  if (rivals.length === 0) return getMidpoint(line);
 
   const ruler = rulerAt(line[0][1]);
   const points = sample(line, CANDIDATES);

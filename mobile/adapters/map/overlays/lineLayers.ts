@@ -117,17 +117,16 @@ function statusLayers(source: 'roads' | 'flagged', palette: Palette): OverlayLay
   ];
 }
 
-function regionLayers({ theme: { tones, route } }: Palette): OverlayLayer[] {
-  const colour = by('kind', { draft: route.line, refused: tones.danger.solid }, tones.neutral.ink);
+function regionLayers({ theme: { tones } }: Palette): OverlayLayer[] {
+  const colour = tones.neutral.ink;
   return [
     {
       id: 'regions-fill',
       source: 'regions',
       type: 'fill',
-      filter: ['has', 'kind'],
-      paint: { 'fill-color': colour, 'fill-opacity': by('kind', { kept: 0.04 }, 0.12) },
+      paint: { 'fill-color': colour, 'fill-opacity': 0.04 },
     },
-    stroke('regions', 'edge', colour, by('kind', { kept: 1.2 }, 2.5), { filter: ['has', 'kind'] }),
+    stroke('regions', 'edge', colour, 1.2),
   ];
 }
 

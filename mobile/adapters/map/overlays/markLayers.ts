@@ -109,14 +109,6 @@ function bubbleLayer({ scheme, theme: { colours } }: Palette): OverlayLayer {
 
 /** What lies above the basemap's labels. Where marks collide, those later in the list win. */
 export const markLayers = (palette: Palette): OverlayLayer[] => [
-  {
-    id: 'regions-name',
-    source: 'regions',
-    type: 'symbol',
-    filter: ['has', 'text'],
-    layout: { 'text-field': TEXT, 'text-font': BOLD, 'text-size': 12, 'text-anchor': 'bottom' },
-    paint: inked(palette.ink, palette),
-  },
   mark('turnArrow', {
     minzoom: 13,
     layout: {
@@ -140,12 +132,12 @@ export const markLayers = (palette: Palette): OverlayLayer[] => [
   mark('pins', {
     layout: {
       ...ALWAYS,
-      'icon-anchor': by('kind', { destination: 'bottom', dropped: 'bottom' }, 'center'),
+      'icon-anchor': by('kind', { destination: 'bottom' }, 'center'),
       'text-field': TEXT,
       'text-font': BOLD,
       'text-size': 12,
       'text-anchor': 'top',
-      'text-radial-offset': by('kind', { destination: 0.3, dropped: 0.3 }, 1.4),
+      'text-radial-offset': by('kind', { destination: 0.3 }, 1.4),
       'text-optional': true,
     },
     paint: inked(palette.ink, palette),

@@ -43,7 +43,7 @@ describe('overlays', () => {
         at: AT,
         symbol,
       })),
-      pins: ['start', 'destination', 'dropped', 'home', 'work', 'saved'].map((kind) => ({
+      pins: ['start', 'destination', 'home', 'work', 'saved'].map((kind) => ({
         at: AT,
         kind,
       })),
@@ -54,7 +54,7 @@ describe('overlays', () => {
       turnArrow: eastward(52),
       position: { at: AT, headingDeg: 0 },
     }).flatMap(({ properties }) => properties.icon ?? []);
-    expect(icons).toHaveLength(23);
+    expect(icons).toHaveLength(22);
     expect(Object.keys(sprite)).toEqual(expect.arrayContaining(icons));
   });
 

@@ -4,19 +4,14 @@ import type {
   LineLayerSpecification,
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
-import { bearingDeg, labelText, type LonLat } from '@wide-berth/core';
+import { bearingDeg, labelText, type Bbox, type LonLat } from '@wide-berth/core';
 import type { Feature } from 'geojson';
 
-import type {
-  LimitSign,
-  MapOverlays,
-  RegionBox,
-  RoadLine,
-  StatusLine,
-} from '../../../src/services/map';
+import type { LimitSign, MapOverlays, RoadLine, StatusLine } from '../../../src/services/map';
+import { getMidpoint } from '../../../src/utils/getMidpoint';
 import { metresPerPoint } from '../camera';
 import { oncePer } from '../oncePer';
-import { middleOf, mostDistinctPoint } from './labelPoints';
+import { mostDistinctPoint } from './labelPoints';
 
 type Properties = Record<string, string | number | boolean | undefined>;
 
@@ -50,10 +45,10 @@ const chosenRoads = (roads: readonly RoadLine[], choice: 'included' | 'excluded'
     .filter(({ geometry }) => geometry.length > 0)
     .flatMap(({ geometry, osmWayId }) => [
       ...line(geometry, { osmWayId, choice }),
-      point(middleOf(geometry), { osmWayId, icon: choice }),
+      point(getMidpoint(geometry), { osmWayId, icon: choice }),
     ]);
 
-function regionBox({ bbox: [west, south, east, north], kind, label }: RegionBox): Feature[] {
+function toPolygon([west, south, east, north]: Bbox): Feature {
   const ring = [
     [west, south],
     [east, south],
@@ -61,10 +56,7 @@ function regionBox({ bbox: [west, south, east, north], kind, label }: RegionBox)
     [west, north],
     [west, south],
   ];
-  return [
-    { type: 'Feature', properties: { kind }, geometry: { type: 'Polygon', coordinates: [ring] } },
-    ...(label ? [point([(west + east) / 2, north], { text: labelText(label) })] : []),
-  ];
+  return { type: 'Feature', properties: {}, geometry: { type: 'Polygon', coordinates: [ring] } };
 }
 
 function routeBubbles({ route, otherRoutes = [] }: Partial<MapOverlays>): Feature[] {
@@ -94,7 +86,7 @@ const single = <Name extends keyof MapOverlays>(
 });
 
 export const OVERLAY_SOURCES = {
-  regions: single('regions', (boxes) => boxes.flatMap(regionBox)),
+  regions: single('regions', (boxes) => boxes.map(toPolygon)),
   roads: single('roads', (roads) => roads.flatMap(statusLine)),
   includedRoads: single('includedRoads', (roads) => chosenRoads(roads, 'included')),
   excludedRoads: single('excludedRoads', (roads) => chosenRoads(roads, 'excluded')),

@@ -13,7 +13,6 @@ import Copy from '../Copy';
 import TextScaleLimit from '../TextScaleLimit';
 
 interface Props extends Omit<MapViewProps, 'scheme' | 'archives' | 'offline'> {
-  scheme?: MapViewProps['scheme'];
   /** Says why the map is empty where there is neither a connection nor a downloaded region. */
   explainsGaps?: boolean;
   /** Shown opposite the credit, inside the margin that `fitBounds` keeps free. */
@@ -21,13 +20,7 @@ interface Props extends Omit<MapViewProps, 'scheme' | 'archives' | 'offline'> {
 }
 
 /** The map as screens use it: themed, credited, and drawn from downloaded regions where it can be. */
-const AppMap = ({
-  scheme,
-  explainsGaps,
-  caption,
-  onViewportChange,
-  ...rest
-}: Props): ReactElement => {
+const AppMap = ({ explainsGaps, caption, onViewportChange, ...rest }: Props): ReactElement => {
   const { t } = useTranslation('map');
   const styles = useStyles();
   const { dark } = useTheme();
@@ -49,7 +42,7 @@ const AppMap = ({
     <View style={StyleSheet.absoluteFill}>
       <MapView
         {...rest}
-        scheme={scheme ?? (dark ? 'dark' : 'light')}
+        scheme={dark ? 'dark' : 'light'}
         archives={archives}
         offline={offline}
         onViewportChange={viewportChanged}

@@ -11,7 +11,7 @@ import {
 } from '@wide-berth/core';
 
 import type { LimitSign, MapOverlays, TrafficLine } from '../../services/map';
-import { hazardSymbol, signFace } from '../signs/signMarks';
+import { getVerdictSignFace, hazardSymbol, signFace } from '../signs/signMarks';
 
 const DRAWN_GAP_M = 10;
 /** A road is slow or queuing when traffic adds this share of its free-flow time. */
@@ -68,7 +68,7 @@ function signsAlong(route: PlannedRoute, { stretches, tightest }: RouteBriefing)
       .filter(({ status }) => status === 'restricted')
       .map(({ verdict, ...span }) => ({
         ...place(span),
-        ...signFace('limit' in verdict ? verdict.limit : undefined),
+        ...getVerdictSignFace(verdict),
         breached: true,
       })),
     ...Object.values(tightest)

@@ -1,11 +1,9 @@
 import {
   limitFigures,
-  offsetsAlong,
-  rulerAt,
   type Hazard,
   type HazardKind,
-  type LonLat,
   type RoadLimit,
+  type RoadVerdict,
 } from '@wide-berth/core';
 
 import type { HazardMark, LimitSign } from '../../services/map';
@@ -20,8 +18,9 @@ export function signFace(limit?: RoadLimit): SignFace {
   return { kind, text: text.replace(' ', '') };
 }
 
-export const middleOf = (line: LonLat[]): LonLat =>
-  rulerAt(line[0][1]).along(line, offsetsAlong(line)[line.length - 1] / 2);
+/** The sign behind a Restricted verdict. */
+export const getVerdictSignFace = (verdict: RoadVerdict): SignFace =>
+  signFace('limit' in verdict ? verdict.limit : undefined);
 
 const HAZARD_SYMBOLS: Partial<Record<HazardKind, HazardMark['symbol']>> = {
   ford: 'water',

@@ -3,7 +3,6 @@ export const common = {
   back: 'Back',
   dismiss: 'Dismiss',
   cancel: 'Cancel',
-  close: 'Close',
   delete: 'Delete',
   deleteNamed: 'Delete {{name}}?',
   ok: 'OK',

@@ -8,9 +8,10 @@ import {
   type Vehicle,
 } from '@wide-berth/core';
 
-import { middleOf, signFace, type SignFace } from '../../components/signs/signMarks';
+import { signFace, type SignFace } from '../../components/signs/signMarks';
 import type { CameraMark, LimitSign, StatusLine } from '../../services/map';
 import type { RoadCell } from '../../store/roadCellTypes';
+import { getMidpoint } from '../../utils/getMidpoint';
 
 interface JudgedRoad {
   /** A way with gaps in the map comes in pieces that share an id. */
@@ -30,7 +31,7 @@ function signsOn(road: RoadSegment, vehicle: Vehicle): LimitSign[] {
   const mark = ({ at }: SignScope, face: SignFace, isBreached: boolean): LimitSign => ({
     ...face,
     osmWayId: road.osmWayId,
-    at: at ? toLonLat(at) : middleOf(road.geometry),
+    at: at ? toLonLat(at) : getMidpoint(road.geometry),
     breached: isBreached,
   });
   return [

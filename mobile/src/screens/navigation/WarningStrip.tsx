@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { corner, space, type Tone, useTheme } from '../../theme';
-import { formatRouteCounts } from './formatRouteCounts';
+import { formatRouteCounts } from '../../wording/candidates';
 import DriveText from './text/DriveText';
 
 /** An OK route is not green: nothing here promises clearance. */

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { usePrompts } from '../../components/prompts/usePrompts';
 import { useDeleteQuestion } from '../../hooks/useDeleteQuestion';
+import { MAX_PLACE_NAME_LENGTH } from '../../hooks/useSavePlace';
 import { useStoreDispatch } from '../../store/hooks';
 import { placeDeleted, placeEdited } from '../../store/slices/places';
-
-const MAX_LABEL_LENGTH = 60;
 
 /** Gives the function that opens a place's menu. */
 export function usePlaceMenu(planTo: (place: Place) => void): (place: Place) => void {
@@ -20,7 +19,7 @@ export function usePlaceMenu(planTo: (place: Place) => void): (place: Place) => 
   const rename = async ({ id, label: initial }: Place): Promise<void> => {
     const label = await askText({
       title: t('rename.title'),
-      field: { label: t('rename.field'), initial, maxLength: MAX_LABEL_LENGTH },
+      field: { label: t('rename.field'), initial, maxLength: MAX_PLACE_NAME_LENGTH },
       confirmLabel: t('common:save'),
     });
     if (label !== null) dispatch(placeEdited({ id, label }));

@@ -18,6 +18,7 @@ import { useStoreValue } from '../../store/hooks';
 import { selectUnits } from '../../store/slices/settings';
 import { space, type Tone } from '../../theme';
 import {
+  COUNTED_STATUSES,
   describeTightestPoints,
   excludedRoadsUsed,
   isDelayed,
@@ -37,7 +38,6 @@ const BADGES: Record<CandidateVerdict, { tone: Tone; icon: IconName }> = {
   caution: { tone: 'caution', icon: 'warning' },
   blocked: { tone: 'danger', icon: 'close-circle' },
 };
-const COUNTED = ['narrow', 'unknown', 'restricted'] as const;
 
 /** What a candidate's card says. */
 const CandidateSummary = ({ briefed }: { briefed: BriefedRoute }): ReactElement => {
@@ -102,7 +102,7 @@ const CandidateSummary = ({ briefed }: { briefed: BriefedRoute }): ReactElement 
       )}
       <MileageBar mileage={briefed.mileage} units={units} />
       <View style={[styles.line, styles.counts]}>
-        {COUNTED.map((status) => {
+        {COUNTED_STATUSES.map((status) => {
           const count = route[`${status}Count`];
           return (
             <View key={status} style={styles.count}>

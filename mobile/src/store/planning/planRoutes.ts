@@ -7,7 +7,7 @@ import { journeyReplaced } from '../slices/journey';
 import { selectFix } from '../slices/location';
 import { routesFailed, routesOffered, routesRequested } from '../slices/routeOffer';
 import { selectActiveVehicle } from '../slices/vehicles';
-import { enrouteRequest } from '../trip/driving';
+import { createEnrouteRequest } from '../trip/createEnrouteRequest';
 import type { AppThunk } from '../types';
 import {
   selectAvoidNarrow,
@@ -32,7 +32,7 @@ const routesRequest =
       vehicleId,
     };
     if (mode === 'enroute') {
-      const trip = dispatch(enrouteRequest());
+      const trip = dispatch(createEnrouteRequest());
       return trip && { plan: { ...trip.plan, ...choices }, vehicle };
     }
     const origin = state.journey.start ?? selectFix(state);
@@ -75,7 +75,7 @@ export const planRoutes =
 
 /** Makes the trip under way the journey being planned, without the roads that it has passed. */
 export const reopenTrip = (): AppThunk => (dispatch, getState) => {
-  const trip = dispatch(enrouteRequest());
+  const trip = dispatch(createEnrouteRequest());
   if (!trip) return;
   const { plan, destinationLabel: label } = trip;
   const { journey, avoidedRoads } = getState();

@@ -1,12 +1,12 @@
 import { RegionArchiveError } from '@wide-berth/core';
 
-import { failureOf } from '../../services/backend';
+import { failureOf, isConnectionFailure } from '../../services/backend';
 import { yieldIfDue } from '../../utils/yieldIfDue';
 import { selectOnline } from '../slices/lifecycle';
 import type { AppThunk } from '../types';
 import { openArchive } from './archives';
 import { selectRegion, selectRegionFiles } from './selectors';
-import { lostSignal, regionChanged, type Region, type RegionFault } from './slice';
+import { regionChanged, type Region, type RegionFault } from './slice';
 import { LowStorageError, transferRegion } from './transfer';
 
 function faultOf(error: unknown): RegionFault {
@@ -53,7 +53,8 @@ export const downloadRegion =
       }
       const fault = faultOf(error);
       const carriesOn =
-        lostSignal(fault) && (latest.progress > region.progress || !selectOnline(getState()));
+        isConnectionFailure(fault.cause) &&
+        (latest.progress > region.progress || !selectOnline(getState()));
       const partial = error instanceof RegionArchiveError ? undefined : latest.partial;
       change(carriesOn ? { status: 'queued' } : { status: 'failed', fault, partial });
     }

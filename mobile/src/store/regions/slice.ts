@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { isRegionStale, MAX_REGIONS, type OfflineRegion } from '@wide-berth/core';
 
-import { BACKEND_FAILURES } from '../../services/backend';
+import { BACKEND_FAILURES, isConnectionFailure } from '../../services/backend';
 import { alphabetical } from '../../utils/alphabetical';
 import { newId } from '../../utils/newId';
 import { connectionChanged } from '../slices/lifecycle';
@@ -27,9 +27,6 @@ export type RegionOrder = Pick<Region, 'name' | 'bbox' | 'sizeBytes'>;
 export const isUnderWay = ({ status }: Region): boolean =>
   status === 'queued' || status === 'downloading';
 
-export const lostSignal = (fault?: RegionFault): boolean =>
-  fault?.cause === 'offline' || fault?.cause === 'timeout';
-
 const queued = (region: Region): Region => ({ ...region, status: 'queued', fault: undefined });
 
 const inOrder = (regions: Region[]): Region[] => alphabetical(regions, ({ name }) => name);
@@ -43,7 +40,7 @@ export const regionsSlice = createSlice({
   reducers: {
     regionsRestored: (_, { payload }: PayloadAction<Region[]>) =>
       inOrder(payload).map((region) =>
-        isUnderWay(region) || lostSignal(region.fault) ? queued(region) : region,
+        isUnderWay(region) || isConnectionFailure(region.fault?.cause) ? queued(region) : region,
       ),
     regionOrdered: {
       prepare: (order: RegionOrder) => ({ payload: { ...order, id: newId() } }),
@@ -97,7 +94,11 @@ export const regionsSlice = createSlice({
   extraReducers: (builder) =>
     builder.addCase(connectionChanged, (state, { payload: online }) =>
       // With no connection they wait in the queue, and carry on when it returns.
-      online ? state : state.map((region) => (lostSignal(region.fault) ? queued(region) : region)),
+      online
+        ? state
+        : state.map((region) =>
+            isConnectionFailure(region.fault?.cause) ? queued(region) : region,
+          ),
     ),
 });
 

@@ -2,13 +2,11 @@ import {
   advanceGuidance,
   type ClockTick,
   type Fix,
-  includesAhead,
   joinPrompt,
   judgeRoute,
   type PlanNotice,
   type PromptKind,
   repeatPrompt,
-  type RoutesRequest,
   startGuidance,
   travelTimeS,
 } from '@wide-berth/core';
@@ -125,29 +123,4 @@ export const repeatInstruction = (): AppThunk => (dispatch, getState) => {
   if (view.phase === 'joining') prompt.text = joinPrompt(guideFor(course)).text;
   if (view.phase === 'offRoute') prompt.text = t('navigation:spoken.offRoute');
   dispatch(promptsRaised([prompt]));
-};
-
-export type EnrouteRequest = RoutesRequest & Pick<Course, 'destinationLabel'>;
-
-/** The trip's plan as it stands: from here, facing this way, without the roads already passed. */
-export const enrouteRequest = (): AppThunk<EnrouteRequest | null> => (_, getState) => {
-  const { course, guidance } = getState().trip;
-  const here = guidance?.motion.fix;
-  if (!course || !here) return null;
-  const { plan, vehicle, destinationLabel } = course;
-  const { headingDeg } = guidance.motion;
-  return {
-    vehicle,
-    destinationLabel,
-    plan: {
-      ...plan,
-      id: newId(),
-      createdAt: new Date().toISOString(),
-      mode: 'enroute',
-      originLat: here.lat,
-      originLon: here.lon,
-      headingDeg: headingDeg === null ? undefined : Math.round(headingDeg) % 360,
-      includeWayIds: includesAhead(guideFor(course), guidance.progress.atM, plan.includeWayIds),
-    },
-  };
 };

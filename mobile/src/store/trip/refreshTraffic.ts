@@ -13,7 +13,8 @@ import {
 } from '@wide-berth/core';
 
 import type { AppThunk } from '../types';
-import { announce, enrouteRequest } from './driving';
+import { createEnrouteRequest } from './createEnrouteRequest';
+import { announce } from './driving';
 import { fetchRouteTraffic, type RouteTraffic } from './fetchRouteTraffic';
 import { guideFor } from './selectors';
 import { type Course, planRequested, type TrafficProposal, trafficRefreshed } from './slice';
@@ -52,7 +53,7 @@ export const refreshTraffic =
   (): AppThunk<Promise<void>> =>
   async (dispatch, getState, { backend }) => {
     const { course, guidance } = getState().trip;
-    const request = dispatch(enrouteRequest());
+    const request = dispatch(createEnrouteRequest());
     if (!course || !guidance || !request) return;
     const guide = guideFor(course);
     const { atM } = guidance.progress;

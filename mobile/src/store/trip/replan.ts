@@ -1,20 +1,18 @@
 import { isNewlyBlocked, judgeRoutes } from '@wide-berth/core';
 import { t } from 'i18next';
 
-import { type BackendFailure, failureOf } from '../../services/backend';
+import { failureOf, isConnectionFailure } from '../../services/backend';
 import { showToast } from '../../services/toasts';
 import type { AppThunk } from '../types';
-import { announce, enrouteRequest, takeRoute } from './driving';
+import { createEnrouteRequest } from './createEnrouteRequest';
+import { announce, takeRoute } from './driving';
 import { planRequested, replanFellShort } from './slice';
-
-export const isConnectionFailure = (failure: BackendFailure): failure is 'offline' | 'timeout' =>
-  failure === 'offline' || failure === 'timeout';
 
 /** One try at a new route for a vehicle that has left its own. Each outcome is spoken only once. */
 export const replan =
   (): AppThunk<Promise<void>> =>
   async (dispatch, getState, { backend }) => {
-    const request = dispatch(enrouteRequest());
+    const request = dispatch(createEnrouteRequest());
     if (!request) return;
     const { plan, vehicle } = request;
     dispatch(planRequested(plan.id));

@@ -12,7 +12,12 @@ import {
 import { t } from 'i18next';
 
 import type { IconName } from '../../../components/Icon';
-import { hazardSymbol, type SignFace, signFace } from '../../../components/signs/signMarks';
+import {
+  getVerdictSignFace,
+  hazardSymbol,
+  type SignFace,
+  signFace,
+} from '../../../components/signs/signMarks';
 import type { LabelledAction } from '../../../components/StateMessage';
 import type { HazardMark } from '../../../services/map';
 import type { Course } from '../../../store/trip/slice';
@@ -52,9 +57,7 @@ function whereIs(
 }
 
 export const verdictPicture = (verdict: RoadVerdict): DriveAlert['picture'] =>
-  verdict.status === 'restricted'
-    ? signFace('limit' in verdict ? verdict.limit : undefined)
-    : { symbol: 'narrows' };
+  verdict.status === 'restricted' ? getVerdictSignFace(verdict) : { symbol: 'narrows' };
 
 function warningAlert(
   warning: RouteWarning,

@@ -12,9 +12,9 @@ import { usePrompts } from '../../../components/prompts/usePrompts';
 import { useAppStore } from '../../../store/hooks';
 import { acceptProposal } from '../../../store/trip/driving';
 import { type Proposal, proposalDeclined } from '../../../store/trip/slice';
+import { formatRouteCounts } from '../../../wording/candidates';
 import { obstacleQuestion, stretchAsObstacle } from '../../../wording/obstacles';
 import { dotted } from '../../../wording/roadNames';
-import { formatRouteCounts } from '../formatRouteCounts';
 import { CLOSURE_PICTURE, type DriveAlert, verdictPicture } from './driveAlerts';
 
 /** The banner that offers a quicker route, a diversion, or a blocked route when there is no other. */

@@ -1,8 +1,7 @@
 import { formatDistance, type GuidanceView, type Units } from '@wide-berth/core';
 import { t } from 'i18next';
 
-import type { BackendFailure } from '../../../services/backend';
-import { isConnectionFailure } from '../../../store/trip/replan';
+import { isConnectionFailure, type BackendFailure } from '../../../services/backend';
 import type { Course } from '../../../store/trip/slice';
 import { dotted } from '../../../wording/roadNames';
 import type { HeadMessage } from './MessageCard';

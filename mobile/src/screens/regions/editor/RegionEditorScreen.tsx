@@ -11,7 +11,7 @@ import TextScaleLimit from '../../../components/TextScaleLimit';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useMapOverlay } from '../../../hooks/useMapOverlay';
 import type { StackProps } from '../../../navigators/routes';
-import type { MapHandle, RegionBox } from '../../../services/map';
+import type { MapHandle } from '../../../services/map';
 import { useStoreValue } from '../../../store/hooks';
 import { selectRegionCopies } from '../../../store/regions/selectors';
 import { lift, MAX_TEXT_SCALE, space, themedStyles } from '../../../theme';
@@ -33,7 +33,7 @@ const RegionEditorScreen = ({ navigation }: StackProps<'RegionEditor'>): ReactEl
   useMapOverlay(
     map,
     'regions',
-    useMemo(() => copies.map(({ bbox }): RegionBox => ({ bbox, kind: 'kept' })), [copies]),
+    useMemo(() => copies.map(({ bbox }) => bbox), [copies]),
   );
 
   return (

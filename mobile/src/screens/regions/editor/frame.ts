@@ -1,14 +1,12 @@
 import { boxSize, type Bbox } from '@wide-berth/core';
 
 import type { Size } from '../../../hooks/useLayoutSize';
-import type { MapInsets, ScreenPoint } from '../../../services/map';
+import { WORLD_POINTS, type MapInsets, type ScreenPoint } from '../../../services/map';
 
 /** The rectangle on screen, by its distance from each edge of the map. */
 export type Frame = MapInsets;
 
 const SHORTEST_SIDE = 56;
-/** A map is this many points round the equator at zoom 0. */
-const WORLD_POINTS = 512;
 
 export const cornersOf = (
   { left, top, right, bottom }: Frame,

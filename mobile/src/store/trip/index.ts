@@ -1,2 +1,0 @@
-export { type EnrouteRequest, enrouteRequest } from './driving';
-export { selectIsGuiding } from './selectors';
