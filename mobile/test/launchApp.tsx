@@ -3,8 +3,13 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createApp } from '../src/createApp';
 import type { Services } from '../src/services';
 
-/** Lets queued promises, and what they render, finish. */
-export const settle = () => act(async () => {});
+const FRAME_MS = 16;
+
+// A real timer or animation frame could update the screen between two `act` calls.
+beforeEach(() => jest.useFakeTimers());
+
+/** Lets queued promises and the next animation frame, and what they render, finish. */
+export const settle = () => act(() => jest.advanceTimersByTimeAsync(FRAME_MS));
 
 /** Starts the whole app. Launching again on the same services, after `screen.unmount`, is a restart. */
 export async function launchApp(services: Services) {

@@ -12,7 +12,6 @@ async function wait(seconds: number) {
 }
 
 test('the dev panel drives the route, strays from it, rejoins it and arrives', async () => {
-  jest.useFakeTimers();
   const route = drawnRoute([{ to: [0, 1000] }, { to: [500, 1000] }]);
   const services = memoryServices(
     { places: [HOME] },
