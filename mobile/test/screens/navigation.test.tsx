@@ -20,8 +20,11 @@ const route = withCameras(
   { a: 1200 },
 );
 
-async function setOff(settings = {}) {
-  const services = await launchHere({ settings }, { routes: { candidates: [route], notices: [] } });
+async function setOff(settings = {}, candidate = route) {
+  const services = await launchHere(
+    { settings },
+    { routes: { candidates: [candidate], notices: [] } },
+  );
   await press('Home');
   await press('Start');
   let timeMs = Date.now();
@@ -51,6 +54,30 @@ describe('on a trip', () => {
 
     await drive(driveRoute(route, 850));
     expect(screen.getByText('You have arrived')).toBeOnTheScreen();
+  });
+
+  describe('towards a bridge that is too low', () => {
+    const blockedRoute = drawnRoute([
+      { to: [0, 1000] },
+      { to: [100, 1000], name: 'Mill Lane' },
+      { to: [100, 1100], name: 'Arch Lane', maxHeightM: 2.5, lastChoiceM: 0 },
+    ]);
+
+    async function driveTo(atM) {
+      const { drive } = await setOff({}, blockedRoute);
+      await press('Start anyway');
+      await drive(driveRoute(blockedRoute, 0, atM));
+    }
+
+    test('a turn before the last junction is still given', async () => {
+      await driveTo(950);
+      expect(screen.getByLabelText('Next turn')).toHaveTextContent(/Turn right.*Mill Lane/);
+    });
+
+    test('Stop replaces the turn at the last junction', async () => {
+      await driveTo(1040);
+      expect(screen.getByLabelText('Next turn')).toHaveTextContent(/Stop in \d+ yd/);
+    });
   });
 
   test('fixes move the vehicle without redrawing the route', async () => {

@@ -17,6 +17,7 @@ import type { MapHandle, MapInsets } from '../../services/map';
 import { guideFor } from '../../store/trip/selectors';
 import type { Course, Proposal } from '../../store/trip/slice';
 import { TOUCH_TARGET } from '../../theme';
+import { isStopNext } from './isStopNext';
 
 export const CLOSEST_ZOOM = 16.8;
 const WIDEST_ZOOM = 14.8;
@@ -62,6 +63,7 @@ export function useDriveMap(
   const { route, plan, vehicle, departureMs } = course;
   const { step, phase } = view;
   const obstacle = view.wrongTurn?.obstacle;
+  const showsTurn = phase === 'following' && step.maneuverType !== 'arrive' && !isStopNext(view);
   const offered = proposal?.route;
   const moving = (view.speedMps ?? 0) > 2;
 
@@ -91,12 +93,11 @@ export function useDriveMap(
   }, [map, overlays, obstacle, offered]);
 
   useEffect(() => {
-    const { atM, exitM = 0, maneuverType } = step;
-    const shown = phase === 'following' && maneuverType !== 'arrive';
+    const { atM, exitM = 0 } = step;
     map.current?.setOverlays({
-      turnArrow: shown ? partOfLine(line, atM - ARROW_ARM_M, atM + exitM + ARROW_ARM_M) : null,
+      turnArrow: showsTurn ? partOfLine(line, atM - ARROW_ARM_M, atM + exitM + ARROW_ARM_M) : null,
     });
-  }, [map, line, step, phase]);
+  }, [map, line, step, showsTurn]);
 
   useEffect(() => {
     if (!focused) return;

@@ -26,6 +26,7 @@ import { hazardWording } from '../../../wording/hazards';
 import { dotted } from '../../../wording/roadNames';
 import { limitName } from '../../../wording/signs';
 import { verdictWording } from '../../../wording/verdicts';
+import { isStopNext } from '../isStopNext';
 
 const HERE_M = 15;
 const WORTH_A_LENGTH_M = 100;
@@ -62,9 +63,10 @@ export const verdictPicture = (verdict: RoadVerdict): DriveAlert['picture'] =>
 function warningAlert(
   warning: RouteWarning,
   { route, vehicle }: Course,
-  atM: number,
+  view: GuidanceView,
   units: Units,
 ): DriveAlert {
+  const { atM } = view;
   const tone = warning.severity === 'caution' ? 'caution' : 'danger';
   const lines = [whereIs(warning, atM, units)];
   if ('hazard' in warning) {
@@ -77,7 +79,8 @@ function warningAlert(
 
   const { verdict, worstSegment, singleTrackM } = warning.stretch;
   const toChoiceM = warning.choiceM - atM;
-  if (warning.severity === 'stop') {
+  // Once the stop is next, the card above says so.
+  if (warning.severity === 'stop' && !isStopNext(view)) {
     lines.push(
       toChoiceM > HERE_M
         ? t('navigation:stopBefore', { distance: formatDistance(toChoiceM, units) })
@@ -156,7 +159,7 @@ export function driveAlerts(
   const { wrongTurn, warning, camera, passingPlaces, signalLost, atM } = view;
   if (wrongTurn) return [wrongTurnAlert(wrongTurn, units)];
   const alerts: DriveAlert[] = [];
-  if (warning) alerts.push(warningAlert(warning, course, atM, units));
+  if (warning) alerts.push(warningAlert(warning, course, view, units));
   if (closureM !== null && view.phase === 'following') {
     const distanceM = closureM - atM;
     if (distanceM >= 0 && distanceM <= REMOTE_M) alerts.push(createClosureAlert(distanceM, units));

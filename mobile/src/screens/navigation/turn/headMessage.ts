@@ -4,7 +4,10 @@ import { t } from 'i18next';
 import { isConnectionFailure, type BackendFailure } from '../../../services/backend';
 import type { Course } from '../../../store/trip/slice';
 import { dotted } from '../../../wording/roadNames';
+import { isStopNext } from '../isStopNext';
 import type { HeadMessage } from './MessageCard';
+
+const HERE_M = 15;
 
 interface Replanning {
   failure: BackendFailure | null;
@@ -36,6 +39,18 @@ function offRouteMessage({ failure, blocked }: Replanning): HeadMessage {
   };
 }
 
+function createStopMessage(toJunctionM: number, units: Units): HeadMessage {
+  const isAhead = toJunctionM > HERE_M;
+  return {
+    tone: 'danger',
+    icon: 'hand-left',
+    title: isAhead
+      ? t('navigation:stop.title', { distance: formatDistance(toJunctionM, units) })
+      : t('navigation:blocked.title'),
+    lines: [t(isAhead ? 'navigation:stop.lastJunction' : 'navigation:willNotFit')],
+  };
+}
+
 /** What the top of the screen says in place of a turn, or null while following the route. */
 export function headMessage(
   view: GuidanceView,
@@ -45,6 +60,9 @@ export function headMessage(
 ): HeadMessage | null {
   switch (view.phase) {
     case 'following':
+      if (!view.wrongTurn && view.warning && isStopNext(view)) {
+        return createStopMessage(view.warning.choiceM - view.atM, units);
+      }
       return (
         view.wrongTurn && {
           tone: 'neutral',
