@@ -26,7 +26,8 @@ export interface TrafficLine {
 
 /** A red-ringed roundel. */
 export interface LimitSign {
-  osmWayId: string;
+  /** Absent for a sign that cannot be tapped. */
+  osmWayId?: string;
   at: LonLat;
   kind: Dimension | 'ban';
   /** Up to six characters, such as `11'6"`, `3.5m` or `7.5t`. Empty for a ban. */

@@ -79,8 +79,21 @@ export function excludedRoadsUsed(
 
 export const COUNTED_STATUSES = ['narrow', 'unknown', 'restricted'] as const;
 
-/** "2 narrow, 1 unknown, 0 conflicts", with a no-break space between each count and its word. */
-export const formatRouteCounts = (route: RouteCandidate): string =>
-  COUNTED_STATUSES.map((status) =>
-    t(`routes:card.${status}`, { count: route[`${status}Count`] }).replace(' ', '\u00a0'),
-  ).join(', ');
+type CountedStatus = (typeof COUNTED_STATUSES)[number];
+
+/** `2 narrow, 1 unknown, 0 conflicts`, with a no-break space between each count and its word. */
+export const formatRouteCounts = (
+  route: RouteCandidate,
+  statuses: readonly CountedStatus[] = COUNTED_STATUSES,
+): string =>
+  statuses
+    .map((status) =>
+      t(`routes:card.${status}`, { count: route[`${status}Count`] }).replace(' ', '\u00a0'),
+    )
+    .join(', ');
+
+export const formatNonZeroCounts = (route: RouteCandidate): string =>
+  formatRouteCounts(
+    route,
+    COUNTED_STATUSES.filter((status) => route[`${status}Count`] > 0),
+  );

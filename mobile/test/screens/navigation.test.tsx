@@ -121,7 +121,9 @@ describe('on a trip', () => {
     const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 180_000);
     await drive(driveRoute(route, 0, 10));
     clock.mockRestore();
-    expect(await screen.findByLabelText('Road reported closed')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Road reported closed')).toHaveTextContent(
+      /In 0\.7 mi\. Way round: 2 min/,
+    );
 
     await press('Switch');
     expect(screen.getByLabelText('Next turn')).toHaveTextContent(/Mill Lane/);

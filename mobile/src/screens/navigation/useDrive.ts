@@ -10,7 +10,7 @@ import { useStoreDispatch, useStoreValue } from '../../store/hooks';
 import { selectOnline } from '../../store/slices/lifecycle';
 import { settingsChanged } from '../../store/slices/settings';
 import { repeatInstruction } from '../../store/trip/driving';
-import { selectHasLiveTraffic } from '../../store/trip/selectors';
+import { selectClosureM, selectHasLiveTraffic } from '../../store/trip/selectors';
 import { type Course, tripEnded } from '../../store/trip/slice';
 import { type DriveAlert, driveAlerts } from './alerts/driveAlerts';
 import { useProposalAlert } from './alerts/useProposalAlert';
@@ -48,12 +48,13 @@ export function useDrive(
   const settings = useStoreValue((state) => state.settings);
   const proposal = useStoreValue(({ trip }) => trip.proposal);
   const failure = useStoreValue(({ trip }) => trip.replan.failure);
-  // A diversion's own banner already names the closure.
-  const closureM = useStoreValue(({ trip }) =>
-    trip.proposal ? null : (trip.traffic?.closureM ?? null),
-  );
+  const closureM = useStoreValue(selectClosureM);
   const [insets, setInsets] = useState<Partial<MapInsets>>({});
-  const question = useProposalAlert(proposal, course.vehicle);
+  const question = useProposalAlert(
+    proposal,
+    course.vehicle,
+    closureM === null ? 0 : closureM - view.atM,
+  );
   const { voiceOn, units } = settings;
   const online = useStoreValue(selectOnline);
 
@@ -78,7 +79,8 @@ export function useDrive(
     online,
     liveTraffic: useStoreValue(selectHasLiveTraffic),
     message: headMessage(view, course, { failure, blocked: proposal?.reason === 'blocked' }, units),
-    alerts: driveAlerts(view, course, closureM, settings)
+    // A diversion's own banner already names the closure.
+    alerts: driveAlerts(view, course, proposal ? null : closureM, settings)
       .slice(0, question ? MAX_ALERTS - 1 : MAX_ALERTS)
       .concat(question ?? []),
     insets,

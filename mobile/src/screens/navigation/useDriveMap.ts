@@ -13,8 +13,9 @@ import useLatestCallback from 'use-latest-callback';
 
 import { routeOverlays } from '../../components/map/routeOverlays';
 import { signFace } from '../../components/signs/signMarks';
-import type { MapHandle, MapInsets } from '../../services/map';
-import { guideFor } from '../../store/trip/selectors';
+import type { LimitSign, MapHandle, MapInsets } from '../../services/map';
+import { useStoreValue } from '../../store/hooks';
+import { guideFor, selectClosureM } from '../../store/trip/selectors';
 import type { Course, Proposal } from '../../store/trip/slice';
 import { TOUCH_TARGET } from '../../theme';
 import { isStopNext } from './isStopNext';
@@ -59,6 +60,7 @@ export function useDriveMap(
   const [camera, setCamera] = useState<{ mode: 'follow' | 'overview' | 'free' }>({
     mode: 'follow',
   });
+  const closureM = useStoreValue(selectClosureM);
   const { line } = guideFor(course);
   const { route, plan, vehicle, departureMs } = course;
   const { step, phase } = view;
@@ -80,17 +82,19 @@ export function useDriveMap(
   }, [map, overlays, route, plan]);
 
   useEffect(() => {
-    const ahead = obstacle && {
-      ...signFace(obstacle.limit),
-      osmWayId: obstacle.osmWayId,
-      at: toLonLat(obstacle),
-      breached: true,
-    };
-    map.current?.setOverlays({
-      signs: ahead ? [...overlays.signs, ahead] : overlays.signs,
-      otherRoutes: offered ? [offered] : [],
-    });
-  }, [map, overlays, obstacle, offered]);
+    const signs: LimitSign[] = [...overlays.signs];
+    if (obstacle) {
+      const { limit, osmWayId } = obstacle;
+      signs.push({ ...signFace(limit), osmWayId, at: toLonLat(obstacle), breached: true });
+    }
+    if (closureM !== null) {
+      signs.push({ ...signFace(),
+        at: pointOnLine(line, closureM),
+        breached: true,
+      });
+    }
+    map.current?.setOverlays({ signs, otherRoutes: offered ? [offered] : [] });
+  }, [map, overlays, line, obstacle, closureM, offered]);
 
   useEffect(() => {
     const { atM, exitM = 0 } = step;

@@ -39,3 +39,5 @@ export const selectGuidanceView = createSelector(
 );
 
 export const selectHasLiveTraffic = ({ trip }: AppState): boolean => trip.traffic?.live ?? false;
+
+export const selectClosureM = ({ trip }: AppState): number | null => trip.traffic?.closureM ?? null;

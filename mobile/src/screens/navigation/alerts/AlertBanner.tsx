@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import IconDisc from '../../../components/IconDisc';
 import HazardTriangle from '../../../components/signs/HazardTriangle';
 import LimitRoundel from '../../../components/signs/LimitRoundel';
-import { corner, lift, space, useTheme } from '../../../theme';
+import NoEntrySign from '../../../components/signs/NoEntrySign';
+import { corner, lift, SIGN_COLOURS, space, useTheme } from '../../../theme';
 import DriveButton from '../DriveButton';
 import SpeedRoundel from '../SpeedRoundel';
 import DriveText from '../text/DriveText';
@@ -27,7 +28,12 @@ const AlertBanner = ({
       <View style={styles.row}>
         {'icon' in picture && <IconDisc icon={picture.icon} size={40} />}
         {'symbol' in picture && <HazardTriangle {...picture} />}
-        {'kind' in picture && <LimitRoundel {...picture} />}
+        {'noEntry' in picture && <NoEntrySign />}
+        {'kind' in picture && (
+          <View style={styles.signBorder}>
+            <LimitRoundel {...picture} size={42} />
+          </View>
+        )}
         <View style={styles.words}>
           <DriveText role="alert" size="medium" ink={ink}>
             {title}
@@ -61,6 +67,8 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.m },
   actions: { flexDirection: 'row', gap: space.s },
+  // Keeps a sign's red ring distinct from a red banner.
+  signBorder: { padding: 2, borderRadius: corner.full, backgroundColor: SIGN_COLOURS.face },
   words: { flex: 1 },
   detail: { fontWeight: '400' },
 });

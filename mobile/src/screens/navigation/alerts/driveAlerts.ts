@@ -34,7 +34,7 @@ const WORTH_A_LENGTH_M = 100;
 export interface DriveAlert {
   id: string;
   tone: Tone;
-  picture: SignFace | Pick<HazardMark, 'symbol'> | { icon: IconName };
+  picture: SignFace | Pick<HazardMark, 'symbol'> | { icon: IconName } | { noEntry: true };
   title: string;
   lines: string[];
   limitMph?: number | null;
@@ -108,12 +108,10 @@ const cameraAlert = (site: CameraSite, atM: number, units: Units): DriveAlert =>
   limitMph: site.limitMph,
 });
 
-export const CLOSURE_PICTURE = { icon: 'remove-circle' } as const;
-
-const createClosureAlert = (distanceM: number, units: Units): DriveAlert => ({
+export const createClosureAlert = (distanceM: number, units: Units): DriveAlert => ({
   id: 'closure',
   tone: 'caution',
-  picture: CLOSURE_PICTURE,
+  picture: { noEntry: true },
   title: t('navigation:closure.title'),
   lines: [whereIs({ fromM: distanceM, toM: distanceM }, 0, units)],
 });

@@ -9,19 +9,25 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePrompts } from '../../../components/prompts/usePrompts';
-import { useAppStore } from '../../../store/hooks';
+import { useAppStore, useStoreValue } from '../../../store/hooks';
+import { selectUnits } from '../../../store/slices/settings';
 import { acceptProposal } from '../../../store/trip/driving';
 import { type Proposal, proposalDeclined } from '../../../store/trip/slice';
-import { formatRouteCounts } from '../../../wording/candidates';
+import { formatNonZeroCounts } from '../../../wording/candidates';
 import { obstacleQuestion, stretchAsObstacle } from '../../../wording/obstacles';
 import { dotted } from '../../../wording/roadNames';
-import { CLOSURE_PICTURE, type DriveAlert, verdictPicture } from './driveAlerts';
+import { createClosureAlert, type DriveAlert, verdictPicture } from './driveAlerts';
 
 /** The banner that offers a quicker route, a diversion, or a blocked route when there is no other. */
-export function useProposalAlert(proposal: Proposal | null, vehicle: Vehicle): DriveAlert | null {
+export function useProposalAlert(
+  proposal: Proposal | null,
+  vehicle: Vehicle,
+  toClosureM: number,
+): DriveAlert | null {
   const { t } = useTranslation('navigation');
   const store = useAppStore();
   const { confirm } = usePrompts();
+  const units = useStoreValue(selectUnits);
 
   return useMemo((): DriveAlert | null => {
     if (!proposal) return null;
@@ -51,15 +57,10 @@ export function useProposalAlert(proposal: Proposal | null, vehicle: Vehicle): D
       };
     }
     if (proposal.reason === 'closure') {
-      const summary = dotted(formatDuration(travelTimeS(route)), formatRouteCounts(route));
-      return {
-        id: 'proposal',
-        tone: 'neutral',
-        picture: CLOSURE_PICTURE,
-        title: t('closure.title'),
-        lines: [t('closure.diversion', { summary })],
-        actions: switchActions,
-      };
+      const alert = createClosureAlert(toClosureM, units);
+      const summary = dotted(formatDuration(travelTimeS(route)), formatNonZeroCounts(route));
+      const lines = [...alert.lines, t('closure.diversion', { summary })];
+      return { ...alert, id: 'proposal', lines, actions: switchActions };
     }
     const [obstacle] = obstaclesAmong(
       flaggedStretches(route, vehicle, Date.parse(proposal.plan.createdAt)),
@@ -72,5 +73,5 @@ export function useProposalAlert(proposal: Proposal | null, vehicle: Vehicle): D
       lines: [],
       actions: [{ label: t('blocked.accept'), tone: 'danger', onPress: accept }],
     };
-  }, [proposal, vehicle, confirm, store, t]);
+  }, [proposal, vehicle, toClosureM, units, confirm, store, t]);
 }
