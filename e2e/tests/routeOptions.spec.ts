@@ -59,6 +59,7 @@ test('Acceptance 6: a 3.5 m bridge blocks a 3.8 m vehicle, and Start asks first'
   await app.open({ vehicles: [{ ...MOTORHOME, heightM: 3.8 }] });
   await planTo(app, 'Underbridge Farm');
   await expect(routeCards(app).first()).toContainText(/Blocked.*1 conflict/);
+  await expect.poll(() => new DrawnMap(page).overlay('signs')).toMatchObject([{ text: '3.5m' }]);
 
   await app.button('Start').click();
   await expect(page.getByRole('dialog')).toContainText(

@@ -124,7 +124,6 @@ export const markLayers = (palette: Palette): OverlayLayer[] => [
   signs('signs', 0.85, { id: 'signs-met', filter: is('breached', false), minzoom: 12.5 }),
   mark('hazards', { minzoom: 7, layout: { 'icon-size': growing(1) } }),
   mark('cameras', { minzoom: 8, layout: { 'icon-size': growing(1) } }),
-  signs('signs', 1.05, { id: 'signs-breached', filter: is('breached', true) }),
   mark('excludedRoads', { minzoom: 9, layout: ALWAYS }),
   mark('includedRoads', { layout: ALWAYS }),
   bubbleLayer(palette),
@@ -142,5 +141,6 @@ export const markLayers = (palette: Palette): OverlayLayer[] => [
     },
     paint: inked(palette.ink, palette),
   }),
+  signs('signs', 1.05, { id: 'signs-breached', filter: is('breached', true) }),
   ...positionLayers(palette),
 ];

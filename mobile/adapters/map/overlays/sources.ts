@@ -38,7 +38,12 @@ const statusLine = oncePer(({ geometry, osmWayId, status, isService }: StatusLin
 );
 
 const sign = ({ at, osmWayId, kind, text, breached }: LimitSign): Feature =>
-  point(at, { ...(osmWayId && { osmWayId }), icon: `sign-${kind}`, text: labelText(text), breached });
+  point(at, {
+    ...(osmWayId && { osmWayId }),
+    icon: `sign-${kind}`,
+    text: labelText(text),
+    breached,
+  });
 
 const chosenRoads = (roads: readonly RoadLine[], choice: 'included' | 'excluded'): Feature[] =>
   roads
