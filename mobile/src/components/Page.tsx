@@ -62,6 +62,7 @@ const useStyles = themedStyles(({ colours }) => ({
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: space.xs,
   },

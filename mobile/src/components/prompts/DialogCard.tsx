@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLargeText } from '../../hooks/useTextScale';
-import { corner, lift, space, themedStyles } from '../../theme';
+import { COLUMN_WIDTH, corner, lift, space, themedStyles } from '../../theme';
 import Button from '../Button';
 import Copy from '../Copy';
 import IconDisc from '../IconDisc';
@@ -26,7 +26,7 @@ const DialogCard = ({ question, onAnswer }: Props): ReactElement => {
     if (answered) onAnswer(text.trim());
   };
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, largeText && styles.wide]}>
       <View style={styles.words}>
         {icon && !largeText && <IconDisc icon={icon} tone={tone} size={56} />}
         <Copy role="heading" variant="heading" centred>
@@ -70,6 +70,7 @@ const useStyles = themedStyles(({ colours }) => ({
     backgroundColor: colours.card,
     ...lift.high,
   },
+  wide: { maxWidth: COLUMN_WIDTH },
   words: { alignItems: 'center', gap: space.s },
   buttons: { gap: space.xs },
 }));

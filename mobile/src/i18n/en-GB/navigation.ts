@@ -57,7 +57,7 @@ export const navigation = {
   forDistance: 'For {{distance}}',
   inForDistance: 'In {{distance}}, for {{length}}',
   here: 'Here',
-  stop: { title: 'Stop in {{distance}}', lastJunction: 'Last junction where you can turn off' },
+  stop: { title: 'Stop in {{distance}}', lastJunction: 'Last chance to turn off' },
   stopBefore: 'Stop at the junction in {{distance}}.',
   willNotFit: 'Your vehicle will not fit.',
   stopNow: 'Stop when it is safe.',

@@ -180,7 +180,6 @@ export const routes = {
     wayInKept: 'Way in saved',
   },
   avoid: { title: 'Also avoid', ferries: 'Ferries', tolls: 'Tolls', motorways: 'Motorways' },
-  uncoloured: 'Only the route is checked',
   showWhole: 'Show the whole journey',
   disclaimer:
     'Only the roads on these routes are checked. Widths and limits may be missing or out of date, and clearance is never guaranteed. Follow road signs and local conditions.',

@@ -54,8 +54,9 @@ const ExploreTab = ({ route }: TabProps<'Explore'>): ReactElement => {
   // Road Detail hides the legend, so the map itself says when road colours are missing.
   const caption = inspecting && coverage !== 'complete' ? t(`coverage.${coverage}`) : undefined;
   const margins = { top: safe.top, left: safe.left, right: safe.right };
+  const legend = <Legend coverage={coverage} onRetry={retryRoads} />;
   const recentreButton = (
-    <View style={styles.clearing}>
+    <View style={[styles.clearing, !beside && styles.aboveCredit]}>
       <RoundButton floating icon="locate" ink="brand" label={t('recentre')} onPress={recentre} />
     </View>
   );
@@ -97,9 +98,10 @@ const ExploreTab = ({ route }: TabProps<'Explore'>): ReactElement => {
               contentContainerStyle={styles.cards}
             >
               <TextScaleLimit maxScale={MAX_TEXT_SCALE.controls}>
+                {beside && legend}
                 <JourneyCard />
                 {!promptDismissed && <LocationPrompt onDismiss={() => setPromptDismissed(true)} />}
-                <Legend coverage={coverage} onRetry={retryRoads} />
+                {!beside && legend}
               </TextScaleLimit>
             </ScrollView>
             {beside && recentreButton}
@@ -123,13 +125,14 @@ const styles = StyleSheet.create({
   rest: { flex: 1, pointerEvents: 'box-none' },
   clearing: {
     flexGrow: 1,
-    minHeight: 2 * TOUCH_TARGET,
+    minHeight: TOUCH_TARGET + space.s,
     alignItems: 'flex-end',
     justifyContent: 'flex-end',
     paddingHorizontal: space.l,
     paddingBottom: space.s,
     pointerEvents: 'box-none',
   },
+  aboveCredit: { minHeight: 2 * TOUCH_TARGET },
   foot: { flexGrow: 0 },
   cards: { gap: space.s, paddingHorizontal: space.l, paddingVertical: space.s },
 });

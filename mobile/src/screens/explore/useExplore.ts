@@ -1,5 +1,5 @@
 import { toLonLat, type Bbox, type LonLat, type RoadSegment, type Vehicle } from '@wide-berth/core';
-import { useCallback, useMemo, useState, type RefObject } from 'react';
+import { useCallback, useEffect, useMemo, useState, type RefObject } from 'react';
 
 import { STOPS, type PanelLayout } from '../../components/map/usePanelLayout';
 import { useDroppedPin } from '../../hooks/useDroppedPin';
@@ -40,8 +40,9 @@ export function useExplore(
   const { cells, coverage, show, retry } = useRoadCells();
   const { recentre, onUserMove } = useExploreCamera(map, around);
   const onLongPress = useDroppedPin();
-  const [road, setRoad] = useState<RoadSegment | null>(null);
-  const closeRoad = useCallback(() => setRoad(null), []);
+  const [selection, setSelection] = useState<{ road: RoadSegment; at: LonLat } | null>(null);
+  const road = selection?.road ?? null;
+  const closeRoad = useCallback(() => setSelection(null), []);
 
   const marks = useMemo(() => cellMarks(cells, vehicle), [cells, vehicle]);
   const [drawnRoads, setDrawnRoads] = useState<readonly StatusLine[]>();
@@ -64,12 +65,17 @@ export function useExplore(
   useChosenRoadMarks(map);
   usePositionMark(map);
 
+  // Runs again when the phone rotates, which moves the panel.
+  const { left, bottom } = panel.coversAtMiddle;
+  useEffect(() => {
+    if (selection) map.current?.moveTo(selection.at, { insets: { left, bottom } });
+  }, [map, selection, left, bottom]);
+
   const onRoadTap = (wayId: string, at: LonLat): void => {
     const tapped = cells.flatMap(({ roads }) => roads).find(({ osmWayId }) => osmWayId === wayId);
     if (!tapped) return;
-    setRoad(tapped);
+    setSelection({ road: tapped, at });
     panel.setStop(STOPS.middle);
-    map.current?.moveTo(at, { insets: panel.coversAtMiddle });
   };
 
   return {

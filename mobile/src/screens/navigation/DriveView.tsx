@@ -25,7 +25,7 @@ interface Props {
 }
 
 const DriveView = ({ course, session, view }: Props): ReactElement => {
-  const { t } = useTranslation('navigation');
+  const { t } = useTranslation(['navigation', 'map']);
   const map = useRef<MapHandle>(null);
   const [initialView] = useState({ centre: view.at, zoom: CLOSEST_ZOOM });
   const drive = useDrive(map, course, view);
@@ -42,6 +42,7 @@ const DriveView = ({ course, session, view }: Props): ReactElement => {
           accessibilityLabel={t('map')}
           initialView={initialView}
           insets={drive.insets}
+          caption={t('map:routeOnly')}
           onUserMove={drive.onUserMove}
         />
       }

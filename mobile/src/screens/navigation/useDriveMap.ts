@@ -88,10 +88,7 @@ export function useDriveMap(
       signs.push({ ...signFace(limit), osmWayId, at: toLonLat(obstacle), breached: true });
     }
     if (closureM !== null) {
-      signs.push({ ...signFace(),
-        at: pointOnLine(line, closureM),
-        breached: true,
-      });
+      signs.push({ ...signFace(), at: pointOnLine(line, closureM), breached: true });
     }
     map.current?.setOverlays({ signs, otherRoutes: offered ? [offered] : [] });
   }, [map, overlays, line, obstacle, closureM, offered]);

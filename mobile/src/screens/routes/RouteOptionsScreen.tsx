@@ -31,7 +31,7 @@ import { useRouteOptions } from './useRouteOptions';
 const OPENING_ZOOM = 12;
 
 const RouteOptionsScreen = ({ navigation, route }: StackProps<'RouteOptions'>): ReactElement => {
-  const { t } = useTranslation(['routes', 'common']);
+  const { t } = useTranslation(['routes', 'common', 'map']);
   const safe = useSafeAreaInsets();
   const mode = route.params?.mode ?? 'pretrip';
   const destination = useStoreValue((state) => state.journey.destination);
@@ -67,7 +67,7 @@ const RouteOptionsScreen = ({ navigation, route }: StackProps<'RouteOptions'>): 
           destination ? { centre: toLonLat(destination), zoom: OPENING_ZOOM } : undefined
         }
         insets={insets}
-        caption={t('uncoloured')}
+        caption={t('map:routeOnly')}
         {...options.mapEvents}
       />
       <View

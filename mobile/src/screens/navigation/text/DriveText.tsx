@@ -14,11 +14,16 @@ const SIZES = {
   small: { variant: 'label', points: 14, growth: 0.2 },
 } as const;
 
+const SPACE_BEFORE_UNIT = /(\d) (?=(?:[ck]?m|mi|yd|t|min)\b)/g;
+
+/** Uses a no-break space, so that a line never ends between a number and its unit. */
+const joinUnits = (text: string): string => text.replace(SPACE_BEFORE_UNIT, '$1\u00a0');
+
 interface Props extends Omit<ComponentProps<typeof Copy>, 'variant' | 'fixedSize'> {
   size: keyof typeof SIZES;
 }
 
-const DriveText = ({ size, style, ...rest }: Props): ReactElement => {
+const DriveText = ({ size, style, children, ...rest }: Props): ReactElement => {
   const { variant, points, growth } = SIZES[size];
   const boost = useContext(TextBoostContext);
   // On a crowded screen the rest shrinks, but a warning keeps at least its default size.
@@ -29,7 +34,9 @@ const DriveText = ({ size, style, ...rest }: Props): ReactElement => {
       variant={variant}
       style={[{ fontSize, lineHeight: Math.round(fontSize * 1.2), flexShrink: 1 }, style]}
       {...rest}
-    />
+    >
+      {typeof children === 'string' ? joinUnits(children) : children}
+    </Copy>
   );
 };
 
