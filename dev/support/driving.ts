@@ -84,7 +84,7 @@ export const exactFix = ({ at, headingDeg, speedMps }: Pose, timeMs: number): Fi
 /** What a phone reports of a pose. Null is no fix at all. */
 export type Receiver = (pose: Pose, timeMs: number) => Fix | null;
 
-export const POOR_SIGNAL = {
+const POOR_SIGNAL = {
   /** Standard deviations: of position on each axis, of heading and of speed. */
   noiseM: 10,
   noiseDeg: 8,

@@ -43,7 +43,7 @@ export async function openRegionEditor(app: App) {
 }
 
 /** Downloads the area that the editor shows, under this name. */
-export async function orderRegion(app: App, name: string) {
+async function orderRegion(app: App, name: string) {
   await app.button('Download').click();
   const dialog = app.page.getByRole('dialog');
   await dialog.getByRole('textbox').fill(name);

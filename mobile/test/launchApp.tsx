@@ -9,7 +9,7 @@ const FRAME_MS = 16;
 beforeEach(() => jest.useFakeTimers());
 
 /** Lets queued promises and the next animation frame, and what they render, finish. */
-export const settle = () => act(() => jest.advanceTimersByTimeAsync(FRAME_MS));
+const settle = () => act(() => jest.advanceTimersByTimeAsync(FRAME_MS));
 
 /** Starts the whole app. Launching again on the same services, after `screen.unmount`, is a restart. */
 export async function launchApp(services: Services) {

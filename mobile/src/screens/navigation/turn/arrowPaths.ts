@@ -44,7 +44,7 @@ function bend(corner: Point, degrees: number, length: number): ArrowDrawing {
   };
 }
 
-export function turnArrow(turn: TurnDirection): ArrowDrawing {
+function turnArrow(turn: TurnDirection): ArrowDrawing {
   const degrees = TURN_ANGLES[turn];
   const side = Math.sign(degrees);
   switch (Math.abs(degrees)) {
