@@ -62,6 +62,7 @@ const DriveView = ({ course, session, view }: Props): ReactElement => {
           units={units}
           voiceOn={voiceOn}
           following={drive.following}
+          isOverview={drive.isOverview}
           onToggleVoice={drive.toggleVoice}
           onRepeat={drive.repeat}
           onOverview={drive.showOverview}

@@ -17,6 +17,7 @@ interface Props {
   units: Units;
   voiceOn: boolean;
   following: boolean;
+  isOverview: boolean;
   onToggleVoice: () => void;
   onRepeat: () => void;
   onOverview: () => void;
@@ -24,7 +25,14 @@ interface Props {
 }
 
 /** Fills whatever room is left between the panels, and lets touches through to the map. */
-const MapControls = ({ view, units, voiceOn, following, ...on }: Props): ReactElement => {
+const MapControls = ({
+  view,
+  units,
+  voiceOn,
+  following,
+  isOverview,
+  ...on
+}: Props): ReactElement => {
   const { t } = useTranslation('navigation');
   const largeText = useLargeText();
   if (view.phase === 'arrived') return <View style={styles.window} />;
@@ -56,8 +64,10 @@ const MapControls = ({ view, units, voiceOn, following, ...on }: Props): ReactEl
           />
         )}
       </View>
-      <Speedometer speedMps={view.speedMps} limitMph={view.speedLimitMph} units={units} />
-      {!largeText && <CurrentRoad floating road={view.road} />}
+      <View aria-hidden={isOverview} style={[styles.readouts, isOverview && styles.hidden]}>
+        <Speedometer speedMps={view.speedMps} limitMph={view.speedLimitMph} units={units} />
+        {!largeText && <CurrentRoad floating road={view.road} />}
+      </View>
     </View>
   );
 };
@@ -65,13 +75,14 @@ const MapControls = ({ view, units, voiceOn, following, ...on }: Props): ReactEl
 const styles = StyleSheet.create({
   window: {
     flexGrow: 1,
-    alignItems: 'flex-start',
     justifyContent: 'flex-end',
-    gap: 6,
     paddingTop: 6,
     paddingBottom: CREDIT_HEIGHT,
     pointerEvents: 'box-none',
   },
+  readouts: { alignItems: 'flex-start', gap: 6, pointerEvents: 'box-none' },
+  // They would cover part of the route, but keep their room so that the layout holds still.
+  hidden: { opacity: 0, pointerEvents: 'none' },
   // A column down the right edge, which wraps leftwards when the map is short.
   buttons: {
     position: 'absolute',

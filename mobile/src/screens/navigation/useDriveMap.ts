@@ -35,6 +35,7 @@ const RECENTRE_AFTER_MS = 15_000;
 
 export interface DriveMap {
   following: boolean;
+  isOverview: boolean;
   onUserMove(): void;
   showOverview(): void;
   recentre(): void;
@@ -134,6 +135,7 @@ export function useDriveMap(
 
   return {
     following: camera.mode === 'follow',
+    isOverview: camera.mode === 'overview',
     onUserMove: useCallback(() => setCamera({ mode: 'free' }), []),
     showOverview: useCallback(() => setCamera({ mode: 'overview' }), []),
     recentre,
