@@ -69,8 +69,9 @@ test('the inspected road stays in view when the phone rotates', async ({ app, pa
 
 test('a long press sets the destination, and the ends can be swapped', async ({ app }) => {
   await app.open();
-  await exploreAt(app, landmark('squeezeLane'));
+  const map = await exploreAt(app, landmark('squeezeLane'));
   await longPressAt(app, landmark('squeezeLane'));
+  await expect.poll(() => map.overlay('droppedPin')).toHaveLength(1);
   await plannedBy(app, () => app.button('Set as destination').click());
   await expect(app.button('To Dropped pin')).toBeVisible();
 

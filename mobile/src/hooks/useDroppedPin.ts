@@ -1,15 +1,16 @@
 import { toLatLon, type LonLat } from '@wide-berth/core';
-import { useCallback } from 'react';
+import { useCallback, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePrompts } from '../components/prompts/usePrompts';
+import type { MapHandle } from '../services/map';
 import { useStoreDispatch } from '../store/hooks';
 import { startChosen } from '../store/slices/journey';
 import { usePlanTo } from './usePlanTo';
 import { MAX_PLACE_NAME_LENGTH, useSavePlace } from './useSavePlace';
 
-/** Gives the handler for a long press on a map, which asks what the spot is for. */
-export function useDroppedPin(): (at: LonLat) => void {
+/** Gives the handler for a long press on a map, which marks the spot and asks what it is for. */
+export function useDroppedPin(map: RefObject<MapHandle | null>): (at: LonLat) => void {
   const { t } = useTranslation(['search', 'common']);
   const dispatch = useStoreDispatch();
   const { askText, showMenu } = usePrompts();
@@ -17,7 +18,7 @@ export function useDroppedPin(): (at: LonLat) => void {
   const savePlace = useSavePlace();
 
   return useCallback(
-    (at) => {
+    async (at) => {
       const { lat, lon } = toLatLon(at);
       const address = `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
       const pin = { lat, lon, address, label: t('droppedPin') };
@@ -29,7 +30,8 @@ export function useDroppedPin(): (at: LonLat) => void {
         });
         if (label !== null) savePlace({ ...pin, label }, 'saved');
       };
-      showMenu({
+      map.current?.setOverlays({ droppedPin: at });
+      await showMenu({
         title: `${pin.label} · ${address}`,
         items: [
           { label: t('use.destination'), icon: 'flag-outline', onPress: () => planTo(pin) },
@@ -41,7 +43,8 @@ export function useDroppedPin(): (at: LonLat) => void {
           { label: t('use.saved'), icon: 'bookmark-outline', onPress: save },
         ],
       });
+      map.current?.setOverlays({ droppedPin: null });
     },
-    [askText, dispatch, planTo, savePlace, showMenu, t],
+    [askText, dispatch, map, planTo, savePlace, showMenu, t],
   );
 }

@@ -85,5 +85,7 @@ export interface MapOverlays {
   hazards: readonly HazardMark[];
   signs: readonly LimitSign[];
   pins: readonly Pin[];
+  /** Where a long press landed, while its menu is open. */
+  droppedPin: LonLat | null;
   position: PositionMark | null;
 }

@@ -142,5 +142,6 @@ export const markLayers = (palette: Palette): OverlayLayer[] => [
     paint: inked(palette.ink, palette),
   }),
   signs('signs', 1.05, { id: 'signs-breached', filter: is('breached', true) }),
+  mark('droppedPin', { layout: { ...ALWAYS, 'icon-anchor': 'bottom' } }),
   ...positionLayers(palette),
 ];

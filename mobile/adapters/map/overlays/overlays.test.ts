@@ -49,12 +49,13 @@ describe('overlays', () => {
       })),
       includedRoads: [{ geometry: eastward(52) }],
       excludedRoads: [{ geometry: eastward(52) }],
+      droppedPin: AT,
       cameras: [{ at: AT }],
       passingPlaces: [AT],
       turnArrow: eastward(52),
       position: { at: AT, headingDeg: 0 },
     }).flatMap(({ properties }) => properties.icon ?? []);
-    expect(icons).toHaveLength(22);
+    expect(icons).toHaveLength(23);
     expect(Object.keys(sprite)).toEqual(expect.arrayContaining(icons));
   });
 

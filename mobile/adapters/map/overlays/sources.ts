@@ -127,6 +127,7 @@ export const OVERLAY_SOURCES = {
       point(at, { kind, icon: `pin-${kind}`, text: labelText(label) }),
     ),
   ),
+  droppedPin: single('droppedPin', (at) => [point(at, { icon: 'pin-dropped' })]),
   position: single('position', ({ at, headingDeg, accuracyM }) => [
     typeof headingDeg === 'number'
       ? point(at, { icon: 'vehicle', heading: headingDeg })

@@ -42,7 +42,7 @@ const PromptHost = ({ children }: { children: ReactNode }): ReactElement => {
     return {
       confirm: async (question) => (await open(question)) !== null,
       askText: open,
-      showMenu: (menu) => void open(menu),
+      showMenu: async (menu) => void (await open(menu)),
     };
   }, []);
 

@@ -36,7 +36,8 @@ export interface Prompts {
   confirm(question: Question): Promise<boolean>;
   /** Gives the trimmed text, or null when dismissed. */
   askText(question: TextQuestion): Promise<string | null>;
-  showMenu(menu: Menu): void;
+  /** Resolves once the menu has closed. */
+  showMenu(menu: Menu): Promise<void>;
 }
 
 export const PromptsContext = createContext<Prompts | null>(null);

@@ -26,7 +26,7 @@ const PlaceShortcuts = (): ReactElement => {
     else add(kind);
   };
 
-  const listSaved = (): void =>
+  const listSaved = (): Promise<void> =>
     showMenu({
       title: t('savedPlaces'),
       items: [

@@ -39,7 +39,7 @@ export function useExplore(
   const endPins = useStoreValue(selectEndPins);
   const { cells, coverage, show, retry } = useRoadCells();
   const { recentre, onUserMove } = useExploreCamera(map, around);
-  const onLongPress = useDroppedPin();
+  const onLongPress = useDroppedPin(map);
   const [selection, setSelection] = useState<{ road: RoadSegment; at: LonLat } | null>(null);
   const road = selection?.road ?? null;
   const closeRoad = useCallback(() => setSelection(null), []);

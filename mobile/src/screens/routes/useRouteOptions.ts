@@ -55,7 +55,7 @@ export function useRouteOptions(
   const store = useAppStore();
   const planning = useRoutePlanning(mode);
   const chosen = useStoreValue(selectChosenRoute);
-  const dropPin = useDroppedPin();
+  const dropPin = useDroppedPin(map);
   // A closer look belongs to one route, so it lapses when another is selected or planned.
   const [lastLook, setLook] = useState<{ on?: BriefedRoute; road?: InspectedRoad } | null>(null);
   const look = chosen && lastLook?.on === chosen ? lastLook : null;

@@ -28,7 +28,7 @@ const VehiclesTab = ({ navigation }: TabProps<'Vehicles'>): ReactElement => {
     if (await askToDelete(name, consequence)) dispatch(vehicleDeleted(id));
   };
 
-  const openMenu = (vehicle: VehicleProfile): void =>
+  const openMenu = (vehicle: VehicleProfile): Promise<void> =>
     showMenu({
       title: vehicle.name,
       items: [
