@@ -1,16 +1,7 @@
 import { landmark } from '@wide-berth/dev/district/landmarks';
 import { CAR, CARAVAN } from '@wide-berth/dev/support/sampleVehicles';
 
-import { DrawnMap } from '../support/map';
-import {
-  exploreAt,
-  legend,
-  longPressAt,
-  plannedBy,
-  searchFor,
-  tapRoadAt,
-} from '../support/planning';
-import { LANDSCAPE } from '../support/screens';
+import { exploreAt, legend, longPressAt, plannedBy, searchFor } from '../support/planning';
 import { expect, test } from '../support/test';
 
 // Software WebGL makes each animation frame expensive.
@@ -57,14 +48,6 @@ test('roads are recoloured by the time the legend stops saying loading', async (
   await app.button('Vehicle: Our caravan').click();
   await app.button('Hatchback').click();
   expect(await statusesOnceLoaded).toEqual(['clear']);
-});
-
-test('the inspected road stays in view when the phone rotates', async ({ app, page }) => {
-  await app.open();
-  await tapRoadAt(app, landmark('ford'));
-  await page.setViewportSize(LANDSCAPE);
-  const getRoadY = async () => (await new DrawnMap(page).pointOf(landmark('ford'))).y;
-  await expect.poll(getRoadY).toBeGreaterThan(LANDSCAPE.height / 3);
 });
 
 test('a long press sets the destination, and the ends can be swapped', async ({ app }) => {

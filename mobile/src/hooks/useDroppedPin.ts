@@ -1,5 +1,5 @@
 import { toLatLon, type LonLat } from '@wide-berth/core';
-import { useCallback, type RefObject } from 'react';
+import type { RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePrompts } from '../components/prompts/usePrompts';
@@ -17,34 +17,31 @@ export function useDroppedPin(map: RefObject<MapHandle | null>): (at: LonLat) =>
   const planTo = usePlanTo();
   const savePlace = useSavePlace();
 
-  return useCallback(
-    async (at) => {
-      const { lat, lon } = toLatLon(at);
-      const address = `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
-      const pin = { lat, lon, address, label: t('droppedPin') };
-      const save = async (): Promise<void> => {
-        const label = await askText({
-          title: t('use.saved'),
-          field: { label: t('placeName'), initial: '', maxLength: MAX_PLACE_NAME_LENGTH },
-          confirmLabel: t('common:save'),
-        });
-        if (label !== null) savePlace({ ...pin, label }, 'saved');
-      };
-      map.current?.setOverlays({ droppedPin: at });
-      await showMenu({
-        title: `${pin.label} · ${address}`,
-        items: [
-          { label: t('use.destination'), icon: 'flag-outline', onPress: () => planTo(pin) },
-          {
-            label: t('use.start'),
-            icon: 'radio-button-on',
-            onPress: () => dispatch(startChosen(pin)),
-          },
-          { label: t('use.saved'), icon: 'bookmark-outline', onPress: save },
-        ],
+  return async (at) => {
+    const { lat, lon } = toLatLon(at);
+    const address = `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+    const pin = { lat, lon, address, label: t('droppedPin') };
+    const save = async (): Promise<void> => {
+      const label = await askText({
+        title: t('use.saved'),
+        field: { label: t('placeName'), initial: '', maxLength: MAX_PLACE_NAME_LENGTH },
+        confirmLabel: t('common:save'),
       });
-      map.current?.setOverlays({ droppedPin: null });
-    },
-    [askText, dispatch, map, planTo, savePlace, showMenu, t],
-  );
+      if (label !== null) savePlace({ ...pin, label }, 'saved');
+    };
+    map.current?.setOverlays({ droppedPin: at });
+    await showMenu({
+      title: `${pin.label} · ${address}`,
+      items: [
+        { label: t('use.destination'), icon: 'flag-outline', onPress: () => planTo(pin) },
+        {
+          label: t('use.start'),
+          icon: 'radio-button-on',
+          onPress: () => dispatch(startChosen(pin)),
+        },
+        { label: t('use.saved'), icon: 'bookmark-outline', onPress: save },
+      ],
+    });
+    map.current?.setOverlays({ droppedPin: null });
+  };
 }

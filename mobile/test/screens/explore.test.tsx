@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { UK_BBOX } from '@wide-berth/core';
 
 import { spot } from '../../../core/test/drawnRoute';
@@ -72,6 +72,15 @@ test('the map says that road colours are missing while Road Detail hides the leg
   const { onViewportChange } = screen.UNSAFE_getByType(listMap.MapView).props;
   act(() => onViewportChange({ centre: [-2, 54], zoom: 5, bbox: UK_BBOX }));
   expect(screen.getByText('Zoom in to see road colours')).toBeOnTheScreen();
+});
+
+test('rotating to landscape centres the inspected road beside the panel', async () => {
+  await launchHere({}, { roads });
+  await press('Way 1, narrow');
+  const mapView = screen.UNSAFE_getByType(listMap.MapView);
+  const moveTo = jest.spyOn(mapView.props.ref.current, 'moveTo');
+  fireEvent(mapView, 'layout', { nativeEvent: { layout: { width: 844, height: 390 } } });
+  expect(moveTo).toHaveBeenCalledWith(roads[0].geometry[0], { insets: { left: 380, bottom: 0 } });
 });
 
 test('Road Detail gives the reason, the limits as signed and the date of the map', async () => {
