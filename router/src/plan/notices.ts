@@ -5,7 +5,6 @@ import {
   type LonLat,
   type Obstacle,
   type PlanNotice,
-  toLatLon,
 } from '@wide-berth/core';
 
 import { LEAST_VEHICLES, MODEL_VEHICLES } from '../cost/bounds';
@@ -13,7 +12,7 @@ import { LAST_RESORT } from '../cost/lastResorts';
 import { IS_AVOIDABLE } from '../cost/price';
 import { runOn } from '../cost/TripPrices';
 import { Weighting } from '../cost/Weighting';
-import { pathLine } from '../describe';
+import { pathLine, placeAlong } from '../describe';
 import type { RoadNetwork } from '../graph/layout';
 import { parseText, roadOf, wayOf } from '../graph/read';
 import { findMove, isUturn, type SequenceRule } from '../graph/turns';
@@ -25,24 +24,29 @@ import type { Trip } from './Trip';
 
 export type Notice = PlanNotice<LonLat[] | string>;
 
+function describeObstacle({ graph, prices }: Trip, route: Route, index: number): Obstacle {
+  const arc = route.arcs[index];
+  const road = roadOf(graph, wayOf(graph, arc));
+  const [startM, endM] = [joinsAtM(route, index), leavesAtM(graph, route, index)];
+  const forAccess = (route.flags[index] & PathFlag.forAccess) !== 0;
+  const run = { ...runOn(graph, arc, startM, endM), forAccess };
+  const { breached, bans } = bindingSigns(road, prices.vehicle, run, prices.window);
+  const { lat, lon } = (breached[0] ?? bans[0])?.at ?? placeAlong(graph, arc, startM);
+  const sign = breached.length > 0 ? { limit: breached[0] } : { ban: bans[0] };
+  return { osmWayId: road.osmWayId, name: road.name, lat, lon, ...sign };
+}
+
 /** The signs that some routes break, once for each way, in driving order. */
-function obstaclesOn({ graph, prices }: Trip, routes: readonly Route[]): Obstacle[] {
-  const byWay = new Map<number, Obstacle>();
+function* findObstacles(trip: Trip, routes: readonly Route[]): Generator<Obstacle> {
+  const seenWays = new Set<number>();
   for (const route of routes) {
-    route.arcs.forEach((arc, at) => {
-      if (!breaksSign(route, at) || byWay.has(wayOf(graph, arc))) return;
-      const road = roadOf(graph, wayOf(graph, arc));
-      const [startM, endM] = [joinsAtM(route, at), leavesAtM(graph, route, at)];
-      const forAccess = (route.flags[at] & PathFlag.forAccess) !== 0;
-      const run = { ...runOn(graph, arc, startM, endM), forAccess };
-      const { breached, bans } = bindingSigns(road, prices.vehicle, run, prices.window);
-      const [entry] = pathLine(graph, { arcs: [arc], startM, endM }, 'coordinates') as LonLat[];
-      const { lat, lon } = (breached[0] ?? bans[0])?.at ?? toLatLon(entry);
-      const sign = breached.length > 0 ? { limit: breached[0] } : { ban: bans[0] };
-      byWay.set(wayOf(graph, arc), { osmWayId: road.osmWayId, name: road.name, lat, lon, ...sign });
-    });
+    for (let index = 0; index < route.arcs.length; index++) {
+      const way = wayOf(trip.graph, route.arcs[index]);
+      if (!breaksSign(route, index) || seenWays.has(way)) continue;
+      seenWays.add(way);
+      yield describeObstacle(trip, route, index);
+    }
   }
-  return [...byWay.values()];
 }
 
 function turnsRound(graph: RoadNetwork, { arcs, cost }: Route): boolean {
@@ -74,12 +78,12 @@ function directRouteBarred(
     { stages: APPROXIMATE_STAGES },
   );
   if (!direct?.arcs.some((arc) => prices.isBarred(arc))) return [];
-  const obstacle = obstaclesOn(trip, [trip.time(direct)]).find(({ osmWayId }) =>
-    unavoidable.every((other) => other.osmWayId !== osmWayId),
-  );
-  if (!obstacle) return [];
-  const geometry = pathLine(graph, direct, form);
-  return [{ code: 'direct_route_barred', osmWayId: obstacle.osmWayId, obstacle, geometry }];
+  for (const obstacle of findObstacles(trip, [trip.time(direct)])) {
+    if (unavoidable.some(({ osmWayId }) => osmWayId === obstacle.osmWayId)) continue;
+    const geometry = pathLine(graph, direct, form);
+    return [{ code: 'direct_route_barred', osmWayId: obstacle.osmWayId, obstacle, geometry }];
+  }
+  return [];
 }
 
 /** What the driver should know about the candidates as a whole. */
@@ -92,10 +96,8 @@ export function noticesFor(
 ): Notice[] {
   const { graph, prices } = trip;
   const notices: Notice[] = [];
-  const obstacles = obstaclesOn(
-    trip,
-    routes.filter(({ restrictedCount }) => restrictedCount > 0),
-  );
+  const blockedRoutes = routes.filter(({ restrictedCount }) => restrictedCount > 0);
+  const obstacles = [...findObstacles(trip, blockedRoutes)];
   if (obstacles.length > 0) notices.push({ code: 'no_legal_route', obstacles });
   notices.push(...directRouteBarred(trip, itinerary, obstacles, form));
   for (const kind of new Set(avoid)) {
