@@ -42,6 +42,24 @@ describe('candidates', () => {
     });
     expect(waysOf(map.plan('A', 'D'))).toEqual(['AB BC CD']);
   });
+
+  it.each([
+    ['a short trip', 400, 3],
+    ['a long trip', 4000, 1],
+  ])('include a route a third longer only if it adds few minutes: %s', async (_, cellM, count) => {
+    const map = await sketch(
+      `
+        E--------------F
+
+
+      A-B--------------C-D
+
+
+        G--------------H`,
+      { cellM, ways: { AB: PRIMARY, BC: PRIMARY, CD: PRIMARY, BEFC: PRIMARY, BGHC: PRIMARY } },
+    );
+    expect(map.plan('A', 'D').candidates).toHaveLength(count);
+  });
 });
 
 describe('included roads', () => {

@@ -3,6 +3,7 @@ import type { Graph } from '../graph/graph';
 import { ArcFlag } from '../graph/layout';
 import { findChainEnd } from '../graph/turns';
 import { Potential } from '../hierarchy/Potential';
+import { getMaxDetourS } from './detourLimit';
 
 /**
  * A stretch of road that lies both on the best way from the origin and on the best way to the
@@ -18,7 +19,6 @@ export interface Plateau {
   extraS: number;
 }
 
-const MAX_EXTRA_SHARE = 0.5;
 const MIN_LENGTH_SHARE = 0.08;
 /** A short trip has few plateaus and each search is cheap, so its threshold is lower. */
 const SHORT_TRIP_MIN_LENGTH_SHARE = 0.05;
@@ -46,14 +46,16 @@ export class Plateaus {
     fromOrigin.reset(graph[bound], [routeHubs[0]], [0]);
     toDestination.reset(graph[bound], [routeHubs[last]], [0]);
     const best = toDestination.at(routeHubs[0]);
+    const bestS = best / BOUND_UNITS_PER_S;
+    const maxExtraS = getMaxDetourS(bestS);
     for (const share of [0.25, 0.5, 0.75, 1]) toDestination.at(routeHubs[Math.round(share * last)]);
 
     // Costs are whole numbers, so hubs on one plateau have exactly the same cost through them.
     const byCost = new Map<number, Plateau>();
     for (const hub of toDestination.known) {
       const cost = this.costThrough(hub);
-      if (cost === best || cost > best * (1 + MAX_EXTRA_SHARE)) continue;
       const extraS = (cost - best) / BOUND_UNITS_PER_S;
+      if (extraS === 0 || extraS > maxExtraS) continue;
       const plateau = byCost.get(cost);
       if (plateau) this.extend(plateau, hub);
       else byCost.set(cost, { hubs: [hub], entry: hub, exit: hub, lengthS: 0, extraS });
@@ -68,7 +70,6 @@ export class Plateaus {
       while (allowance-- > 0 && this.stepBeyond(plateau, plateau.entry));
       while (allowance-- > 0 && this.stepBeyond(plateau, plateau.exit));
     }
-    const bestS = best / BOUND_UNITS_PER_S;
     const minLengthS =
       bestS * (bestS <= SHORT_TRIP_MAX_S ? SHORT_TRIP_MIN_LENGTH_SHARE : MIN_LENGTH_SHARE);
     return plateaus

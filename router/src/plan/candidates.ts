@@ -3,6 +3,7 @@ import { compareCandidates, travelTimeS } from '@wide-berth/core';
 import { CAUTION } from '../cost/bounds';
 import { LEAST_LAST_RESORT } from '../cost/lastResorts';
 import { alternatives } from './alternatives';
+import { getMaxDetourS } from './detourLimit';
 import type { Outline } from './ends';
 import { countRevisits, getSharedShare } from './overlap';
 import type { Plateaus } from './Plateaus';
@@ -14,7 +15,6 @@ const MAX_CANDIDATES = 3;
 const SAME_ROUTE = { share: 0.97, seconds: 30 };
 /** Any other candidate may share no more than this with one already chosen. */
 const MAX_SHARED = 0.85;
-const MAX_TIME_RATIO = 1.5;
 /** With more, only an alternative is tried, since that balances every leg too. */
 const MAX_BALANCED_WAYPOINTS = 1;
 
@@ -32,7 +32,8 @@ export function chooseCandidates(trip: Trip, plateaus: Plateaus, outline: Outlin
   const isOneRoute = likeness >= SAME_ROUTE.share && savedS < SAME_ROUTE.seconds;
   const chosen = isOneRoute ? [widest] : [widest, fastest];
 
-  const longestS = Math.max(travelTimeS(widest), MAX_TIME_RATIO * travelTimeS(fastest));
+  const fastestS = travelTimeS(fastest);
+  const longestS = Math.max(travelTimeS(widest), fastestS + getMaxDetourS(fastestS));
   const offer = (route: Route | null): void => {
     const isSensible =
       route &&
