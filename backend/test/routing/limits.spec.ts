@@ -116,7 +116,52 @@ describe('access', () => {
     expect(waysOf(map.plan('A', 'D', { vehicle }))).toEqual(['AB BEFC CD']);
     const stopping = map.route('A', 'M', { vehicle });
     expect([stopping.verdict, hazardsOn(stopping, vehicle)]).toEqual(['ok', ['access_only']]);
-    expect((await onlyWayMap(tags)).route('A', 'D', { vehicle }).verdict).toBe('blocked');
+  });
+
+  describe('through a zone that is the only way between two main roads', () => {
+    const zone = { ...PRIMARY, hgv: 'destination' };
+    const createMap = () =>
+      sketch('A--------B-C--D-----E', {
+        cellM: 1000,
+        ways: { AB: PRIMARY, BC: zone, CD: PRIMARY, DE: PRIMARY },
+      });
+
+    it.each([
+      ['A', 'D'],
+      ['D', 'A'],
+    ])('is allowed from %s to %s, with an end 3 km beyond it', async (from, to) => {
+      const route = (await createMap()).route(from, to, { vehicle: LORRY });
+      expect([route.verdict, hazardsOn(route, LORRY)]).toEqual(['ok', ['access_only']]);
+    });
+
+    it('is Blocked with both ends 9 km from it', async () => {
+      expect((await createMap()).route('A', 'E', { vehicle: LORRY }).verdict).toBe('blocked');
+    });
+  });
+
+  it('enters a zone for access rather than break a weight limit', async () => {
+    const map = await sketch(
+      `
+      A-B--C-D
+        E--F`,
+      {
+        ways: {
+          AB: PRIMARY,
+          BC: { ...PRIMARY, maxweight: '7.5' },
+          BEFC: { ...PRIMARY, hgv: 'destination' },
+          CD: PRIMARY,
+        },
+      },
+    );
+    expect(map.route('A', 'D', { vehicle: LORRY })).toMatchObject({
+      ways: ['AB', 'BEFC', 'CD'],
+      verdict: 'ok',
+    });
+  });
+
+  it('names a zone near the destination as the reason for a detour', async () => {
+    const map = await shortCutMap({ hgv: 'destination' });
+    expect(codesOf(map.plan('A', 'D', { vehicle: LORRY }))).toEqual(['direct_route_barred']);
   });
 
   it('counts a zone of several ways, and an unsigned lane that only it leads to, as access', async () => {

@@ -9,18 +9,22 @@ import { edgeOf } from '../graph/read';
 import type { LegSearch, SearchLimits } from '../search/LegSearch';
 import { APPROXIMATE_STAGES } from '../search/stages';
 import { isClosed, type TrafficSnapshot } from '../traffic/snapshot';
+import { isOpenMainRoad } from './access';
 import { type CostedCourse, findCourse, type Itinerary } from './course';
-import { isOpenMainRoad, type Route, timeCourse } from './route';
+import { PathFlag } from './path';
+import { type Route, timeCourse } from './route';
 
 /** How many zones are struck out, one search after another, before giving up. */
 const MAX_CROSSED_ZONES = 4;
 
 /** Access-only roads used from one main road to another. Those that lead to a ferry are its port. */
-function crossedEdges(graph: RoadGraph, { arcs, prices, cost }: Route, zone: number): number[] {
+function crossedEdges(graph: RoadGraph, route: Route, zone: number): number[] {
+  const { arcs, prices, flags, cost } = route;
   if (cost < LAST_RESORT.accessZone) return [];
   const crossed: number[] = [];
   let sinceMainRoad: number[] | null = null;
   arcs.forEach((arc, at) => {
+    if (zone === Zone.signed && flags[at] & PathFlag.forAccess) return;
     if (graph.arcFlags[arc] & ArcFlag.ferry) sinceMainRoad = null;
     else if (prices[at].zones & zone) sinceMainRoad?.push(edgeOf(arc));
     else if (isOpenMainRoad(graph, arc, prices[at])) {

@@ -1,4 +1,4 @@
-import { type Rankable, ROAD_CLASSES } from '@wide-berth/core';
+import type { Rankable } from '@wide-berth/core';
 
 import { type Price, Zone } from '../cost/price';
 import type { TripPrices } from '../cost/TripPrices';
@@ -6,6 +6,7 @@ import { continuesRun } from '../describe';
 import type { RoadGraph } from '../graph/layout';
 import { wayOf } from '../graph/read';
 import { delayOn, FULL_COVERAGE, type TrafficSnapshot } from '../traffic/snapshot';
+import { flagAccess } from './access';
 import type { CostedCourse } from './course';
 import { joinsAtM, leavesAtM, type Path, PathFlag } from './path';
 
@@ -18,12 +19,8 @@ export interface Route extends Path, CostedCourse, Rankable {
   prices: Price[];
 }
 
-const LEAST_MAIN_ROAD = ROAD_CLASSES.indexOf('secondary');
 /** With no delay to report, a feed must cover this much of a route to vouch for its time. */
 const LEAST_COVERED_SHARE = 0.1;
-
-export const isOpenMainRoad = (graph: RoadGraph, arc: number, price: Price): boolean =>
-  price.zones === 0 && graph.wayClass[wayOf(graph, arc)] <= LEAST_MAIN_ROAD;
 
 export const breaksSign = (
   { prices, flags }: Pick<Route, 'prices' | 'flags'>,
@@ -31,24 +28,6 @@ export const breaksSign = (
 ): boolean =>
   prices[at].breaks ||
   ((prices[at].zones & Zone.signed) !== 0 && !(flags[at] & PathFlag.forAccess));
-
-/**
- * A search enters a zone only when it must. That is access if no open main road lies between the
- * zone and an end of the trip, since the streets inside a zone are seldom all signed on the map.
- */
-function flagAccess(
-  graph: RoadGraph,
-  arcs: readonly number[],
-  prices: Price[],
-  flags: Uint8Array,
-): void {
-  for (const step of [1, -1]) {
-    let at = step > 0 ? 0 : arcs.length - 1;
-    for (; at in arcs && !isOpenMainRoad(graph, arcs[at], prices[at]); at += step) {
-      if (prices[at].zones) flags[at] |= PathFlag.forAccess;
-    }
-  }
-}
 
 function countSegments(
   graph: RoadGraph,
@@ -109,7 +88,7 @@ export function timeCourse(
     if (excludedWays.size > 0 && excludedWays.has(wayOf(graph, arc)))
       flags[at] |= PathFlag.excluded;
   }
-  flagAccess(graph, arcs, prices, flags);
+  flagAccess(graph, course, prices, flags);
 
   const covered = delayS > 0 || coveredM > LEAST_COVERED_SHARE * lengthM;
   return {
