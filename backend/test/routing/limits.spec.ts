@@ -106,11 +106,13 @@ describe('access', () => {
     expect(() => map.plan('A', 'D')).toThrow(refusal('no_route'));
   });
 
-  it.each([
+  const ZONE_TAGS = [
     { maxweight: '7.5', 'maxweight:conditional': 'none @ destination' },
     { hgv: 'destination' },
     { maxwidth: `7'6"`, 'maxwidth:conditional': 'none @ destination' },
-  ])('enters %j only to stop inside it, and says why', async (tags) => {
+  ];
+
+  it.each(ZONE_TAGS)('enters %j only to stop inside it, and says why', async (tags) => {
     const map = await shortCutMap(tags);
     const vehicle = LORRY;
     expect(waysOf(map.plan('A', 'D', { vehicle }))).toEqual(['AB BEFC CD']);
@@ -118,8 +120,8 @@ describe('access', () => {
     expect([stopping.verdict, hazardsOn(stopping, vehicle)]).toEqual(['ok', ['access_only']]);
   });
 
-  describe('through a zone that is the only way between two main roads', () => {
-    const zone = { ...PRIMARY, hgv: 'destination' };
+  describe.each(ZONE_TAGS)('through %j as the only way between two main roads', (tags) => {
+    const zone = { ...PRIMARY, ...tags };
     const createMap = () =>
       sketch('A--------B-C--D-----E', {
         cellM: 1000,
