@@ -51,6 +51,7 @@ export class TripPrices implements VehicleView {
     const uturnPenalty = isLarge(terms.vehicle) ? LAST_RESORT.uturn : 0;
     this.tariff = new Tariff(graph, paceOf(terms.vehicle), uturnPenalty, (arc) => {
       const floor = profiles.floorOf(arc, this.tariff.pace);
+      // `priceRoad` would return `floor` too, but only after its profile had been loaded.
       const isFloorExact = !floor.dependsOnVehicle && terms.avoid.length === 0;
       return isFloorExact ? floor : this.quote(profiles.profileOf(arc), arc, floor);
     });

@@ -42,8 +42,7 @@ export function chooseCandidates(trip: Trip, plateaus: Plateaus, outline: Outlin
       compareCandidates(route, widest, true) >= 0 &&
       chosen.every((other) => getSharedShare(graph, route, other) <= MAX_SHARED) &&
       route.cost - CAUTION.balanced * route.exposureS - fastest.cost < LEAST_LAST_RESORT &&
-      (countRevisits(graph, route) === 0 ||
-        countRevisits(graph, route) <= countRevisits(graph, fastest));
+      countRevisits(graph, route) <= countRevisits(graph, fastest);
     if (isSensible) chosen.push(route);
   };
 

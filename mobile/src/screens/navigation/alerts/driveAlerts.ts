@@ -28,7 +28,8 @@ import { limitName } from '../../../wording/signs';
 import { verdictWording } from '../../../wording/verdicts';
 import { isStopNext } from '../isStopNext';
 
-const HERE_M = 15;
+/** Anything nearer than this is shown with no distance. */
+export const HERE_M = 15;
 const WORTH_A_LENGTH_M = 100;
 
 export interface DriveAlert {

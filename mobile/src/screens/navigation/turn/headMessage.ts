@@ -4,10 +4,9 @@ import { t } from 'i18next';
 import { isConnectionFailure, type BackendFailure } from '../../../services/backend';
 import type { Course } from '../../../store/trip/slice';
 import { dotted } from '../../../wording/roadNames';
+import { HERE_M } from '../alerts/driveAlerts';
 import { isStopNext } from '../isStopNext';
 import type { HeadMessage } from './MessageCard';
-
-const HERE_M = 15;
 
 interface Replanning {
   failure: BackendFailure | null;
